@@ -1,0 +1,22 @@
+import { z } from 'zod';
+
+import { timeZoneSchema } from '../dates/time-zone';
+import { taxIdSchema } from '../entities/company';
+import { idSchema, nameSchema } from '../entities/fields';
+import { DEFAULT_SETTINGS } from '../entities/settings';
+import { currencySchema } from '../money/amounts';
+import { requestIdSchema } from './endpoint';
+
+export const companyFieldsSchema = z.object({
+  name: nameSchema,
+  taxId: taxIdSchema.nullish(),
+  baseCurrency: currencySchema.default('INR'),
+  timezone: timeZoneSchema.default(DEFAULT_SETTINGS.timezone),
+});
+
+export const companiesApi = {
+  registerCompany: {
+    request: companyFieldsSchema.extend({ requestId: requestIdSchema }),
+    response: z.object({ companyId: idSchema }),
+  },
+};

@@ -1,0 +1,33 @@
+import { z } from 'zod';
+
+import { instantSchema } from '../dates/time-zone';
+import { rejectedRecordSchema } from '../sync/message';
+
+export const connectorSchema = z.object({
+  status: z.enum(['Never', 'Online', 'Stale', 'Error']),
+  /** Null until a device has paired. */
+  deviceName: z.string().nullable(),
+  pairedAt: instantSchema.nullable(),
+  /** The expiry of the pairing code that is waiting to be used. The code itself is stored only as a hash. */
+  codeExpiresAt: instantSchema.nullable(),
+  lastSyncAt: instantSchema.nullable(),
+  lastError: z.string().nullable(),
+  /** True between a batch with `hasMore` and the sync's last batch. */
+  isSyncing: z.boolean(),
+  /** The count of records that the latest sync rejected; `rejectedRecords` holds the first of them. */
+  rejectedCount: z.int(),
+  rejectedRecords: z.array(rejectedRecordSchema),
+});
+export type Connector = z.infer<typeof connectorSchema>;
+
+export const UNPAIRED_CONNECTOR: Connector = {
+  status: 'Never',
+  deviceName: null,
+  pairedAt: null,
+  codeExpiresAt: null,
+  lastSyncAt: null,
+  lastError: null,
+  isSyncing: false,
+  rejectedCount: 0,
+  rejectedRecords: [],
+};

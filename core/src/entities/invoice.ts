@@ -1,0 +1,43 @@
+import { z } from 'zod';
+
+import { calendarDateSchema } from '../dates/calendar-date';
+import { amountSchema, currencySchema } from '../money/amounts';
+import { createRequiredTextSchema, idSchema } from './fields';
+import { reminderSchema } from './reminder';
+
+export const invoiceKindSchema = z.enum(['Sale', 'Opening', 'Adjustment', 'Reversal']);
+export const invoiceNumberSchema = createRequiredTextSchema(100);
+
+/** What a sync or a user states about an invoice. `reconcileAccount` derives the other fields. */
+const invoiceInputSchema = z.object({
+  id: idSchema,
+  customerId: idSchema,
+  externalRef: z.string().nullable(),
+  kind: invoiceKindSchema,
+  number: invoiceNumberSchema,
+  date: calendarDateSchema,
+  dueDate: calendarDateSchema,
+  /** When true, `dueDate` follows the company's `defaultCreditDays`. */
+  isDueDateDefault: z.boolean(),
+  amount: amountSchema,
+  currency: currencySchema,
+  /** The base-currency amount that the books state, which no exchange rate overrides. */
+  bookedAmountBase: amountSchema.nullable(),
+  isVoid: z.boolean(),
+});
+export type InvoiceInput = z.infer<typeof invoiceInputSchema>;
+
+export const invoiceSchema = invoiceInputSchema.extend({
+  companyId: idSchema,
+  customerName: z.string(),
+  /** Null while the invoice is unconverted, as is `balanceBase`. */
+  amountBase: amountSchema.nullable(),
+  balance: amountSchema,
+  balanceBase: amountSchema.nullable(),
+  status: z.enum(['Open', 'PartPaid', 'Paid', 'Void']),
+  /** `balance > 0`, stored so that a query can combine it with a range of due dates. */
+  isOpen: z.boolean(),
+  paidDate: calendarDateSchema.nullable(),
+  lastReminder: reminderSchema.pick({ id: true, status: true, createdAt: true }).optional(),
+});
+export type Invoice = z.infer<typeof invoiceSchema>;

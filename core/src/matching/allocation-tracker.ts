@@ -1,0 +1,91 @@
+import { getLaterDate } from '../dates/calendar-date';
+import { getAllocationId, type Allocation } from '../entities/allocation';
+import type { Invoice } from '../entities/invoice';
+import type { Payment } from '../entities/payment';
+import { prorateAmount, type Amount } from '../money/amounts';
+
+type AllocationCause = Pick<Allocation, 'method' | 'rule' | 'isLocked'>;
+type Balances = Pick<Invoice, 'balance' | 'balanceBase'>;
+
+/** Returns the invoice's balances before any allocation. */
+export function getInitialBalances(invoice: Pick<Invoice, 'amount' | 'amountBase' | 'isVoid'>): Balances {
+  if (invoice.isVoid) return { balance: 0, balanceBase: invoice.amountBase === null ? null : 0 };
+  return { balance: invoice.amount, balanceBase: invoice.amountBase };
+}
+
+/** Returns the amount of `currency` that would settle `invoice`; 0 when that currency cannot settle it. */
+export function getPayableAmount(
+  invoice: Balances & Pick<Invoice, 'currency'>,
+  currency: string,
+  baseCurrency: string,
+): Amount {
+  if (currency === invoice.currency) return invoice.balance;
+  return currency === baseCurrency && invoice.balance > 0 ? (invoice.balanceBase ?? 0) : 0;
+}
+
+/** Collects one customer's allocations, and keeps each within what its payment and its invoice have left. */
+export class AllocationTracker {
+  private readonly allocationsById = new Map<string, Allocation>();
+  private readonly balancesByInvoiceId = new Map<string, Balances>();
+  private readonly remaindersByPaymentId = new Map<string, Amount>();
+
+  constructor(readonly baseCurrency: string) {}
+
+  listAllocations(): Allocation[] {
+    return [...this.allocationsById.values()];
+  }
+
+  getRemainder(payment: Payment): Amount {
+    return this.remaindersByPaymentId.get(payment.id) ?? payment.amount;
+  }
+
+  getPayableAmount(invoice: Invoice, currency: string): Amount {
+    const { balance, balanceBase } = this.getBalances(invoice);
+    return getPayableAmount({ balance, balanceBase, currency: invoice.currency }, currency, this.baseCurrency);
+  }
+
+  /** Allocates as much as fits, up to `limit`, and returns that amount in the payment's currency. */
+  allocate(payment: Payment, invoice: Invoice, cause: AllocationCause, limit: Amount = Infinity): Amount {
+    const remainder = this.getRemainder(payment);
+    const amount = Math.min(limit, remainder, this.getPayableAmount(invoice, payment.currency));
+    if (amount === 0) return 0;
+
+    const { balance, balanceBase } = this.getBalances(invoice);
+    const isSameCurrency = payment.currency === invoice.currency;
+    const invoiceAmount = isSameCurrency ? amount : convertFromBase(amount, balance, balanceBase ?? 0);
+    const invoiceAmountBase = isSameCurrency ? prorateAmount(balanceBase ?? 0, amount, balance) : amount;
+    this.remaindersByPaymentId.set(payment.id, remainder - amount);
+    this.balancesByInvoiceId.set(invoice.id, {
+      balance: balance - invoiceAmount,
+      balanceBase: balanceBase === null ? null : balanceBase - invoiceAmountBase,
+    });
+
+    const id = getAllocationId(payment.id, invoice.id);
+    const earlier = this.allocationsById.get(id);
+    const { method, rule, isLocked } = earlier ?? cause;
+    this.allocationsById.set(id, {
+      id,
+      customerId: invoice.customerId,
+      paymentId: payment.id,
+      invoiceId: invoice.id,
+      invoiceNumber: invoice.number,
+      amount: (earlier?.amount ?? 0) + amount,
+      invoiceAmount: (earlier?.invoiceAmount ?? 0) + invoiceAmount,
+      invoiceAmountBase: balanceBase === null ? null : (earlier?.invoiceAmountBase ?? 0) + invoiceAmountBase,
+      date: getLaterDate(payment.date, invoice.date),
+      method,
+      rule,
+      isLocked,
+    });
+    return amount;
+  }
+
+  private getBalances(invoice: Invoice): Balances {
+    return this.balancesByInvoiceId.get(invoice.id) ?? getInitialBalances(invoice);
+  }
+}
+
+/** Converts `amountBase` at the invoice's rate. Rounding never lets a part payment settle the whole `balance`. */
+function convertFromBase(amountBase: Amount, balance: Amount, balanceBase: Amount): Amount {
+  return amountBase === balanceBase ? balance : Math.min(balance - 1, prorateAmount(balance, amountBase, balanceBase));
+}

@@ -1,0 +1,49 @@
+import { memoize } from 'es-toolkit';
+
+import { toDecimal, type Amount } from './amounts';
+
+const INDIAN_UNITS = [
+  { size: 1_00_00_000, suffix: 'Cr' },
+  { size: 1_00_000, suffix: 'L' },
+  { size: 1_000, suffix: 'K' },
+];
+const WESTERN_UNITS = [
+  { size: 1_000_000_000, suffix: 'B' },
+  { size: 1_000_000, suffix: 'M' },
+  { size: 1_000, suffix: 'K' },
+];
+
+const getNumberFormat = memoize(
+  (currency: string) =>
+    new Intl.NumberFormat(currency === 'INR' ? 'en-IN' : 'en-US', {
+      minimumFractionDigits: 2,
+      maximumFractionDigits: 2,
+    }),
+);
+
+/** Other currencies show their ISO code, because `$` alone names a dozen of them. */
+export function getCurrencyPrefix(currency: string): string {
+  return currency === 'INR' ? '₹' : `${currency} `;
+}
+
+function addSignAndCurrency(digits: string, amount: Amount, currency: string): string {
+  return `${amount < 0 ? '−' : ''}${getCurrencyPrefix(currency)}${digits}`;
+}
+
+/** Formats with both decimals, for ledgers and messages: `₹1,42,500.00`. */
+export function formatExactMoney(amount: Amount, currency: string): string {
+  return addSignAndCurrency(getNumberFormat(currency).format(toDecimal(Math.abs(amount))), amount, currency);
+}
+
+/** Formats with decimals only when they are not zero: `₹1,42,500`. */
+export function formatMoney(amount: Amount, currency: string): string {
+  return formatExactMoney(amount, currency).replace(/\.00$/, '');
+}
+
+/** Formats for charts: `₹8.4L`. Hermes on iOS lacks `Intl`'s compact notation. */
+export function formatCompactMoney(amount: Amount, currency: string): string {
+  const magnitude = Number(toDecimal(Math.abs(amount)).toPrecision(3));
+  const unit = (currency === 'INR' ? INDIAN_UNITS : WESTERN_UNITS).find(({ size }) => magnitude >= size);
+  const digits = unit ? `${Number((magnitude / unit.size).toFixed(1))}${unit.suffix}` : `${Math.round(magnitude)}`;
+  return addSignAndCurrency(digits, amount, currency);
+}

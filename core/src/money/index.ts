@@ -1,0 +1,3 @@
+export * from './amounts';
+export * from './conversion';
+export * from './format';

@@ -1,0 +1,6 @@
+export * from './message';
+export * from './pack-groups';
+export * from './records';
+export * from './split-batches';
+export * from './to-account-changes';
+export * from './validate-records';
