@@ -21,7 +21,7 @@ export default defineConfig({
         test: {
           name: 'integration',
           include: ['test/{rules,integration}/**/*.test.ts'],
-          setupFiles: ['test/support/property-settings.ts'],
+          setupFiles: ['test/support/emulator-environment.ts', 'test/support/property-settings.ts'],
           testTimeout: 120_000,
           hookTimeout: 120_000,
           expect: { poll: { timeout: 60_000 } },

@@ -3,6 +3,7 @@ import type { CustomerInput } from '../entities/customer';
 import type { InvoiceInput } from '../entities/invoice';
 import type { LedgerEntry } from '../entities/ledger-entry';
 import type { PaymentInput } from '../entities/payment';
+import type { Account } from './account';
 
 /** A null `record` deletes the document `id`. */
 interface Change<Collection extends string, T> {
@@ -23,6 +24,15 @@ export type AccountChange =
   | Change<'invoices', InvoiceInput>
   | Change<'payments', PaymentInput>
   | Change<'ledgerEntries', LedgerEntry>;
+
+/** What a user's command does to one account. */
+export interface AccountEdit {
+  /** Replaces the stored account before `changes` apply. It carries edits of allocations, match modes and the pause. */
+  account?: Account;
+  changes?: AccountChange[];
+  /** False leaves the allocations as they stand. */
+  shouldMatch: boolean;
+}
 
 export const MAX_ACCOUNT_RECORD_COUNT = 20_000;
 

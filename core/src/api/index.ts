@@ -4,12 +4,14 @@ import { authApi, type AuthErrorReason } from './auth';
 import { companiesApi } from './companies';
 import { connectorApi, type ConnectorErrorReason } from './connector';
 import { customersApi, type CustomersErrorReason } from './customers';
+import { remindersApi, type RemindersErrorReason } from './reminders';
 
 export * from './auth';
 export * from './companies';
 export * from './connector';
 export * from './customers';
 export * from './endpoint';
+export * from './reminders';
 
 /** The request and response schemas of every callable function, by its name. */
 export const api = {
@@ -17,9 +19,10 @@ export const api = {
   ...companiesApi,
   ...connectorApi,
   ...customersApi,
+  ...remindersApi,
 };
 
-export type ApiErrorReason = AuthErrorReason | ConnectorErrorReason | CustomersErrorReason;
+export type ApiErrorReason = AuthErrorReason | ConnectorErrorReason | CustomersErrorReason | RemindersErrorReason;
 
 export type CallableName = keyof typeof api;
 export type CallableRequest<Name extends CallableName> = z.input<(typeof api)[Name]['request']>;

@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { instantSchema } from '../dates/time-zone';
 import { rejectedRecordSchema } from '../sync/message';
 
+export const MAX_LISTED_REJECTION_COUNT = 50;
+
 export const connectorSchema = z.object({
   status: z.enum(['Never', 'Online', 'Stale', 'Error']),
   /** Null until a device has paired. */
@@ -14,8 +16,7 @@ export const connectorSchema = z.object({
   lastError: z.string().nullable(),
   /** True between a batch with `hasMore` and the sync's last batch. */
   isSyncing: z.boolean(),
-  /** The count of records that the latest sync rejected; `rejectedRecords` holds the first of them. */
-  rejectedCount: z.int(),
+  /** Each stays listed until a later batch carries a valid record with its `externalRef`. */
   rejectedRecords: z.array(rejectedRecordSchema),
 });
 export type Connector = z.infer<typeof connectorSchema>;
@@ -28,6 +29,5 @@ export const UNPAIRED_CONNECTOR: Connector = {
   lastSyncAt: null,
   lastError: null,
   isSyncing: false,
-  rejectedCount: 0,
   rejectedRecords: [],
 };

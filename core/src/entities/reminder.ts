@@ -20,10 +20,17 @@ export const reminderSchema = z.object({
   status: z.enum(['Queued', 'Sent', 'Delivered', 'Failed', 'Skipped']),
   providerId: z.string().nullable(),
   /** The cause of a Failed or Skipped status. */
-  error: z.string().nullable(),
+  error: z
+    .enum(['refused-temporarily', 'refused-permanently', 'outcome-unknown', 'nothing-owed', 'no-contact'])
+    .nullable(),
+  /** The provider's own answer to a failed delivery. */
+  errorDetail: z.string().nullable(),
   sentBy: idSchema.nullable(),
   retryOfId: idSchema.nullable(),
   createdAt: instantSchema,
   updatedAt: instantSchema,
+  /** When a delivery attempt took the reminder. No second attempt follows. */
+  claimedAt: instantSchema.nullable(),
 });
 export type Reminder = z.infer<typeof reminderSchema>;
+export type ReminderError = NonNullable<Reminder['error']>;

@@ -29,7 +29,7 @@ export interface CompanyCollections {
   reminders: Reminder;
 }
 
-interface CompanySingletons {
+export interface CompanySingletons {
   connector: Connector;
   settings: Settings;
   rates: RateTable;

@@ -1,6 +1,7 @@
 export * from './message';
 export * from './pack-groups';
 export * from './records';
+export * from './rejections';
 export * from './split-batches';
 export * from './to-account-changes';
 export * from './validate-records';

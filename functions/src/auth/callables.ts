@@ -1,0 +1,2 @@
+export { requestCode } from './request-code';
+export { verifyCode } from './verify-code';

@@ -1,0 +1,33 @@
+import { getUserPath, STORAGE_FORMAT_VERSION, USERS_PATH, type User } from '@chukta/core';
+
+import { definePublicCallable } from '../runtime/callable';
+import type { Dependencies } from '../runtime/dependencies';
+import { createRandomId } from '../runtime/hashing';
+import { consumeCode } from './one-time-code';
+
+export const verifyCode = definePublicCallable('verifyCode', async ({ identifier, code }, context) => {
+  await consumeCode(context, identifier, code);
+  const user = await findOrCreateUser(context, identifier);
+  return { token: await context.auth.createCustomToken(user.id) };
+});
+
+function findOrCreateUser({ database, getNow }: Dependencies, identifier: string): Promise<User> {
+  const field = identifier.includes('@') ? 'email' : 'phone';
+
+  return database.runTransaction(async (transaction) => {
+    const [existingUser] = await transaction.listDocuments({ path: USERS_PATH, filters: [[field, '==', identifier]] });
+    if (existingUser) return existingUser;
+
+    const user: User = {
+      id: createRandomId(),
+      formatVersion: STORAGE_FORMAT_VERSION,
+      email: null,
+      phone: null,
+      [field]: identifier,
+      name: '',
+      createdAt: getNow().toISOString(),
+    };
+    transaction.setDocument(getUserPath(user.id), user);
+    return user;
+  });
+}

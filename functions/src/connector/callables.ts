@@ -1,0 +1,1 @@
+export { pairConnector } from './pair-connector';

@@ -1,0 +1,89 @@
+import {
+  countSyncRecords,
+  DomainError,
+  getCompanyPath,
+  getSingletonPath,
+  MAX_BATCH_BYTE_COUNT,
+  MAX_BATCH_RECORD_COUNT,
+  mergeRejections,
+  parseRequest,
+  syncMessageSchema,
+  validateSyncRecords,
+  type DocumentPath,
+  type SyncMessage,
+  type SyncResult,
+  type ValidatedRecords,
+} from '@chukta/core';
+
+import { applySyncRecords } from '../accounts/apply-sync-records';
+import { lockCompany } from '../companies/company-state';
+import { RECEIPT_RETENTION_DAYS } from '../runtime/command';
+import type { Dependencies } from '../runtime/dependencies';
+import { getExpiry, type Expiring } from '../runtime/expiry';
+import { createHashedId } from '../runtime/hashing';
+import type { JsonRequest } from '../runtime/transport';
+import { authenticateDevice } from './credentials';
+
+export async function ingestBatch(request: JsonRequest, dependencies: Dependencies): Promise<SyncResult> {
+  const companyId = await authenticateDevice(dependencies.database, request.bearerToken);
+  const message = parseMessage(request, companyId);
+  if (await dependencies.database.getDocument(getBatchReceiptPath(message))) {
+    return { duplicate: true, acceptedCount: 0, rejected: [] };
+  }
+
+  const { records, rejected: invalid } = validateSyncRecords(message);
+  const unapplied = await applySyncRecords(
+    dependencies,
+    { companyId, source: 'Sync', origin: message.origin },
+    records,
+  );
+  const rejected = [...invalid, ...unapplied];
+  await recordBatch(dependencies, message, { records, rejected });
+  return { duplicate: false, acceptedCount: countSyncRecords(message) - rejected.length, rejected };
+}
+
+function parseMessage({ body, byteCount }: JsonRequest, companyId: string): SyncMessage {
+  if (byteCount > MAX_BATCH_BYTE_COUNT) {
+    throw new DomainError('batch-too-large', `the batch has ${byteCount} bytes; the limit is ${MAX_BATCH_BYTE_COUNT}`);
+  }
+  const message = parseRequest(syncMessageSchema, body);
+  if (message.companyId !== companyId) {
+    throw new DomainError('permission-denied', `the device token is not paired with companyId ${message.companyId}`);
+  }
+  const recordCount = countSyncRecords(message);
+  if (recordCount > MAX_BATCH_RECORD_COUNT) {
+    throw new DomainError(
+      'batch-too-large',
+      `the batch has ${recordCount} records; the limit is ${MAX_BATCH_RECORD_COUNT}`,
+    );
+  }
+  return message;
+}
+
+function getBatchReceiptPath({ companyId, batchId }: SyncMessage): DocumentPath<Expiring> {
+  return `${getCompanyPath(companyId)}/batchReceipts/${createHashedId(batchId)}`;
+}
+
+/** Runs after the batch's last group has committed, so that a retry after a crash finishes the batch. */
+async function recordBatch(
+  { database, getNow }: Dependencies,
+  message: SyncMessage,
+  outcome: ValidatedRecords,
+): Promise<void> {
+  const now = getNow();
+  const connectorPath = getSingletonPath(message.companyId, 'connector');
+
+  await database.runTransaction(async (transaction) => {
+    await lockCompany(transaction, message.companyId);
+    const connector = await transaction.getDocument(connectorPath);
+
+    transaction.setDocument(getBatchReceiptPath(message), getExpiry(now, RECEIPT_RETENTION_DAYS));
+    transaction.updateDocument(connectorPath, {
+      status: 'Online',
+      lastSyncAt: now.toISOString(),
+      lastError: null,
+      isSyncing: message.hasMore,
+      rejectedRecords: mergeRejections(connector?.rejectedRecords ?? [], outcome),
+    });
+  });
+}

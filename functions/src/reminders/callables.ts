@@ -1,0 +1,1 @@
+export { sendReminder } from './send-reminder';

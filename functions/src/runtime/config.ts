@@ -1,0 +1,19 @@
+import { describeValidationError, emailSchema } from '@chukta/core';
+import { z } from 'zod';
+
+const configSchema = z.object({
+  /** `smtps://user:password@host:465` */
+  smtpUrl: z.url({ protocol: /^smtps?$/ }),
+  mailFrom: emailSchema,
+  /** Keys the hashes of sign-in codes and pairing codes, which are too short to withstand an unkeyed search. */
+  signingKey: z.string().min(32),
+  dailyMessageLimit: z.int().positive().default(1000),
+});
+
+export type Config = z.infer<typeof configSchema>;
+
+export function parseConfig(value: unknown): Config {
+  const result = configSchema.safeParse(value);
+  if (!result.success) throw new Error(`CHUKTA_CONFIG is invalid. ${describeValidationError(result.error)}`);
+  return result.data;
+}

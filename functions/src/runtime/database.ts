@@ -1,0 +1,73 @@
+import { getIdDirection, type DocumentPath, type Query } from '@chukta/core';
+import {
+  FieldPath,
+  type Firestore,
+  type Query as FirestoreQuery,
+  type Transaction as FirestoreTransaction,
+} from 'firebase-admin/firestore';
+
+const MAX_TRANSACTION_ATTEMPT_COUNT = 10;
+
+export interface Reader {
+  getDocument<T>(path: DocumentPath<T>): Promise<T | null>;
+  /** Returns the documents that exist, in the order of `paths`. */
+  getDocuments<T>(paths: DocumentPath<T>[]): Promise<T[]>;
+  listDocuments<T>(query: Query<T>): Promise<T[]>;
+}
+
+/** Firestore requires every read of a transaction to precede its first write. */
+export interface Transaction extends Reader {
+  setDocument<T extends object>(path: DocumentPath<T>, document: NoInfer<T>): void;
+  /** Replaces the given top-level fields of an existing document. */
+  updateDocument<T extends object>(path: DocumentPath<T>, fields: Partial<NoInfer<T>>): void;
+  deleteDocument(path: string): void;
+}
+
+/** Firestore, addressed by the typed paths and queries of `@chukta/core`. */
+export interface Database extends Reader {
+  runTransaction<T>(run: (transaction: Transaction) => Promise<T>): Promise<T>;
+}
+
+export function createDatabase(firestore: Firestore): Database {
+  return {
+    ...createReader(firestore, null),
+    runTransaction: (run) =>
+      firestore.runTransaction((transaction) => run(createTransaction(firestore, transaction)), {
+        maxAttempts: MAX_TRANSACTION_ATTEMPT_COUNT,
+      }),
+  };
+}
+
+function createTransaction(firestore: Firestore, transaction: FirestoreTransaction): Transaction {
+  return {
+    ...createReader(firestore, transaction),
+    setDocument: (path, document) => transaction.set(firestore.doc(path), document),
+    updateDocument: (path, fields: object) => transaction.update(firestore.doc(path), fields),
+    deleteDocument: (path) => transaction.delete(firestore.doc(path)),
+  };
+}
+
+function createReader(firestore: Firestore, transaction: FirestoreTransaction | null): Reader {
+  async function getDocuments<T>(paths: DocumentPath<T>[]): Promise<T[]> {
+    if (paths.length === 0) return [];
+    const snapshots = await (transaction ?? firestore).getAll(...paths.map((path) => firestore.doc(path)));
+    return snapshots.filter(({ exists }) => exists).map((snapshot) => snapshot.data() as T);
+  }
+
+  async function listDocuments<T>(query: Query<T>): Promise<T[]> {
+    const firestoreQuery = buildQuery(firestore, query);
+    const { docs } = await (transaction ? transaction.get(firestoreQuery) : firestoreQuery.get());
+    return docs.map((snapshot) => snapshot.data() as T);
+  }
+
+  return { getDocuments, listDocuments, getDocument: async (path) => (await getDocuments([path]))[0] ?? null };
+}
+
+function buildQuery<T>(firestore: Firestore, query: Query<T>): FirestoreQuery {
+  let result: FirestoreQuery = firestore.collection(query.path);
+  for (const [field, operator, value] of query.filters ?? []) result = result.where(field, operator, value);
+  for (const [field, direction] of query.orderBy ?? []) result = result.orderBy(field, direction);
+  if (query.startAfter)
+    result = result.orderBy(FieldPath.documentId(), getIdDirection(query)).startAfter(...query.startAfter);
+  return query.limit ? result.limit(query.limit) : result;
+}

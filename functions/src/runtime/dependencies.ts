@@ -1,0 +1,43 @@
+import { SIGN_IN_CODE_INTERVAL_SECONDS } from '@chukta/core';
+import type { App } from 'firebase-admin/app';
+import { getAuth, type Auth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+
+import { createMailer, type Mailer } from '../mail/mailer';
+import type { Config } from './config';
+import { createDatabase, type Database } from './database';
+
+export interface RateLimits {
+  codeIntervalSeconds: number;
+  codesPerIdentifierPerHour: number;
+  codesPerIpAddressPerHour: number;
+  pairingFailuresPerIpAddressPerHour: number;
+}
+
+const RATE_LIMITS: RateLimits = {
+  codeIntervalSeconds: SIGN_IN_CODE_INTERVAL_SECONDS,
+  codesPerIdentifierPerHour: 5,
+  codesPerIpAddressPerHour: 100,
+  pairingFailuresPerIpAddressPerHour: 20,
+};
+
+/** Everything that a handler takes from outside. An entry point builds it. */
+export interface Dependencies {
+  config: Config;
+  database: Database;
+  auth: Auth;
+  mailer: Mailer;
+  rateLimits: RateLimits;
+  getNow: () => Date;
+}
+
+export function createDependencies(app: App, config: Config): Dependencies {
+  return {
+    config,
+    database: createDatabase(getFirestore(app)),
+    auth: getAuth(app),
+    mailer: createMailer(config),
+    rateLimits: RATE_LIMITS,
+    getNow: () => new Date(),
+  };
+}

@@ -1,0 +1,88 @@
+import { DomainError, type CallableName, type ErrorReason } from '@chukta/core';
+import {
+  HttpsError,
+  onCall,
+  onRequest,
+  type FunctionsErrorCode,
+  type HttpsFunction,
+  type HttpsOptions,
+  type Request,
+} from 'firebase-functions/https';
+
+import type { Callable, RequestContext } from './callable';
+import type { Dependencies } from './dependencies';
+
+const ERROR_CODES_BY_REASON: Partial<Record<ErrorReason, FunctionsErrorCode>> = {
+  'invalid-request': 'invalid-argument',
+  unauthenticated: 'unauthenticated',
+  'permission-denied': 'permission-denied',
+  'company-not-found': 'not-found',
+  'customer-not-found': 'not-found',
+  'invoice-not-found': 'not-found',
+  'rate-limited': 'resource-exhausted',
+  'identifier-locked': 'resource-exhausted',
+  'code-requested-too-soon': 'resource-exhausted',
+};
+
+export interface JsonRequest {
+  body: unknown;
+  byteCount: number;
+  bearerToken: string | null;
+}
+
+export type JsonHandler = (request: JsonRequest, context: RequestContext) => Promise<object>;
+
+export function serveCallable(
+  callable: Callable<CallableName>,
+  options: HttpsOptions,
+  getDependencies: () => Dependencies,
+): HttpsFunction {
+  return onCall(options, async ({ data, auth, rawRequest }) => {
+    try {
+      return await callable(data, {
+        ...getDependencies(),
+        userId: auth?.uid ?? null,
+        ipAddress: getIpAddress(rawRequest),
+      });
+    } catch (error) {
+      throw error instanceof DomainError ? toHttpsError(error) : error;
+    }
+  });
+}
+
+/** Serves a JSON POST endpoint for programs other than the app. */
+export function serveJson(
+  handleRequest: JsonHandler,
+  options: HttpsOptions,
+  getDependencies: () => Dependencies,
+): HttpsFunction {
+  return onRequest(options, async (request, response) => {
+    try {
+      const context = { ...getDependencies(), userId: null, ipAddress: getIpAddress(request) };
+      response.json(await handleRequest(toJsonRequest(request), context));
+    } catch (error) {
+      if (!(error instanceof DomainError)) throw error;
+      const status = error.reason === 'batch-too-large' ? 413 : toHttpsError(error).httpErrorCode.status;
+      response.status(status).json({ error: { reason: error.reason, message: error.message } });
+    }
+  });
+}
+
+function toJsonRequest(request: Request): JsonRequest {
+  if (request.method !== 'POST') throw new DomainError('invalid-request', `method is ${request.method}, expected POST`);
+  return {
+    body: request.body,
+    // `rawBody` is undefined for an empty body, whatever its type says.
+    byteCount: request.rawBody?.length ?? 0,
+    bearerToken: /^Bearer (\S+)$/i.exec(request.get('authorization') ?? '')?.[1] ?? null,
+  };
+}
+
+function toHttpsError({ reason, message, parameters }: DomainError): HttpsError {
+  return new HttpsError(ERROR_CODES_BY_REASON[reason] ?? 'failed-precondition', message, { reason, parameters });
+}
+
+/** Google's front end appends the caller's address to the header; earlier entries are the caller's own claim. */
+function getIpAddress(request: Request): string {
+  return request.get('x-forwarded-for')?.split(',').at(-1)?.trim() ?? 'unknown';
+}

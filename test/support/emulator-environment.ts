@@ -1,0 +1,6 @@
+import { LOOPBACK_HOST, METADATA_ENVIRONMENT, PORTS } from '@/dev/addresses';
+
+Object.assign(process.env, METADATA_ENVIRONMENT, {
+  FIRESTORE_EMULATOR_HOST: `${LOOPBACK_HOST}:${PORTS.firestore}`,
+  FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK_HOST}:${PORTS.auth}`,
+});

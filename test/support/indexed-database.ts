@@ -1,0 +1,22 @@
+import type { Query } from '@chukta/core';
+
+import type { Database } from '@/functions/src/runtime/database';
+
+import { assertIndexed } from './index-check';
+
+function checkQueries<Source extends Pick<Database, 'listDocuments'>>(source: Source): Source {
+  return {
+    ...source,
+    async listDocuments<T>(query: Query<T>) {
+      assertIndexed(query);
+      return source.listDocuments(query);
+    },
+  };
+}
+
+export function withIndexCheck(database: Database): Database {
+  return {
+    ...checkQueries(database),
+    runTransaction: (run) => database.runTransaction((transaction) => run(checkQueries(transaction))),
+  };
+}
