@@ -1,0 +1,3 @@
+export * from './import-error';
+export * from './import-result';
+export * from './tally';
