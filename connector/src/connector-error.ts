@@ -1,0 +1,17 @@
+/** An expected failure. `message` is one line for the user, with the cause and the remedy. */
+export class ConnectorError extends Error {
+  override readonly name = 'ConnectorError';
+
+  constructor(
+    message: string,
+    /** True when the same request may succeed a moment later. */
+    readonly isTemporary = false,
+  ) {
+    super(message);
+  }
+}
+
+/** Returns the code of a system error, such as `ENOENT`. */
+export function getErrorCode(error: unknown): string | undefined {
+  return error instanceof Error && 'code' in error && typeof error.code === 'string' ? error.code : undefined;
+}
