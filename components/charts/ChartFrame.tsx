@@ -1,0 +1,111 @@
+import { clamp } from 'es-toolkit';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import Svg, { G, Line, Text as SvgText } from 'react-native-svg';
+
+import { FONTS } from '@/constants/theme';
+import { useColors } from '@/hooks/use-theme';
+
+import { listAxisTicks } from './axis';
+
+const LABEL_FONT_SIZE = 11;
+const LABEL_CHARACTER_WIDTH = 7;
+const TOP_MARGIN = 8;
+const BOTTOM_MARGIN = 22;
+
+interface ChartScale {
+  slotWidth: number;
+  /** Returns the center of the slot at `index`. */
+  getX: (index: number) => number;
+  getY: (value: number) => number;
+}
+
+interface ChartFrameProps {
+  /** The chart in words, for a screen reader. */
+  summary: string;
+  /** One for each slot along the x axis. Those that would overlap are left out. */
+  labels: string[];
+  maxValue: number;
+  formatTick: (value: number) => string;
+  height: number;
+  onSelectSlot: (index: number) => void;
+  children: (scale: ChartScale) => ReactNode;
+}
+
+/** Draws a chart's axes at the width of its parent, and reports the slot under a touch. */
+export function ChartFrame({
+  summary,
+  labels,
+  maxValue,
+  formatTick,
+  height,
+  onSelectSlot,
+  children,
+}: ChartFrameProps): ReactNode {
+  const colors = useColors();
+  const [width, setWidth] = useState(0);
+
+  const ticks = listAxisTicks(maxValue);
+  const leftMargin = measureWidest(ticks.map(formatTick)) + 8;
+  const slotWidth = Math.max(width - leftMargin, 1) / labels.length;
+  const labelWidth = measureWidest(labels);
+  const labelInterval = Math.ceil((labelWidth + 12) / slotWidth);
+  const getX = (index: number): number => leftMargin + (index + 0.5) * slotWidth;
+  const getY = (value: number): number =>
+    TOP_MARGIN + (height - TOP_MARGIN - BOTTOM_MARGIN) * (1 - Math.max(value, 0) / ticks[2]);
+  const labelProps = { fill: colors.textSecondary, fontFamily: FONTS.regular, fontSize: LABEL_FONT_SIZE };
+
+  function selectSlot({ nativeEvent }: GestureResponderEvent): void {
+    onSelectSlot(clamp(Math.floor((nativeEvent.locationX - leftMargin) / slotWidth), 0, labels.length - 1));
+  }
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={summary}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      onStartShouldSetResponder={() => true}
+      onResponderMove={selectSlot}
+      onResponderRelease={selectSlot}
+      style={[styles.frame, { height }]}
+    >
+      {width > 0 && (
+        <Svg width={width} height={height}>
+          {ticks.map((tick) => (
+            <G key={tick}>
+              <Line x1={leftMargin} x2={width} y1={getY(tick)} y2={getY(tick)} stroke={colors.border} />
+              <SvgText x={leftMargin - 8} y={getY(tick) + 4} textAnchor="end" {...labelProps}>
+                {tick === 0 ? '0' : formatTick(tick)}
+              </SvgText>
+            </G>
+          ))}
+          {children({ slotWidth, getX, getY })}
+          {labels.map(
+            (label, index) =>
+              index % labelInterval === 0 && (
+                <SvgText
+                  key={index}
+                  x={Math.min(getX(index), width - measureWidest([label]) / 2)}
+                  y={height - 4}
+                  textAnchor="middle"
+                  {...labelProps}
+                >
+                  {label}
+                </SvgText>
+              ),
+          )}
+        </Svg>
+      )}
+    </View>
+  );
+}
+
+function measureWidest(texts: string[]): number {
+  return Math.max(...texts.map(({ length }) => length)) * LABEL_CHARACTER_WIDTH;
+}
+
+const styles = StyleSheet.create({
+  // A touch's `locationX` is relative to its target, which must be the frame and not a bar.
+  frame: { pointerEvents: 'box-only' },
+});

@@ -1,0 +1,58 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import type { Action } from '@/hooks/use-action';
+import { requestConfirmation } from '@/store/confirmation';
+
+import { Button } from './Button';
+import { ErrorText } from './ErrorText';
+import { Screen, type ScreenProps } from './Screen';
+import { layoutStyles } from './ScrollBody';
+
+/** Keeps the focused field and its error above the footer, which rides on the keyboard. */
+const FOCUSED_FIELD_OFFSET = 120;
+
+interface FormScreenProps extends Omit<ScreenProps, 'footer'> {
+  submitLabel: string;
+  /** From `useSchemaForm`. A failed submission shows above the button, and leaving with unsaved changes asks first. */
+  form: { submit: Action; hasUnsavedChanges?: boolean };
+}
+
+export function FormScreen({ submitLabel, form, children, ...screenProps }: FormScreenProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { submit, hasUnsavedChanges = false } = form;
+
+  usePreventRemove(hasUnsavedChanges && !submit.isRunning, ({ data }) => {
+    void requestConfirmation({
+      title: t('common.discardTitle'),
+      message: t('common.discardMessage'),
+      confirmLabel: t('common.discard'),
+      cancelLabel: t('common.keepEditing'),
+      isDestructive: true,
+    }).then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
+  });
+
+  return (
+    <Screen
+      {...screenProps}
+      footer={
+        <>
+          <ErrorText message={submit.errorMessage} />
+          <Button label={submitLabel} onPress={submit.start} isLoading={submit.isRunning} />
+        </>
+      }
+    >
+      <KeyboardAwareScrollView
+        bottomOffset={FOCUSED_FIELD_OFFSET}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[layoutStyles.contentColumn, layoutStyles.scrollContent]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+    </Screen>
+  );
+}

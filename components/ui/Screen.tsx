@@ -1,0 +1,55 @@
+import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
+import { useContext, type PropsWithChildren, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ScreenBanners } from '@/components/shell/ScreenBanners';
+import { SPACING } from '@/constants/theme';
+import type { Loadable } from '@/db/loadable';
+import { createStyles } from '@/hooks/use-theme';
+
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { layoutStyles } from './ScrollBody';
+import { Column } from './Stack';
+
+export interface ScreenProps extends PropsWithChildren<ScreenHeaderProps> {
+  /** The screen's main read. When it cannot be refreshed, a banner says how old it is. */
+  source?: Loadable<unknown>;
+  /** Buttons fixed at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** Gives the body the header's color, for a screen without cards. */
+  isPlain?: boolean;
+}
+
+/** The frame of every screen. Its child is a `ScrollBody` or a `PagedList`. */
+export function Screen({ source, footer, isPlain, children, ...headerProps }: ScreenProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = isTab ? 0 : insets.bottom;
+
+  return (
+    <View style={[styles.screen, isPlain && styles.plain, { paddingLeft: insets.left, paddingRight: insets.right }]}>
+      <ScreenHeader hasBackButton={!isTab} {...headerProps} />
+      <ScreenBanners source={source} />
+      <Column isFlexible style={!footer && { paddingBottom: bottomInset }}>
+        {children}
+      </Column>
+      {Boolean(footer) && (
+        <KeyboardStickyView offset={{ opened: bottomInset }} style={[styles.footer, { paddingBottom: bottomInset }]}>
+          <Column gap="sm" style={[layoutStyles.contentColumn, styles.footerContent]}>
+            {footer}
+          </Column>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  plain: { backgroundColor: colors.surface },
+  footer: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  footerContent: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+}));

@@ -1,0 +1,88 @@
+import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/theme';
+import { hideToast } from '@/store/toast';
+
+import { IconButton } from './IconButton';
+import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetParts';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+import { useDismissKey } from './use-dismiss-key';
+
+interface SheetProps extends PropsWithChildren {
+  title: string;
+  subtitle?: string;
+  /** Must unmount the sheet. */
+  onClose: () => void;
+}
+
+/** A bottom sheet that is open for as long as it is mounted. */
+export function Sheet({ title, subtitle, onClose, children }: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+
+  useEffect(() => {
+    const modal = modalRef.current;
+    hideToast();
+    modal?.present();
+    return () => modal?.dismiss();
+  }, []);
+  useDismissKey(onClose);
+
+  // The closing animation outlives an unmount, and its end must not close a sheet that has opened since.
+  function handleDismiss(): void {
+    if (modalRef.current) onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      onDismiss={handleDismiss}
+      stackBehavior="push"
+      topInset={insets.top + SPACING.xl}
+      keyboardBlurBehavior="restore"
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      style={styles.sheet}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <Column
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          gap="lg"
+          style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+        >
+          <Row gap="sm">
+            <Column isFlexible>
+              <Text variant="title" role="heading">
+                {title}
+              </Text>
+              {Boolean(subtitle) && (
+                <Text variant="secondary" color="textSecondary">
+                  {subtitle}
+                </Text>
+              )}
+            </Column>
+            <IconButton icon="x" label={t('common.close')} onPress={onClose} />
+          </Row>
+          {children}
+        </Column>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { maxWidth: MAX_CONTENT_WIDTH, marginHorizontal: 'auto' },
+  content: { paddingHorizontal: SPACING.lg },
+});

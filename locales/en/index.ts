@@ -1,0 +1,14 @@
+export { auth } from './auth';
+export { common } from './common';
+export { companies } from './companies';
+export { connector } from './connector';
+export { currencies } from './currencies';
+export { customers } from './customers';
+export { errors } from './errors';
+export { home } from './home';
+export { outbox } from './outbox';
+export { overdue } from './overdue';
+export { reminders } from './reminders';
+export { settings } from './settings';
+export { shell } from './shell';
+export { welcome } from './welcome';

@@ -1,0 +1,18 @@
+export const outbox = {
+  title: 'Pending changes',
+  offline: 'Offline',
+  offlineSince: 'Offline · last updated {{time}}',
+  sending: 'Sending your changes…',
+  someFailed: 'Some changes weren’t sent',
+  queuedCount: '{{count}} queued',
+  failedCount: '{{count}} failed',
+  queued: 'Queued',
+  failed: 'Failed',
+  retry: 'Retry',
+  retryLabel: 'Retry {{title}}',
+  discardLabel: 'Discard {{title}}',
+  discardTitle: 'Discard this change?',
+  discardMessage: '“{{title}}” won’t be sent.',
+  emptyTitle: 'Everything is sent',
+  emptyMessage: 'Reminders and edits that you make without signal wait here until you’re back online.',
+};

@@ -1,0 +1,15 @@
+export const overdue = {
+  title: 'Overdue',
+  subtitle_one: '{{amount}} across {{count}} invoice',
+  subtitle_other: '{{amount}} across {{count}} invoices',
+  customerFilter: 'Filter by customer',
+  bucketFilter: 'Days late',
+  allBuckets: 'All',
+  searchTruncated: 'Showing the 30 matching customers who owe the most. Keep typing to narrow it down.',
+  loadFailed: 'Couldn’t load invoices',
+  emptyTitle: 'Nothing is overdue',
+  emptyMessage: 'An invoice appears here the day after it was due.',
+  noMatchTitle: 'No overdue invoice matches',
+  noMatchMessage: 'Try another name or another range of days.',
+  clearFilters: 'Clear filters',
+};
