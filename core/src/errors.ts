@@ -28,6 +28,7 @@ export type CommonErrorReason =
   | 'customer-not-found'
   | 'invoice-not-found'
   | 'account-too-large'
+  | 'server-error'
   /** The server did not answer, so the request may or may not have been applied. */
   | 'unavailable'
   /** The device has no connection, so the request was not made. */

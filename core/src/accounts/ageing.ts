@@ -32,12 +32,15 @@ export function isOverdue(invoice: { dueDate: CalendarDate; balance: number }, t
   return invoice.balance > 0 && today > invoice.dueDate;
 }
 
+export function isInRange(daysLate: number, range: DaysLateRange): boolean {
+  return daysLate >= range.minDaysLate && daysLate <= range.maxDaysLate;
+}
+
 /** Adds up the entries of `sumsByDueDate` whose days late on `today` lie in `range`. */
 export function sumByDaysLate(sumsByDueDate: Sums, range: DaysLateRange, today: CalendarDate): number {
-  return sumBy(Object.entries(sumsByDueDate), ([dueDate, value]) => {
-    const daysLate = getDaysLate({ dueDate }, today);
-    return daysLate >= range.minDaysLate && daysLate <= range.maxDaysLate ? value : 0;
-  });
+  return sumBy(Object.entries(sumsByDueDate), ([dueDate, value]) =>
+    isInRange(getDaysLate({ dueDate }, today), range) ? value : 0,
+  );
 }
 
 export function getAgeing(sumsByDueDate: Sums, today: CalendarDate): Record<AgeingBucket, number> {

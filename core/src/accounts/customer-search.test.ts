@@ -6,7 +6,8 @@ it.each([
   ['Kaveri Hardware', 'HARD'],
   ['M/s. Kaveri (Pune)', 'pun'],
   ['श्री गणेश ट्रेडर्स', 'गणे'],
-  ['Telecommunications Ltd', 'telecommunications'],
+  ['New Om  Traders', 'om tra'],
+  ['Southern Telecommunications Ltd', 'southern telecommunications l'],
 ])('stores a term by which "%s" is found as "%s"', (name, searchText) => {
   expect(listSearchTerms(name)).toContain(getSearchTerm(searchText));
 });

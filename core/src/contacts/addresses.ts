@@ -20,3 +20,9 @@ export function normalizeMobile(text: string, defaultCountry: CountryCode = 'IN'
 export function formatMobile(mobile: string): string {
   return parsePhoneNumberFromString(mobile)?.formatInternational() ?? mobile;
 }
+
+/** Reads a form's mobile number field into E.164. */
+export const typedMobileSchema = z
+  .string()
+  .transform((text) => normalizeMobile(text) ?? '')
+  .pipe(mobileSchema);

@@ -47,3 +47,11 @@ export function formatCompactMoney(amount: Amount, currency: string): string {
   const digits = unit ? `${Number((magnitude / unit.size).toFixed(1))}${unit.suffix}` : `${Math.round(magnitude)}`;
   return addSignAndCurrency(digits, amount, currency);
 }
+
+/** Formats one amount for each currency: `USD 2,400 + EUR 90`. Empty when there is none. */
+export function formatMoneyList(amountsByCurrency: Record<string, Amount>): string {
+  return Object.entries(amountsByCurrency)
+    .filter(([, amount]) => amount !== 0)
+    .map(([currency, amount]) => formatMoney(amount, currency))
+    .join(' + ');
+}

@@ -13,17 +13,18 @@ export function createCustomerRecordsQuery<
 export interface OverdueFilter {
   today: CalendarDate;
   range?: DaysLateRange;
-  customerId?: string;
+  /** At most `MAX_IN_VALUE_COUNT` of them, and at least one. */
+  customerIds?: string[];
 }
 
 /** Lists overdue invoices, the most overdue first. */
 export function createOverdueQuery(companyId: string, filter: OverdueFilter): Query<Invoice> {
-  const { today, range = OVERDUE_RANGE, customerId } = filter;
+  const { today, range = OVERDUE_RANGE, customerIds } = filter;
   const filters: Filter<Invoice>[] = [
     ['isOpen', '==', true],
     ['dueDate', '<=', addDays(today, -range.minDaysLate)],
   ];
   if (range.maxDaysLate !== Infinity) filters.push(['dueDate', '>=', addDays(today, -range.maxDaysLate)]);
-  if (customerId) filters.push(['customerId', '==', customerId]);
+  if (customerIds) filters.push(['customerId', 'in', customerIds]);
   return { path: getCollectionPath(companyId, 'invoices'), filters, orderBy: [['dueDate', 'asc']] };
 }

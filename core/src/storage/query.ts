@@ -1,4 +1,4 @@
-import type { CollectionPath } from './paths';
+import type { CollectionPath, DocumentPath } from './paths';
 
 export type FieldValue = string | number | boolean | null;
 
@@ -24,6 +24,12 @@ export interface Query<T> {
   orderBy?: [field: Field<NoInfer<T>>, direction: 'asc' | 'desc'][];
   startAfter?: Cursor;
   limit?: number;
+}
+
+/** What the functions' database, the app's Firestore source and the demo have in common. */
+export interface DocumentReader {
+  getDocument<T>(path: DocumentPath<T>): Promise<T | null>;
+  listDocuments<T>(query: Query<T>): Promise<T[]>;
 }
 
 export function getIdDirection<T>(query: Query<T>): 'asc' | 'desc' {

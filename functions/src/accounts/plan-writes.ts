@@ -4,7 +4,6 @@ import {
   mergeAccountChanges,
   reconcileAccount,
   type Account,
-  type AccountChange,
   type AccountContext,
   type AccountEdit,
   type Customer,

@@ -72,7 +72,7 @@ export const sendReminder = defineCompanyCallable('sendReminder', 'collect', (re
 async function loadOwedInvoices(reader: Reader, request: SendRequest, today: CalendarDate): Promise<Invoice[]> {
   const { companyId, customerId, invoiceId } = request;
   if (!invoiceId) {
-    const invoices = await reader.listDocuments(createOverdueQuery(companyId, { today, customerId }));
+    const invoices = await reader.listDocuments(createOverdueQuery(companyId, { today, customerIds: [customerId] }));
     if (invoices.length === 0) throw new DomainError('nothing-owed', `customer ${customerId} has no overdue invoice`);
     return invoices;
   }

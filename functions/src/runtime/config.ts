@@ -5,6 +5,10 @@ const configSchema = z.object({
   /** `smtps://user:password@host:465` */
   smtpUrl: z.url({ protocol: /^smtps?$/ }),
   mailFrom: emailSchema,
+  /** The public address under which the HTTPS functions answer, without a trailing slash. */
+  functionsUrl: z.url(),
+  /** The web app's address, for links in e-mails. */
+  appUrl: z.url(),
   /** Keys the hashes of sign-in codes and pairing codes, which are too short to withstand an unkeyed search. */
   signingKey: z.string().min(32),
   dailyMessageLimit: z.int().positive().default(1000),

@@ -1,4 +1,4 @@
-import { getIdDirection, type DocumentPath, type Query } from '@chukta/core';
+import { getIdDirection, type DocumentPath, type DocumentReader, type Query } from '@chukta/core';
 import {
   FieldPath,
   type Firestore,
@@ -8,11 +8,9 @@ import {
 
 const MAX_TRANSACTION_ATTEMPT_COUNT = 10;
 
-export interface Reader {
-  getDocument<T>(path: DocumentPath<T>): Promise<T | null>;
+export interface Reader extends DocumentReader {
   /** Returns the documents that exist, in the order of `paths`. */
   getDocuments<T>(paths: DocumentPath<T>[]): Promise<T[]>;
-  listDocuments<T>(query: Query<T>): Promise<T[]>;
 }
 
 /** Firestore requires every read of a transaction to precede its first write. */

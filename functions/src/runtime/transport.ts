@@ -1,19 +1,28 @@
-import { DomainError, type CallableName, type ErrorReason } from '@chukta/core';
+import { DomainError, FUNCTIONS_REGION, type CallableName, type ErrorReason } from '@chukta/core';
 import {
   HttpsError,
   onCall,
   onRequest,
   type FunctionsErrorCode,
   type HttpsFunction,
-  type HttpsOptions,
   type Request,
 } from 'firebase-functions/https';
+import { error as logError } from 'firebase-functions/logger';
 
 import type { Callable, RequestContext } from './callable';
 import type { Dependencies } from './dependencies';
 
+/** Sized for the largest account, which any writer may have to load whole. */
+export const FUNCTION_OPTIONS = {
+  region: FUNCTIONS_REGION,
+  memory: '1GiB',
+  timeoutSeconds: 540,
+  concurrency: 20,
+} as const;
+
 const ERROR_CODES_BY_REASON: Partial<Record<ErrorReason, FunctionsErrorCode>> = {
   'invalid-request': 'invalid-argument',
+  'server-error': 'internal',
   unauthenticated: 'unauthenticated',
   'permission-denied': 'permission-denied',
   'company-not-found': 'not-found',
@@ -32,12 +41,8 @@ export interface JsonRequest {
 
 export type JsonHandler = (request: JsonRequest, context: RequestContext) => Promise<object>;
 
-export function serveCallable(
-  callable: Callable<CallableName>,
-  options: HttpsOptions,
-  getDependencies: () => Dependencies,
-): HttpsFunction {
-  return onCall(options, async ({ data, auth, rawRequest }) => {
+export function serveCallable(callable: Callable<CallableName>, getDependencies: () => Dependencies): HttpsFunction {
+  return onCall(FUNCTION_OPTIONS, async ({ data, auth, rawRequest }) => {
     try {
       return await callable(data, {
         ...getDependencies(),
@@ -45,18 +50,17 @@ export function serveCallable(
         ipAddress: getIpAddress(rawRequest),
       });
     } catch (error) {
-      throw error instanceof DomainError ? toHttpsError(error) : error;
+      if (error instanceof DomainError) throw toHttpsError(error);
+      // Without a reason, the client could not tell a fault here from a lost connection.
+      logError(error);
+      throw toHttpsError(new DomainError('server-error', 'the handler threw an unexpected error'));
     }
   });
 }
 
 /** Serves a JSON POST endpoint for programs other than the app. */
-export function serveJson(
-  handleRequest: JsonHandler,
-  options: HttpsOptions,
-  getDependencies: () => Dependencies,
-): HttpsFunction {
-  return onRequest(options, async (request, response) => {
+export function serveJson(handleRequest: JsonHandler, getDependencies: () => Dependencies): HttpsFunction {
+  return onRequest(FUNCTION_OPTIONS, async (request, response) => {
     try {
       const context = { ...getDependencies(), userId: null, ipAddress: getIpAddress(request) };
       response.json(await handleRequest(toJsonRequest(request), context));

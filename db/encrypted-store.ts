@@ -1,0 +1,57 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fromByteArray, toByteArray } from 'base64-js';
+
+import type { Cipher } from '@/services/keystore/keystore';
+
+export interface StoredEntry {
+  id: string;
+  /** Undefined when the entry is corrupt or was written under another key. */
+  value: unknown;
+  byteCount: number;
+}
+
+/** JSON values in AsyncStorage, each encrypted under its own key, below one prefix. */
+export class EncryptedStore {
+  private isDestroyed = false;
+
+  constructor(
+    private readonly prefix: string,
+    private readonly cipher: Cipher,
+  ) {}
+
+  async listIds(): Promise<string[]> {
+    const keys = await AsyncStorage.getAllKeys();
+    return keys.filter((key) => key.startsWith(this.prefix)).map((key) => key.slice(this.prefix.length));
+  }
+
+  async readEntries(): Promise<StoredEntry[]> {
+    return Promise.all((await this.listIds()).map((id) => this.readEntry(id)));
+  }
+
+  /** Returns the stored size in bytes. */
+  async writeEntry(id: string, value: unknown): Promise<number> {
+    const text = fromByteArray(await this.cipher.encryptBytes(new TextEncoder().encode(JSON.stringify(value))));
+    if (!this.isDestroyed) await AsyncStorage.setItem(this.prefix + id, text);
+    return text.length;
+  }
+
+  async deleteEntries(ids: string[]): Promise<void> {
+    if (ids.length > 0) await AsyncStorage.multiRemove(ids.map((id) => this.prefix + id));
+  }
+
+  /** Deletes every entry, and drops any write that is still being encrypted. */
+  async destroyStore(): Promise<void> {
+    this.isDestroyed = true;
+    await this.deleteEntries(await this.listIds());
+  }
+
+  private async readEntry(id: string): Promise<StoredEntry> {
+    try {
+      const text = (await AsyncStorage.getItem(this.prefix + id)) ?? '';
+      const value: unknown = JSON.parse(new TextDecoder().decode(await this.cipher.decryptBytes(toByteArray(text))));
+      return { id, value, byteCount: text.length };
+    } catch {
+      return { id, value: undefined, byteCount: 0 };
+    }
+  }
+}

@@ -1,0 +1,54 @@
+import {
+  createCustomerRecordsQuery,
+  createOverdueQuery,
+  getCollectionPath,
+  getDocumentPath,
+  MAX_IN_VALUE_COUNT,
+  type CalendarDate,
+} from '@chukta/core';
+import { chunk, uniq } from 'es-toolkit';
+
+import { getOverdueCacheKey } from './overdue';
+import { createPagedOptions, getListKey } from './reads';
+import type { UserScope } from './user-scope';
+
+const PREFETCHED_PAGE_COUNT = 2;
+
+/** Caches what a collector needs without signal: the first pages of Overdue, with their customers and contacts. */
+export async function prefetchOverdue(scope: UserScope, companyId: string, today: CalendarDate): Promise<void> {
+  const options = createPagedOptions(scope.dataSource, createOverdueQuery(companyId, { today }), getOverdueCacheKey());
+  const { pages } = await scope.queryClient.fetchInfiniteQuery({
+    ...options,
+    pages: PREFETCHED_PAGE_COUNT,
+    staleTime: Infinity,
+  });
+
+  const customerIds = uniq(
+    pages
+      .slice(0, PREFETCHED_PAGE_COUNT)
+      .flat()
+      .map(({ customerId }) => customerId),
+  );
+  await Promise.all(chunk(customerIds, MAX_IN_VALUE_COUNT).map((ids) => prefetchCustomers(scope, companyId, ids)));
+}
+
+async function prefetchCustomers(
+  { dataSource, queryClient }: UserScope,
+  companyId: string,
+  customerIds: string[],
+): Promise<void> {
+  const [customers, contacts] = await Promise.all([
+    dataSource.listDocuments({ path: getCollectionPath(companyId, 'customers'), filters: [['id', 'in', customerIds]] }),
+    dataSource.listDocuments({
+      path: getCollectionPath(companyId, 'contacts'),
+      filters: [['customerId', 'in', customerIds]],
+    }),
+  ]);
+  for (const customer of customers) {
+    queryClient.setQueryData([getDocumentPath(companyId, 'customers', customer.id), 'document'], customer);
+    queryClient.setQueryData(
+      getListKey(createCustomerRecordsQuery(companyId, 'contacts', customer.id)),
+      contacts.filter(({ customerId }) => customerId === customer.id),
+    );
+  }
+}

@@ -1,0 +1,11 @@
+import type { Dependencies } from '../runtime/dependencies';
+import { serveJson } from '../runtime/transport';
+import { ingestBatch } from './ingest-batch';
+import { redeemPairingCode } from './redeem-pairing-code';
+
+export function createConnectorEndpoints(getDependencies: () => Dependencies): Record<string, unknown> {
+  return {
+    redeemPairingCode: serveJson(redeemPairingCode, getDependencies),
+    ingestBatch: serveJson(ingestBatch, getDependencies),
+  };
+}
