@@ -12,6 +12,9 @@ import { requireFreePort, requireProgram } from './prerequisites';
 import { ROOT_DIRECTORY, startProcess } from './processes';
 
 const LOCAL_CONFIG_FILE = 'firebase.local.json';
+// The CLI prefixes the functions' own output with `>`.
+const PROBLEM_LINE_PATTERN = /^>|error|failed/i;
+const ROUTINE_LINE_PATTERN = /"severity":"DEBUG"|MOTD/;
 
 /** Starts the fakes and the Firebase emulators on `host`. Call it inside `runScript`, which stops them. */
 export async function startBackend(host: string): Promise<void> {
@@ -55,7 +58,7 @@ function startEmulators(): Promise<void> {
   const child = startProcess('firebase', args, {
     stdio: ['ignore', 'pipe', 'inherit'],
     detached: true,
-    env: { FUNCTIONS_DISCOVERY_TIMEOUT: '120' },
+    env: { DEV_HOST: host, FUNCTIONS_DISCOVERY_TIMEOUT: '120' },
   });
 
   return new Promise((resolve, reject) => {
@@ -63,8 +66,7 @@ function startEmulators(): Promise<void> {
     if (!child.stdout) return;
     createInterface(child.stdout).on('line', (line) => {
       if (line.includes('All emulators ready')) resolve();
-      // The CLI prefixes the functions' own output with `>`, and also logs every call.
-      if (line.startsWith('>') || /error|failed/i.test(line)) console.log(line);
+      if (PROBLEM_LINE_PATTERN.test(line) && !ROUTINE_LINE_PATTERN.test(line)) console.log(line);
     });
   });
 }

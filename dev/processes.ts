@@ -6,12 +6,14 @@ import { METADATA_ENVIRONMENT } from './addresses';
 
 export const ROOT_DIRECTORY = path.resolve(__dirname, '..');
 
-/** Turns off the version checks and the telemetry of the Firebase and Expo CLIs. */
+/** Turns off the version checks, downloads, network discovery and telemetry of the Firebase and Expo CLIs. */
 const OFFLINE_ENVIRONMENT = {
   NO_UPDATE_NOTIFIER: '1',
+  FIREBASE_REALTIME_URL: 'http://localhost:9',
   npm_config_offline: 'true',
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
 };
 
 const runningProcesses = new Set<ChildProcess>();

@@ -4,11 +4,15 @@ import { parseConfig, type Config } from '@/functions/src/runtime/config';
 import { createDependencies, type Dependencies } from '@/functions/src/runtime/dependencies';
 import { withIndexCheck } from '@/test/support/indexed-database';
 
-import { LOOPBACK_HOST, METADATA_ENVIRONMENT, PORTS } from '../addresses';
+import { getFunctionsUrl, LOOPBACK_HOST, METADATA_ENVIRONMENT, PORTS } from '../addresses';
+
+const host = process.env.DEV_HOST ?? LOOPBACK_HOST;
 
 export const DEV_CONFIG = parseConfig({
   smtpUrl: `smtp://${LOOPBACK_HOST}:${PORTS.smtp}`,
   mailFrom: 'reminders@chukta.example',
+  functionsUrl: getFunctionsUrl(host),
+  appUrl: `http://${host}:${PORTS.app}`,
   signingKey: 'development-only-signing-key-0123456789',
 });
 

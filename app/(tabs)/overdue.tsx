@@ -1,0 +1,65 @@
+import { formatMoney, OVERDUE_BUCKETS, type Invoice, type OverdueBucket } from '@chukta/core';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { OverdueList } from '@/components/overdue/OverdueList';
+import { ReminderSheet } from '@/components/reminders/ReminderSheet';
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { Screen } from '@/components/ui/Screen';
+import { SearchField } from '@/components/ui/SearchField';
+import { UnconvertedNote } from '@/components/ui/UnconvertedNote';
+import { useCompany } from '@/db/company-scope';
+import { useOverdueInvoices } from '@/db/overdue';
+import { useOverview } from '@/db/summary';
+import { useDebouncedValue } from '@/hooks/use-debounced-value';
+
+function selectBucket(bucket: OverdueBucket | null): void {
+  router.setParams({ bucket: bucket ?? undefined });
+}
+
+export default function OverdueRoute(): ReactNode {
+  const { t } = useTranslation();
+  const { baseCurrency } = useCompany().company;
+  const params = useLocalSearchParams<{ bucket?: string }>();
+  const bucket = OVERDUE_BUCKETS.find((name) => name === params.bucket) ?? null;
+  const [searchText, setSearchText] = useState('');
+  const [remindedInvoice, setRemindedInvoice] = useState<Invoice | null>(null);
+
+  const overdue = useOverview().data?.overdue;
+  const invoices = useOverdueInvoices(bucket, useDebouncedValue(searchText));
+  const bucketOptions = [
+    { value: null, label: t('overdue.allBuckets') },
+    ...OVERDUE_BUCKETS.map((value) => ({ value, label: t(`common.buckets.${value}`) })),
+  ];
+
+  function clearFilters(): void {
+    setSearchText('');
+    selectBucket(null);
+  }
+
+  return (
+    <Screen
+      title={t('overdue.title')}
+      subtitle={
+        overdue &&
+        t('overdue.subtitle', { amount: formatMoney(overdue.amount, baseCurrency), count: overdue.invoiceCount })
+      }
+      source={invoices}
+      toolbar={
+        <>
+          <UnconvertedNote amountsByCurrency={overdue?.unconverted ?? {}} />
+          <SearchField label={t('overdue.customerFilter')} value={searchText} onChangeText={setSearchText} />
+          <ChipGroup label={t('overdue.bucketFilter')} options={bucketOptions} value={bucket} onChange={selectBucket} />
+        </>
+      }
+    >
+      <OverdueList
+        invoices={invoices}
+        onRemind={setRemindedInvoice}
+        onClearFilters={bucket || searchText ? clearFilters : undefined}
+      />
+      {remindedInvoice && <ReminderSheet invoice={remindedInvoice} onClose={() => setRemindedInvoice(null)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,90 @@
+import { companyFieldsSchema, currencySchema, taxIdSchema } from '@chukta/core';
+import { randomUUID } from 'expo-crypto';
+import { getCalendars } from 'expo-localization';
+import { Redirect } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useSignOut } from '@/components/auth/use-sign-out';
+import { useCurrencyOptions } from '@/components/companies/use-currency-options';
+import { Card } from '@/components/ui/Card';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { SelectField } from '@/components/ui/SelectField';
+import { TextField } from '@/components/ui/TextField';
+import { TextLink } from '@/components/ui/TextLink';
+import { callOnline } from '@/db/commands';
+import { useActiveMembership } from '@/db/membership';
+import { useUserScope } from '@/db/user-scope';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+import { selectCompany } from '@/store/session';
+
+const schema = companyFieldsSchema.pick({ name: true }).extend({ taxId: taxIdSchema, baseCurrency: currencySchema });
+
+export default function NewCompanyRoute(): ReactNode {
+  const { t } = useTranslation();
+  const { server } = useUserScope();
+  const signOut = useSignOut();
+  const currencyOptions = useCurrencyOptions();
+  const membership = useActiveMembership().data;
+  const [requestId] = useState(randomUUID);
+  const [createdCompanyId, setCreatedCompanyId] = useState<string | null>(null);
+
+  const form = useSchemaForm({
+    schema,
+    defaultValues: { name: '', taxId: '', baseCurrency: 'INR' },
+    async onSubmit(fields) {
+      // Rupee books keep India's time, which is the default, wherever the device is.
+      const timezone = fields.baseCurrency === 'INR' ? undefined : (getCalendars()[0].timeZone ?? undefined);
+      const { companyId } = await callOnline(server, 'registerCompany', { ...fields, requestId, timezone });
+      selectCompany(companyId);
+      setCreatedCompanyId(companyId);
+    },
+  });
+  const {
+    field: { value: currency, onChange: setCurrency },
+  } = useController({ control: form.control, name: 'baseCurrency' });
+
+  // The next screen needs the new membership, which arrives by a listener and can trail the response.
+  if (membership?.companyId === createdCompanyId) return <Redirect href="/connect" />;
+
+  return (
+    <FormScreen
+      title={t('companies.createTitle')}
+      hasBackButton={Boolean(membership)}
+      actions={!membership && <TextLink label={t('settings.signOut')} onPress={signOut.start} />}
+      submitLabel={t('companies.createTitle')}
+      form={form}
+    >
+      <Card gap="lg">
+        <TextField
+          control={form.control}
+          name="name"
+          label={t('companies.name')}
+          hint={t('companies.createIntro')}
+          autoFocus
+          autoCapitalize="words"
+          autoComplete="organization"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('taxId')}
+        />
+        <TextField
+          control={form.control}
+          name="taxId"
+          label={t('companies.taxId')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          returnKeyType="done"
+        />
+        <SelectField
+          label={t('companies.baseCurrency')}
+          hint={t('companies.baseCurrencyHint')}
+          options={currencyOptions}
+          value={currency}
+          onChange={setCurrency}
+        />
+      </Card>
+    </FormScreen>
+  );
+}

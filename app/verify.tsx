@@ -1,0 +1,24 @@
+import { Redirect } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CodeForm } from '@/components/auth/CodeForm';
+import { navigateBack } from '@/components/ui/navigation';
+import { requestSignInCode, signInWithCode, usePendingSignIn } from '@/db/auth';
+import { useServices } from '@/services/services';
+
+export default function VerifyRoute(): ReactNode {
+  const { t } = useTranslation();
+  const services = useServices();
+  const { identifier } = usePendingSignIn();
+  if (!identifier) return <Redirect href="/sign-in" />;
+
+  return (
+    <CodeForm
+      identifier={identifier}
+      onSubmit={(code) => signInWithCode(services, identifier, code)}
+      onResend={() => requestSignInCode(services, identifier)}
+      changeLink={{ label: t('auth.changeEmail'), onPress: navigateBack }}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { WelcomeHero } from '@/components/auth/WelcomeHero';
+import { Button } from '@/components/ui/Button';
+import { Logo } from '@/components/ui/Logo';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/theme';
+import { createStyles } from '@/hooks/use-theme';
+
+export default function WelcomeRoute(): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <SafeAreaView style={styles.screen}>
+      <ScrollBody>
+        <Row gap="md">
+          <Logo />
+          <Text variant="title">{t('common.appName')}</Text>
+        </Row>
+        <WelcomeHero />
+        <Column gap="sm" style={styles.pitch}>
+          <Text variant="display" role="heading">
+            {t('welcome.headline')}
+          </Text>
+          <Text color="textSecondary">{t('welcome.pitch')}</Text>
+        </Column>
+        <Column gap="sm">
+          <Button label={t('auth.signUp.action')} onPress={() => router.push('/sign-up')} />
+          <Button variant="soft" label={t('auth.signIn.action')} onPress={() => router.push('/sign-in')} />
+        </Column>
+      </ScrollBody>
+    </SafeAreaView>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.surface },
+  pitch: { marginVertical: SPACING.sm },
+}));

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+
+import { HeroCard } from '@/components/ui/HeroCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { RAISED_SHADOW } from '@/constants/colors';
+import { RADIUS, SPACING } from '@/constants/theme';
+import { createStyles } from '@/hooks/use-theme';
+
+const STEPS = [
+  { name: 'overdue', icon: 'clock', tone: 'warning', alignSelf: 'flex-start' },
+  { name: 'reminded', icon: 'send', tone: 'info', alignSelf: 'center' },
+  { name: 'received', icon: 'check', tone: 'primary', alignSelf: 'flex-end' },
+] as const;
+
+/** An illustration of one invoice's way from overdue to paid. */
+export function WelcomeHero(): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <HeroCard aria-hidden style={styles.hero}>
+      {STEPS.map(({ name, icon, tone, alignSelf }, index) => (
+        <Animated.View key={name} entering={FadeInDown.delay(index * 150)} style={[styles.step, { alignSelf }]}>
+          <ListRow icon={icon} tone={tone} title={t(`welcome.${name}Title`)} subtitle={t(`welcome.${name}Detail`)} />
+        </Animated.View>
+      ))}
+    </HeroCard>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  hero: { flexGrow: 1, justifyContent: 'center', gap: SPACING.lg, padding: 20, borderRadius: RADIUS.sheet },
+  step: { width: '88%', borderRadius: RADIUS.card, backgroundColor: colors.surface, boxShadow: RAISED_SHADOW },
+}));

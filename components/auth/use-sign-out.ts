@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { useUserScope } from '@/db/user-scope';
+import { useAction, type Action } from '@/hooks/use-action';
+import { useServices } from '@/services/services';
+import { requestConfirmation } from '@/store/confirmation';
+import { usePreferences } from '@/store/preferences';
+import { hideToast } from '@/store/toast';
+
+/** Returns a function that ends the session and removes the user's data from the device, without asking. */
+export function useEndSession(): () => Promise<void> {
+  const { authenticator } = useServices();
+  const { clearDeviceData } = useUserScope();
+
+  return async () => {
+    await clearDeviceData();
+    hideToast();
+    usePreferences.setState({ isAppLockEnabled: false });
+    if (router.canDismiss()) router.dismissAll();
+    await authenticator.signOut();
+  };
+}
+
+export function useSignOut(): Action {
+  const { t } = useTranslation();
+  const { outbox } = useUserScope();
+  const endSession = useEndSession();
+
+  return useAction(async () => {
+    const { length: count } = await outbox.loadItems();
+    const isConfirmed = await requestConfirmation({
+      title: t('settings.signOutTitle'),
+      message: count > 0 ? t('settings.signOutUnsent', { count }) : t('settings.signOutMessage'),
+      confirmLabel: t('settings.signOut'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await endSession();
+  });
+}

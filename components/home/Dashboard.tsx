@@ -1,0 +1,76 @@
+import { formatMoney } from '@chukta/core';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { RowCard } from '@/components/ui/Card';
+import { SkeletonBlock } from '@/components/ui/Skeleton';
+import { Row } from '@/components/ui/Stack';
+import { StatCard } from '@/components/ui/StatCard';
+import { StatusView } from '@/components/ui/StatusView';
+import { useCompany } from '@/db/company-scope';
+import type { CompanyOverview } from '@/db/summary';
+
+import { OverdueCard } from './OverdueCard';
+import { ProjectionCard } from './ProjectionCard';
+import { ReceivableCard } from './ReceivableCard';
+
+export function Dashboard({ overview }: { overview: CompanyOverview }): ReactNode {
+  const { t } = useTranslation();
+  const { baseCurrency } = useCompany().company;
+  const hasCustomers = overview.totals.customerCount > 0;
+
+  return (
+    <>
+      <ReceivableCard overview={overview} />
+      {hasCustomers && <OverdueCard overview={overview} />}
+      <Row gap="md" align="stretch" canWrap>
+        <StatCard
+          icon="arrow-down-left"
+          label={t('home.collectedThisMonth')}
+          value={formatMoney(overview.collectedThisMonth, baseCurrency)}
+        />
+        <StatCard
+          icon="calendar"
+          label={t('home.averageDaysToPay')}
+          value={t('common.days', { count: Math.round(overview.avgDaysToPay ?? 0) })}
+        />
+      </Row>
+      {hasCustomers ? <ProjectionCard projectedByDate={overview.totals.projectedByDate} /> : <FirstStepCard />}
+    </>
+  );
+}
+
+function FirstStepCard(): ReactNode {
+  const { t } = useTranslation();
+  const { canAdminister, canCollect } = useCompany();
+  return (
+    <RowCard>
+      <StatusView
+        icon="link"
+        title={t('home.emptyTitle')}
+        message={t(canCollect ? 'home.emptyMessage' : 'home.emptyViewerMessage')}
+      >
+        {canAdminister && <Button label={t('home.connect')} onPress={() => router.push('/connect')} />}
+        {canCollect && (
+          <Button variant="soft" label={t('home.addCustomer')} onPress={() => router.push('/customers/new')} />
+        )}
+      </StatusView>
+    </RowCard>
+  );
+}
+
+export function DashboardSkeleton(): ReactNode {
+  return (
+    <>
+      <SkeletonBlock height={114} />
+      <SkeletonBlock height={140} />
+      <Row justify="space-between">
+        <SkeletonBlock width="48%" height={80} />
+        <SkeletonBlock width="48%" height={80} />
+      </Row>
+      <SkeletonBlock height={212} />
+    </>
+  );
+}

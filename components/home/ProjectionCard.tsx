@@ -1,0 +1,54 @@
+import { formatCalendarDate, formatCompactMoney, getProjectedWeeks, type Sums } from '@chukta/core';
+import { sumBy } from 'es-toolkit';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BarChart } from '@/components/charts/BarChart';
+import { Card } from '@/components/ui/Card';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { useCompany } from '@/db/company-scope';
+
+export function ProjectionCard({ projectedByDate }: { projectedByDate: Sums }): ReactNode {
+  const { t } = useTranslation();
+  const { company, today } = useCompany();
+  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+
+  const formatAmount = (amount: number): string => formatCompactMoney(amount, company.baseCurrency);
+  const bars = getProjectedWeeks(projectedByDate, today).map(({ startDate, amount, lateAmount }) => ({
+    label: formatCalendarDate(startDate, 'd MMM'),
+    value: amount,
+    lighterValue: lateAmount,
+  }));
+  const totalText = t('home.projectedTotal', { amount: formatAmount(sumBy(bars, ({ value }) => value)) });
+  const lateAmount = sumBy(bars, ({ lighterValue }) => lighterValue);
+  const selectedBar = selectedIndex === null ? undefined : bars[selectedIndex];
+
+  return (
+    <Card gap="sm">
+      <Column>
+        <SectionHeading title={t('home.projectedInflow')} />
+        <Text variant="secondary" color="textSecondary">
+          {selectedBar
+            ? t('home.projectedWeek', { amount: formatAmount(selectedBar.value), date: selectedBar.label })
+            : totalText}
+        </Text>
+      </Column>
+      {bars.some(({ value }) => value > 0) && (
+        <BarChart
+          summary={totalText}
+          bars={bars}
+          formatTick={formatAmount}
+          selectedIndex={selectedIndex}
+          onSelect={setSelectedIndex}
+        />
+      )}
+      {lateAmount > 0 && (
+        <Text variant="caption" color="textSecondary">
+          {t('home.projectedLate', { amount: formatAmount(lateAmount) })}
+        </Text>
+      )}
+    </Card>
+  );
+}

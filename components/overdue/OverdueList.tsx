@@ -1,0 +1,49 @@
+import type { Invoice } from '@chukta/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { PagedList } from '@/components/ui/PagedList';
+import { StatusView } from '@/components/ui/StatusView';
+import type { OverdueInvoices } from '@/db/overdue';
+import { useReminderStateLookup } from '@/db/reminder';
+
+import { OverdueRow } from './OverdueRow';
+
+interface OverdueListProps {
+  invoices: OverdueInvoices;
+  onRemind: (invoice: Invoice) => void;
+  /** Absent while no filter is set. */
+  onClearFilters?: () => void;
+}
+
+export function OverdueList({ invoices, onRemind, onClearFilters }: OverdueListProps): ReactNode {
+  const { t } = useTranslation();
+  const getReminderState = useReminderStateLookup();
+
+  return (
+    <PagedList
+      source={invoices}
+      errorTitle={t('overdue.loadFailed')}
+      header={invoices.isSearchTruncated && <Notice message={t('overdue.searchTruncated')} />}
+      renderRow={(invoice) => (
+        <OverdueRow invoice={invoice} reminderState={getReminderState(invoice)} onRemind={() => onRemind(invoice)} />
+      )}
+      emptyView={
+        onClearFilters ? (
+          <StatusView
+            icon="search"
+            tone="neutral"
+            title={t('overdue.noMatchTitle')}
+            message={t('overdue.noMatchMessage')}
+          >
+            <Button variant="soft" label={t('overdue.clearFilters')} onPress={onClearFilters} />
+          </StatusView>
+        ) : (
+          <StatusView icon="check" title={t('overdue.emptyTitle')} message={t('overdue.emptyMessage')} />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import { getDateInTimeZone, type Invoice } from '@chukta/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Touchable } from '@/components/ui/Touchable';
+import { useCompany } from '@/db/company-scope';
+import type { ReminderState } from '@/db/reminder';
+
+import { ReminderBadge } from './ReminderBadge';
+
+const STATUS_TEXT_KEYS = {
+  Queued: 'reminders.status.Queued',
+  Sent: 'reminders.sentToday',
+  Delivered: 'reminders.status.Delivered',
+  Failed: 'reminders.failedRetry',
+} as const;
+
+interface RemindControlProps {
+  invoice: Invoice;
+  state: ReminderState | undefined;
+  onPress: () => void;
+}
+
+/** The Remind button of a row. It shows the latest reminder's status while that is open, failed or from today. */
+export function RemindControl({ invoice, state, onPress }: RemindControlProps): ReactNode {
+  const { t } = useTranslation();
+  const { settings, today } = useCompany();
+  const actionLabel = t('reminders.remindLabel', { customer: invoice.customerName, number: invoice.number });
+
+  const isSent = state?.status === 'Sent' || state?.status === 'Delivered';
+  if (
+    !state ||
+    state.status === 'Skipped' ||
+    (isSent && getDateInTimeZone(state.createdAt, settings.timezone) < today)
+  ) {
+    return (
+      <Button
+        isCompact
+        variant="soft"
+        icon="send"
+        label={t('reminders.remind')}
+        accessibilityLabel={actionLabel}
+        onPress={onPress}
+      />
+    );
+  }
+
+  const statusText = t(STATUS_TEXT_KEYS[state.status]);
+  return (
+    <Touchable label={`${statusText}. ${actionLabel}`} onPress={onPress}>
+      <ReminderBadge status={state.status} label={statusText} />
+    </Touchable>
+  );
+}

@@ -1,0 +1,22 @@
+import { useEffect, type ReactNode } from 'react';
+
+import { useMembershipEviction, usePrefetch, useRefreshOnChange } from '@/db/cache-maintenance';
+import { useActiveMembership } from '@/db/membership';
+import { useUserScope } from '@/db/user-scope';
+
+/** Renders nothing. It runs, once for the whole app, the work that no single screen owns. */
+export function BackgroundWork(): ReactNode {
+  const { startBackgroundWork } = useUserScope();
+  const companyId = useActiveMembership().data?.companyId;
+
+  useEffect(() => startBackgroundWork(), [startBackgroundWork]);
+  useMembershipEviction();
+
+  return companyId ? <CompanyWork key={companyId} companyId={companyId} /> : null;
+}
+
+function CompanyWork({ companyId }: { companyId: string }): null {
+  useRefreshOnChange(companyId);
+  usePrefetch(companyId);
+  return null;
+}

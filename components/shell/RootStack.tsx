@@ -1,0 +1,36 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { Stack } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+
+import { useSession } from '@/store/session';
+
+import { CompanyGuard, UserGuard } from './RouteGuards';
+
+const SIGNED_OUT_ROUTES = ['welcome', 'sign-up', 'sign-in', 'verify'];
+const UNGUARDED_ROUTES = [...SIGNED_OUT_ROUTES, '+not-found'];
+const ROUTES_WITHOUT_COMPANY = ['companies/new'];
+
+/** Every route needs a user and a company unless it is listed above. Sheets open inside those providers. */
+function guardRoute({ route, children }: { route: { name: string }; children: ReactNode }): ReactElement {
+  const screen = <BottomSheetModalProvider>{children}</BottomSheetModalProvider>;
+  if (UNGUARDED_ROUTES.includes(route.name)) return screen;
+  return (
+    <UserGuard>
+      {ROUTES_WITHOUT_COMPANY.includes(route.name) ? screen : <CompanyGuard>{screen}</CompanyGuard>}
+    </UserGuard>
+  );
+}
+
+export function RootStack(): ReactNode {
+  const isSignedOut = useSession((session) => session.userId === null);
+  return (
+    <Stack screenOptions={{ headerShown: false }} screenLayout={guardRoute}>
+      <Stack.Screen name="(tabs)" />
+      <Stack.Protected guard={isSignedOut}>
+        {SIGNED_OUT_ROUTES.map((name) => (
+          <Stack.Screen key={name} name={name} />
+        ))}
+      </Stack.Protected>
+    </Stack>
+  );
+}

@@ -1,0 +1,66 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { layoutStyles } from '@/components/ui/ScrollBody';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { RADIUS, SPACING } from '@/constants/theme';
+import { createStyles } from '@/hooks/use-theme';
+
+const TABS = [
+  { name: 'index', icon: 'home' },
+  { name: 'overdue', icon: 'clock' },
+] as const;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+
+  return (
+    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <Row role="tablist" style={layoutStyles.contentColumn}>
+        {TABS.map(({ name, icon }) => {
+          const isSelected = state.routes[state.index]?.name === name;
+          const color = isSelected ? 'primary' : 'textSecondary';
+          const label = t(`shell.tabs.${name}`);
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-selected={isSelected}
+              label={label}
+              onPress={() => navigation.navigate(name)}
+              style={styles.tab}
+            >
+              <View style={[styles.iconPill, isSelected && styles.selectedIconPill]}>
+                <Icon name={icon} size={22} color={color} />
+              </View>
+              <Text
+                variant="caption"
+                weight={isSelected ? 'semibold' : 'medium'}
+                color={color}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.1}
+                style={styles.label}
+              >
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  bar: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: SPACING.sm },
+  iconPill: { overflow: 'hidden', paddingHorizontal: SPACING.lg, paddingVertical: 3, borderRadius: RADIUS.pill },
+  selectedIconPill: { backgroundColor: colors.primarySoft },
+  label: { fontSize: 11 },
+}));

@@ -1,0 +1,36 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import Feather from '@expo/vector-icons/Feather';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { useServices } from '@/services/services';
+import { usePreferences } from '@/store/preferences';
+import { setSessionUser, useSession } from '@/store/session';
+
+const FONT_SOURCES = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold, ...Feather.font };
+
+/** Loads the fonts and the stored session, and starts the app-wide listeners. Returns true once screens can render. */
+export function useStartup(): boolean {
+  const { authenticator, watchConnection } = useServices();
+  const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
+  const [isRestored, setIsRestored] = useState(false);
+
+  useEffect(() => {
+    void Promise.allSettled([useSession.persist.rehydrate(), usePreferences.persist.rehydrate()]).then(() =>
+      setIsRestored(true),
+    );
+  }, []);
+  useEffect(() => (isRestored ? authenticator.watchUserId(setSessionUser) : undefined), [authenticator, isRestored]);
+  useEffect(() => watchConnection((isOnline) => onlineManager.setOnline(isOnline)), [watchConnection]);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+    return () => subscription.remove();
+  }, []);
+
+  return isRestored && (areFontsLoaded || fontError !== null);
+}

@@ -1,0 +1,55 @@
+import { DomainError } from '@chukta/core';
+import { screen } from '@testing-library/react-native';
+
+import type { FakeBackend } from '../fakes/app-backend';
+import { createBackend, enterText, pressControl, renderApp } from '../support/render-app';
+
+let backend: FakeBackend;
+
+beforeEach(async () => {
+  backend = createBackend();
+  await backend.setUser(null);
+  await renderApp(backend);
+  await pressControl('Sign in');
+});
+
+async function submitEmail(email = 'owner@example.com') {
+  await enterText('E-mail address', email);
+  await pressControl('Send code');
+}
+
+it('refuses a malformed address under the field', async () => {
+  await submitEmail('owner@');
+
+  expect(await screen.findByText('Enter an e-mail address like name@example.com.')).toBeOnTheScreen();
+});
+
+it('keeps the address when the server is unreachable', async () => {
+  backend.handlers.requestCode = () => Promise.reject(new DomainError('unavailable', 'timeout'));
+
+  await submitEmail();
+
+  expect(await screen.findByText(/couldn’t reach Chukta/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('owner@example.com')).toBeOnTheScreen();
+});
+
+it('says how many tries a wrong code leaves', async () => {
+  backend.handlers.verifyCode = () => Promise.reject(new DomainError('code-incorrect', 'incorrect', { count: 4 }));
+  await submitEmail();
+
+  await enterText('One-time code', '482917');
+
+  expect(await screen.findByText('That code isn’t right. 4 tries left.')).toBeOnTheScreen();
+});
+
+it.each([
+  ['a member', 'user', 'Total receivable'],
+  ['a new user', 'newcomer', 'Company name'],
+])('takes %s to the right first screen', async (_description, token, expectedText) => {
+  backend.handlers.verifyCode = () => ({ token });
+  await submitEmail();
+
+  await enterText('One-time code', '482917');
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
