@@ -10,6 +10,8 @@ export interface CompanyScope {
   role: Role;
   /** Whether the user may send reminders and edit customers, manual records and matches. */
   canCollect: boolean;
+  /** Whether Remind shows: with `canCollect`, and in the demo, where its sheet is a preview. */
+  canRemind: boolean;
   /** Whether the user may change the company's set-up. */
   canAdminister: boolean;
   /** The date in the company's time zone. It changes at midnight there. */

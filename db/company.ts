@@ -16,6 +16,7 @@ import { useClock } from '@/hooks/use-clock';
 import { useCompany, type CompanyScope } from './company-scope';
 import { useLiveDocument } from './live-reads';
 import { combineLoadables, type Loadable } from './loadable';
+import { useUserScope } from './user-scope';
 
 export function useCompanyDocument(companyId: string): Loadable<Company | null> {
   return useLiveDocument(getCompanyPath(companyId));
@@ -33,6 +34,7 @@ export function useCompanyDate(companyId: string): CalendarDate {
 }
 
 export function useCompanyScope({ companyId, role }: Membership): Loadable<CompanyScope> {
+  const { isDemo } = useUserScope();
   const documents = combineLoadables({
     company: useCompanyDocument(companyId),
     settings: useLiveDocument(getSingletonPath(companyId, 'settings')),
@@ -44,9 +46,10 @@ export function useCompanyScope({ companyId, role }: Membership): Loadable<Compa
     if (!company || !settings) return undefined;
     const permissions = {
       canCollect: hasPermission(role, 'collect'),
+      canRemind: isDemo || hasPermission(role, 'collect'),
       canAdminister: hasPermission(role, 'administer'),
     };
     return { companyId, company, settings, role, today, ...permissions };
-  }, [companyId, company, settings, role, today]);
+  }, [companyId, company, settings, role, today, isDemo]);
   return { ...documents, data };
 }

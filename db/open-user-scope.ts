@@ -33,6 +33,7 @@ export async function openUserScope({ dataSource, server, keystore }: Services, 
 
   return {
     userId,
+    isDemo: false,
     dataSource,
     server,
     queryClient,

@@ -9,6 +9,8 @@ import type { Outbox } from './outbox/outbox';
 /** One signed-in user's view of the data. Nothing in it is shared with another user of the device. */
 export interface UserScope {
   userId: string;
+  /** True in the bundled read-only workspace, which has no network and no storage. */
+  isDemo: boolean;
   dataSource: DataSource;
   server: Server;
   queryClient: QueryClient;

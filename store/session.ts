@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
+import { useDemo } from './demo';
+
 interface Session {
   /** A copy of Firebase Auth's user, which a cold start can read without waiting for a request. */
   userId: string | null;
@@ -18,7 +20,9 @@ export const useSession = create<Session>()(
 );
 
 export function setSessionUser(userId: string | null): void {
-  if (userId !== useSession.getState().userId) useSession.setState({ userId, activeCompanyId: null });
+  if (userId === useSession.getState().userId) return;
+  useSession.setState({ userId, activeCompanyId: null });
+  useDemo.setState({ isOpen: false });
 }
 
 export function selectCompany(companyId: string): void {
