@@ -32,6 +32,8 @@ const config: ExpoConfig = {
     'expo-router',
     'expo-font',
     'expo-localization',
+    '@react-native-community/datetimepicker',
+    ['expo-contacts', { contactsPermission: 'Chukta reads only the contact that you pick for a customer.' }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: BRAND_COLOR }],
     [
       'expo-local-authentication',

@@ -23,7 +23,7 @@ export async function startBackend(host: string): Promise<void> {
   for (const [name, port] of Object.entries(PORTS)) await requireFreePort(name, host, port);
 
   await Promise.all([startFakes(), watchFunctions(), writeLocalConfig(host)]);
-  await startEmulators();
+  await startEmulators(host);
 }
 
 async function watchFunctions(): Promise<void> {
@@ -44,7 +44,7 @@ function writeLocalConfig(host: string): Promise<void> {
   return writeFile(path.join(ROOT_DIRECTORY, LOCAL_CONFIG_FILE), JSON.stringify(config));
 }
 
-function startEmulators(): Promise<void> {
+function startEmulators(host: string): Promise<void> {
   const args = [
     'emulators:start',
     '--only',

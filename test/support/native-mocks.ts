@@ -13,6 +13,14 @@ jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-na
 jest.mock('react-native-keychain', () => jest.requireActual('../fakes/keychain'));
 jest.mock('expo-crypto', () => jest.requireActual('../fakes/expo-crypto'));
 
+// These throw on import without their native modules.
+jest.mock('expo-contacts', () => ({ Contact: { presentPicker: jest.fn() }, requestPermissionsAsync: jest.fn() }));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
 // expo-router's testing library installs this mock, with which a bottom sheet never opens.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
 
