@@ -1,17 +1,46 @@
-import { createContact, createCustomerRecordsQuery, type Contact } from '@chukta/core';
+import {
+  addContacts,
+  createCustomerRecordsQuery,
+  electPrimaryContacts,
+  markContactRemoved,
+  upsertContact,
+  type Contact,
+} from '@chukta/core';
+import { identity, isEqual } from 'es-toolkit';
 
-import { useOutboxCommands } from './commands';
 import { useCompany } from './company-scope';
 import { mapLoadable, type Loadable } from './loadable';
+import { useCustomerRecords, useWaitingCommands, type WaitingCommand, type WithPending } from './pending';
 import { useDocuments } from './reads';
 
-/** Returns the customer's contacts, with those that still wait in the outbox. */
-export function useContacts(customerId: string): Loadable<Contact[]> {
-  const stored = useDocuments(createCustomerRecordsQuery(useCompany().companyId, 'contacts', customerId));
-  const pendingContacts = useOutboxCommands('saveCustomer')
-    .filter(({ request, failure }) => request.customerId === customerId && !failure)
-    .flatMap(({ request }) => request.newContacts ?? [])
-    .map((address) => createContact({ ...address, id: address.value, customerId, source: 'Manual' }));
+/** A new contact's address serves as its ID until the server has given it one. */
+function applyCommand(contacts: Contact[], { name, request }: WaitingCommand): Contact[] {
+  switch (name) {
+    case 'saveCustomer':
+      return addContacts(contacts, request, identity);
+    case 'saveContact':
+      return upsertContact(contacts, request, identity);
+    case 'removeContact':
+      return markContactRemoved(contacts, request.value);
+    default:
+      return contacts;
+  }
+}
 
-  return mapLoadable(stored, (contacts) => [...contacts.filter(({ isRemoved }) => !isRemoved), ...pendingContacts]);
+/** Returns the customer's contacts, with the edits that still wait in the outbox. */
+export function useContacts(customerId: string): Loadable<WithPending<Contact>[]> {
+  const query = createCustomerRecordsQuery(useCompany().companyId, 'contacts', customerId);
+  const stored = useCustomerRecords(customerId, useDocuments(query));
+  const commands = useWaitingCommands().filter(
+    ({ request }) => 'customerId' in request && request.customerId === customerId,
+  );
+
+  return mapLoadable(stored, (contacts) =>
+    electPrimaryContacts(commands.reduce(applyCommand, contacts))
+      .filter(({ isRemoved }) => !isRemoved)
+      .map((contact) => ({
+        ...contact,
+        isPending: commands.length > 0 && !contacts.some((storedContact) => isEqual(storedContact, contact)),
+      })),
+  );
 }

@@ -1,11 +1,105 @@
-import { getCollectionPath, getDocumentPath, getSearchTerm, MAX_IN_VALUE_COUNT, type Customer } from '@chukta/core';
+import {
+  createCustomerListQuery,
+  createManualCustomer,
+  getCollectionPath,
+  getDocumentPath,
+  getSearchTerm,
+  isCustomerListed,
+  MAX_IN_VALUE_COUNT,
+  normalizeName,
+  reconcileAccount,
+  type AccountContext,
+  type CallableRequest,
+  type Customer,
+  type CustomerListOptions,
+  type CustomerScore,
+} from '@chukta/core';
 
 import { useCompany } from './company-scope';
-import type { Loadable } from './loadable';
-import { useDocument, useDocuments } from './reads';
+import type { Loadable, PagedLoadable } from './loadable';
+import {
+  markPending,
+  overlayList,
+  upsertPending,
+  useAccountContext,
+  useRecord,
+  useWaitingCommands,
+  type WaitingCommand,
+  type WithPending,
+} from './pending';
+import { useDocument, useDocuments, usePagedDocuments } from './reads';
 
-export function useCustomer(customerId: string): Loadable<Customer | null> {
-  return useDocument(getDocumentPath(useCompany().companyId, 'customers', customerId));
+const DEFAULT_LIST_OPTIONS: CustomerListOptions = { filter: null, sort: 'balance', searchText: '' };
+
+function previewCustomer(
+  { customerId, name, newContacts = [] }: CallableRequest<'saveCustomer'>,
+  customers: Customer[],
+  context: AccountContext,
+): Customer {
+  const records = { contacts: [], invoices: [], payments: [], allocations: [] };
+  const customer =
+    customers.find(({ id }) => id === customerId) ??
+    reconcileAccount({ ...records, customer: createManualCustomer(customerId, name) }, context).customer;
+  return {
+    ...customer,
+    name,
+    normalizedName: normalizeName(name),
+    hasContact: customer.hasContact || newContacts.length > 0,
+  };
+}
+
+function applyCommand(customers: Customer[], { name, request }: WaitingCommand, context: AccountContext): Customer[] {
+  switch (name) {
+    case 'saveCustomer':
+      return upsertPending(customers, previewCustomer(request, customers, context), request.isEdit);
+    case 'removeCustomer':
+      return customers.filter(({ id }) => id !== request.customerId);
+    case 'setAutomationPaused':
+      return markPending(customers, request.customerId, { automationPaused: request.automationPaused });
+    case 'saveContact':
+      return markPending(customers, request.customerId, { hasContact: true });
+    case 'removeContact':
+    case 'saveInvoice':
+    case 'voidInvoice':
+    case 'savePayment':
+    case 'removePayment':
+      return markPending(customers, request.customerId);
+    default:
+      return customers;
+  }
+}
+
+function useCustomerEdits(): (customers: Customer[]) => Customer[] {
+  const commands = useWaitingCommands();
+  const context = useAccountContext();
+  return (customers) => commands.reduce((result, command) => applyCommand(result, command, context), customers);
+}
+
+export function useCustomer(customerId: string): Loadable<WithPending<Customer> | null> {
+  return useRecord('customers', customerId, useCustomerEdits());
+}
+
+export function useCustomerScore(customerId: string): Loadable<CustomerScore | null> {
+  return useDocument(getDocumentPath(useCompany().companyId, 'customerScores', customerId));
+}
+
+export function useCustomerList(options: CustomerListOptions): PagedLoadable<WithPending<Customer>> {
+  const { companyId, today } = useCompany();
+  const applyEdits = useCustomerEdits();
+  const query = createCustomerListQuery(companyId, options, today);
+  const filtered = usePagedDocuments(query, {
+    cacheKey: { ...options, searchText: getSearchTerm(options.searchText) ?? '' },
+  });
+  const { data, updatedAt } = usePagedDocuments(createCustomerListQuery(companyId, DEFAULT_LIST_OPTIONS, today), {
+    cacheKey: DEFAULT_LIST_OPTIONS,
+    isEnabled: false,
+  });
+
+  // Offline, options that were never cached run over the cached pages of the whole list.
+  const stored = filtered.hasFailed && !filtered.data ? { ...filtered, data, updatedAt } : filtered;
+  return overlayList(stored, query, (customers) =>
+    applyEdits(customers).filter((customer) => isCustomerListed(customer, options, today)),
+  );
 }
 
 /** Returns the matching customers that owe the most, as many as one `in` filter takes. Blank text reads nothing. */

@@ -1,9 +1,13 @@
 import type { Account } from '../accounts/account';
-import type { AccountChange, AccountEdit } from '../accounts/account-changes';
+import type { AccountEdit } from '../accounts/account-changes';
 import type { ParsedRequest } from '../api';
-import { createContact } from '../entities/contact';
 import type { CustomerInput } from '../entities/customer';
-import { DomainError } from '../errors';
+import { assertManualCustomer, requireAccount } from './account-guards';
+import { addContacts, assertContactLimit, planContactList } from './edit-contacts';
+
+export function createManualCustomer(id: string, name: string): CustomerInput {
+  return { id, name, externalRef: null, source: 'Manual', origin: 'Entry', closingBalance: null };
+}
 
 export function planSaveCustomer(
   request: ParsedRequest<'saveCustomer'>,
@@ -11,23 +15,26 @@ export function planSaveCustomer(
   createContactId: () => string,
 ): AccountEdit {
   const { customerId, name } = request;
-  if (account?.customer.source === 'Sync' && name !== account.customer.name) {
-    throw new DomainError('customer-synced', `customer ${customerId} has source Sync, so the books own its name`);
-  }
+  if (request.isEdit) requireAccount(account, customerId);
+  if (account && name !== account.customer.name) assertManualCustomer(account);
 
-  const newCustomer = {
-    id: customerId,
-    externalRef: null,
-    source: 'Manual',
-    origin: 'Entry',
-    closingBalance: null,
-  } as const;
-  const record: CustomerInput = { ...(account?.customer ?? newCustomer), name };
-  const contactChanges = request.newContacts
-    .filter(({ value }) => !account?.contacts.some((contact) => contact.value === value && !contact.isRemoved))
-    .map((address): AccountChange => {
-      const id = createContactId();
-      return { collection: 'contacts', id, record: createContact({ ...address, id, customerId, source: 'Manual' }) };
-    });
-  return { changes: [{ collection: 'customers', id: customerId, record }, ...contactChanges], shouldMatch: false };
+  const record = account ? { ...account.customer, name } : createManualCustomer(customerId, name);
+  const contacts = addContacts(account?.contacts ?? [], request, createContactId);
+  if (request.newContacts.length > 0) assertContactLimit(contacts);
+  return {
+    changes: [{ collection: 'customers', id: customerId, record }, ...planContactList(contacts).changes],
+    shouldMatch: false,
+  };
+}
+
+export function planRemoveCustomer({ customerId }: { customerId: string }, account: Account | null): AccountEdit {
+  if (account) assertManualCustomer(account);
+  return { changes: [{ collection: 'customers', id: customerId, record: null }], shouldMatch: false };
+}
+
+export function planAutomationPause(
+  { automationPaused }: { automationPaused: boolean },
+  account: Account,
+): AccountEdit {
+  return { account: { ...account, customer: { ...account.customer, automationPaused } }, shouldMatch: false };
 }

@@ -1,9 +1,32 @@
-import { planSaveCustomer } from '@chukta/core';
+import {
+  planAutomationPause,
+  planRemoveContact,
+  planRemoveCustomer,
+  planSaveContact,
+  planSaveCustomer,
+} from '@chukta/core';
 
 import { applyAccountCommand } from '../accounts/apply-account-command';
 import { defineCompanyCallable } from '../runtime/callable';
 import { createRandomId } from '../runtime/hashing';
+import { editAccount } from './edit-account';
 
 export const saveCustomer = defineCompanyCallable('saveCustomer', 'collect', (request, context) =>
   applyAccountCommand(context, request, (account) => planSaveCustomer(request, account, createRandomId)),
+);
+
+export const removeCustomer = defineCompanyCallable('removeCustomer', 'collect', (request, context) =>
+  applyAccountCommand(context, request, (account) => planRemoveCustomer(request, account)),
+);
+
+export const setAutomationPaused = defineCompanyCallable('setAutomationPaused', 'collect', (request, context) =>
+  editAccount(context, request, planAutomationPause),
+);
+
+export const saveContact = defineCompanyCallable('saveContact', 'collect', (request, context) =>
+  editAccount(context, request, (fields, account) => planSaveContact(fields, account, createRandomId)),
+);
+
+export const removeContact = defineCompanyCallable('removeContact', 'collect', (request, context) =>
+  editAccount(context, request, planRemoveContact),
 );
