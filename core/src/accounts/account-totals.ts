@@ -2,8 +2,9 @@ import { getMonth } from '../dates/calendar-date';
 import type { CustomerScore } from '../entities/customer-score';
 import type { Invoice } from '../entities/invoice';
 import type { Payment } from '../entities/payment';
-import type { Totals } from '../entities/summary';
+import type { Sums, Totals } from '../entities/summary';
 import { prorateAmount } from '../money/amounts';
+import { sumValues } from './overview';
 import type { PaidInvoice } from './payment-history';
 import { projectInvoice } from './projection';
 import { getDaysToPay } from './score';
@@ -34,19 +35,32 @@ export function computeAccountTotals({ invoices, payments, history, score }: Set
     addToSums(totals.daysToPayByMonth, getMonth(invoice.paidDate), getDaysToPay(invoice));
     addToSums(totals.paidCountByMonth, getMonth(invoice.paidDate), 1);
   }
+  if (score.grade) {
+    addToSums(totals.customerCountByGrade, score.grade, 1);
+    addToSums(totals.balanceByGrade, score.grade, sumValues(totals.balanceByDueDate));
+  }
   return totals;
 }
 
-function addInvoiceTurnover(totals: Totals, { kind, date, amountBase, isVoid }: Invoice): void {
-  if (isVoid || amountBase === null) return;
-  if (kind === 'Sale') addToSums(totals.salesByMonth, getMonth(date), amountBase);
-  if (kind === 'Reversal') addToSums(totals.collectedByMonth, getMonth(date), -amountBase);
+function addInvoiceTurnover(totals: Totals, invoice: Invoice): void {
+  if (invoice.isVoid) return;
+  if (invoice.kind === 'Sale') addTurnover(totals.salesByMonth, totals.unconvertedSales, invoice, 1);
+  if (invoice.kind === 'Reversal') addTurnover(totals.collectedByMonth, totals.unconvertedCollections, invoice, -1);
 }
 
-function addPaymentTurnover(totals: Totals, { kind, date, amountBase }: Payment): void {
-  if (amountBase === null) return;
-  if (kind === 'Receipt') addToSums(totals.collectedByMonth, getMonth(date), amountBase);
-  if (kind === 'CreditNote') addToSums(totals.salesByMonth, getMonth(date), -amountBase);
+function addPaymentTurnover(totals: Totals, payment: Payment): void {
+  if (payment.kind === 'Receipt') addTurnover(totals.collectedByMonth, totals.unconvertedCollections, payment, 1);
+  if (payment.kind === 'CreditNote') addTurnover(totals.salesByMonth, totals.unconvertedSales, payment, -1);
+}
+
+function addTurnover(
+  sumsByMonth: Sums,
+  unconvertedSums: Record<string, Sums>,
+  { date, amount, amountBase, currency }: Invoice | Payment,
+  sign: 1 | -1,
+): void {
+  if (amountBase === null) addToSums((unconvertedSums[currency] ??= {}), getMonth(date), sign * amount);
+  else addToSums(sumsByMonth, getMonth(date), sign * amountBase);
 }
 
 function addOpenInvoice(totals: Totals, invoice: Invoice, score: CustomerScore): void {

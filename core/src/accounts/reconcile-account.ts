@@ -6,14 +6,15 @@ import type { Allocation } from '../entities/allocation';
 import { isUsableContact } from '../entities/contact';
 import type { Invoice } from '../entities/invoice';
 import type { Payment } from '../entities/payment';
-import { allocatePayments, retainAllocations } from '../matching/allocate-payments';
+import { matchAccount } from '../imports/stated-balances';
+import { retainAllocations } from '../matching/allocate-payments';
 import { getInitialBalances } from '../matching/allocation-tracker';
 import { convertToBase } from '../money/conversion';
 import type { AccountContext, AccountDraft, ReconciledAccount } from './account';
 import { computeAccountTotals } from './account-totals';
 import { listSearchTerms, normalizeName } from './customer-search';
 import { getPaymentHistory } from './payment-history';
-import { computeScore } from './score';
+import { computePaymentTrend, computeScore } from './score';
 
 /**
  * Derives an account's allocations, balances, statuses, score and totals from its records.
@@ -25,14 +26,14 @@ export function reconcileAccount(draft: AccountDraft, context: AccountContext, s
     payments: draft.payments.map((payment) => resetPayment(payment, draft.customer.name, context)),
     allocations: draft.allocations,
   };
-  const allocations = shouldMatch
-    ? allocatePayments(matchingInput, context.baseCurrency)
-    : retainAllocations(matchingInput, context.baseCurrency);
+  const { payments: matchedPayments, allocations } = shouldMatch
+    ? matchAccount(matchingInput, context.baseCurrency)
+    : { ...matchingInput, allocations: retainAllocations(matchingInput, context.baseCurrency) };
 
   const allocationsByInvoiceId = groupBy(allocations, ({ invoiceId }) => invoiceId);
   const allocationsByPaymentId = groupBy(allocations, ({ paymentId }) => paymentId);
   const invoices = matchingInput.invoices.map((invoice) => settleInvoice(invoice, allocationsByInvoiceId[invoice.id]));
-  const payments = matchingInput.payments.map((payment) => settlePayment(payment, allocationsByPaymentId[payment.id]));
+  const payments = matchedPayments.map((payment) => settlePayment(payment, allocationsByPaymentId[payment.id]));
 
   const history = getPaymentHistory({ invoices, payments, allocations });
   const score = computeScore(draft.customer.id, invoices, history, context.today);
@@ -48,6 +49,7 @@ export function reconcileAccount(draft: AccountDraft, context: AccountContext, s
     balance: sum(Object.values(totals.balanceByDueDate)),
     oldestDueDate: Object.keys(totals.openCountByDueDate).sort()[0] ?? null,
     grade: score.grade,
+    ...computePaymentTrend(history),
     totals,
     isReconciling: false,
     isDeleting: false,

@@ -1,6 +1,7 @@
-import { clamp, meanBy, partition, sumBy } from 'es-toolkit';
+import { clamp, meanBy, median, partition, sortBy, sumBy } from 'es-toolkit';
 
 import { addDays, countDaysBetween, type CalendarDate } from '../dates/calendar-date';
+import type { Customer } from '../entities/customer';
 import type { CustomerScore, Grade } from '../entities/customer-score';
 import type { Invoice } from '../entities/invoice';
 import { getDaysLate } from './ageing';
@@ -50,6 +51,16 @@ export function computeScore(
     computedAt: today,
     rescoreDate: nextDueDate ? addDays(nextDueDate, 91) : null,
   };
+}
+
+/** Compares the latest paid invoices with the earlier ones. Medians keep one disputed invoice from making a trend. */
+export function computePaymentTrend(history: PaidInvoice[]): Pick<Customer, 'recentDaysLate' | 'slowdownDays'> {
+  if (history.length < 2 * MIN_PAID_INVOICE_COUNT) return { recentDaysLate: null, slowdownDays: null };
+
+  const daysLate = sortBy(history, ['paidDate', 'dueDate']).map((invoice) => getDaysLate(invoice, invoice.paidDate));
+  const recentDaysLate = Math.floor(median(daysLate.slice(-MIN_PAID_INVOICE_COUNT)));
+  const earlierDaysLate = Math.floor(median(daysLate.slice(0, -MIN_PAID_INVOICE_COUNT)));
+  return { recentDaysLate, slowdownDays: recentDaysLate - earlierDaysLate };
 }
 
 function sumBalances(invoices: Invoice[]): number {

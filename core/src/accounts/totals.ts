@@ -15,6 +15,10 @@ export function createEmptyTotals(): Totals {
     paidCountByMonth: {},
     unconvertedBalances: {},
     unconvertedCreditByCurrency: {},
+    unconvertedSales: {},
+    unconvertedCollections: {},
+    customerCountByGrade: {},
+    balanceByGrade: {},
   };
 }
 

@@ -30,6 +30,10 @@ export const customerSchema = customerInputSchema.extend({
   balance: amountSchema,
   oldestDueDate: calendarDateSchema.nullable(),
   grade: gradeSchema.nullable(),
+  /** The median days late of the latest paid invoices. Null without enough history to compare them with. */
+  recentDaysLate: z.int().nullable(),
+  /** How far `recentDaysLate` exceeds the median of the invoices paid before; negative when it is lower. */
+  slowdownDays: z.int().nullable(),
   /** This customer's share of the company's summary. */
   totals: totalsSchema,
   /** True while a change too large for one transaction is partly written. */

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-const sumsSchema = z.record(z.string(), z.int());
+export const sumsSchema = z.record(z.string(), z.int());
 
-/** Sums by date, month or currency. A key whose sum is zero is absent. */
+/** Sums by date, month, grade or currency. A key whose sum is zero is absent. */
 export type Sums = z.infer<typeof sumsSchema>;
 
 /** Figures that add up over customers. Amounts are in the base currency unless they are keyed by currency. */
@@ -22,6 +22,12 @@ export const totalsSchema = z.object({
   /** Open balances that have no exchange rate, by currency and then by due date. */
   unconvertedBalances: z.record(z.string(), sumsSchema),
   unconvertedCreditByCurrency: sumsSchema,
+  /** Sales and collections that have no exchange rate, by currency and then by month. */
+  unconvertedSales: z.record(z.string(), sumsSchema),
+  unconvertedCollections: z.record(z.string(), sumsSchema),
+  /** A customer without a grade is in neither of these. */
+  customerCountByGrade: sumsSchema,
+  balanceByGrade: sumsSchema,
 });
 export type Totals = z.infer<typeof totalsSchema>;
 

@@ -1,0 +1,1 @@
+export * from './forecast-cash-flow';

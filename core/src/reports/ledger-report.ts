@@ -1,0 +1,104 @@
+import { groupBy, sortBy, sumBy, uniq } from 'es-toolkit';
+import { z } from 'zod';
+
+import { getMonth } from '../dates/calendar-date';
+import { idSchema } from '../entities/fields';
+import { ledgerEntrySchema, type LedgerEntry } from '../entities/ledger-entry';
+import { sumsSchema, type Sums } from '../entities/summary';
+import { getCollectionPath } from '../storage/paths';
+import type { Filter, Query } from '../storage/query';
+import { sumAmountsByCurrency } from './currency-sums';
+import { isInPeriod, reportPeriodSchema } from './periods';
+import type { ReportContext } from './report-context';
+import { assertExportable, MAX_EXPORT_ROW_COUNT } from './row-limit';
+
+/** A null field lets every entry through. */
+export const ledgerFilterSchema = z.object({
+  customerId: idSchema.nullable(),
+  period: reportPeriodSchema.nullable(),
+  voucherType: z.string().max(1000).nullable(),
+});
+export type LedgerFilter = z.infer<typeof ledgerFilterSchema>;
+
+export const ledgerTotalsSchema = z.object({
+  entryCount: z.int(),
+  debitByCurrency: sumsSchema,
+  creditByCurrency: sumsSchema,
+  /** The months that have entries in the base currency, oldest first. */
+  months: z.array(z.object({ month: z.string(), debit: z.int(), credit: z.int() })),
+  /** The voucher types of the customer and the period, whichever one the filter names. */
+  voucherTypes: z.array(z.string()),
+  /** Debits less credits by currency, over every voucher type. Null without a customer. */
+  balances: z.object({ opening: sumsSchema, closing: sumsSchema }).nullable(),
+});
+export type LedgerTotals = z.infer<typeof ledgerTotalsSchema>;
+
+export const ledgerExportRowSchema = ledgerEntrySchema
+  .pick({ date: true, voucherType: true, narration: true, debit: true, credit: true, currency: true })
+  .extend({ customerName: z.string().nullable() });
+export type LedgerExportRow = z.infer<typeof ledgerExportRowSchema>;
+
+/** Lists ledger entries, newest first. */
+export function createLedgerReportQuery(companyId: string, filter: LedgerFilter): Query<LedgerEntry> {
+  const { customerId, period, voucherType } = filter;
+  const filters: Filter<LedgerEntry>[] = [];
+  if (customerId !== null) filters.push(['customerId', '==', customerId]);
+  if (voucherType !== null) filters.push(['voucherType', '==', voucherType]);
+  if (period) filters.push(['date', '>=', period.startDate], ['date', '<=', period.endDate]);
+  return { path: getCollectionPath(companyId, 'ledgerEntries'), filters, orderBy: [['date', 'desc']] };
+}
+
+export async function readLedgerTotals(context: ReportContext, filter: LedgerFilter): Promise<LedgerTotals> {
+  const { customerId, period, voucherType } = filter;
+  // A customer's opening balance needs the entries before the period too.
+  const queryFilter = { customerId, period: customerId === null ? period : null, voucherType: null };
+  const allEntries = await context.reader.listDocuments(createLedgerReportQuery(context.companyId, queryFilter));
+  const periodEntries = allEntries.filter(({ date }) => !period || isInPeriod(date, period));
+  const entries = periodEntries.filter((entry) => voucherType === null || entry.voucherType === voucherType);
+
+  return {
+    entryCount: entries.length,
+    debitByCurrency: sumAmountsByCurrency(entries, ({ debit }) => debit),
+    creditByCurrency: sumAmountsByCurrency(entries, ({ credit }) => credit),
+    months: sumByMonth(entries.filter(({ currency }) => currency === context.baseCurrency)),
+    voucherTypes: uniq(periodEntries.map((entry) => entry.voucherType)).sort(),
+    balances: customerId === null ? null : getBalances(allEntries, period),
+  };
+}
+
+/** Reads every entry that `filter` lets through, oldest first. */
+export async function readLedgerExportRows(context: ReportContext, filter: LedgerFilter): Promise<LedgerExportRow[]> {
+  const { reader, companyId } = context;
+  const [entries, customers] = await Promise.all([
+    reader.listDocuments({ ...createLedgerReportQuery(companyId, filter), limit: MAX_EXPORT_ROW_COUNT + 1 }),
+    reader.listDocuments({
+      path: getCollectionPath(companyId, 'customers'),
+      filters: filter.customerId === null ? [] : [['id', '==', filter.customerId]],
+    }),
+  ]);
+  assertExportable(entries.length);
+
+  const namesById = new Map<string | null, string>(customers.map(({ id, name }) => [id, name]));
+  return entries.reverse().map(({ customerId, date, voucherType, narration, debit, credit, currency }) => {
+    const customerName = namesById.get(customerId) ?? null;
+    return { date, customerName, voucherType, narration, debit, credit, currency };
+  });
+}
+
+function getBalances(entries: LedgerEntry[], period: LedgerFilter['period']): { opening: Sums; closing: Sums } {
+  const sumEntries = (items: LedgerEntry[]): Sums => sumAmountsByCurrency(items, ({ debit, credit }) => debit - credit);
+  if (!period) return { opening: {}, closing: sumEntries(entries) };
+  return {
+    opening: sumEntries(entries.filter(({ date }) => date < period.startDate)),
+    closing: sumEntries(entries.filter(({ date }) => date <= period.endDate)),
+  };
+}
+
+function sumByMonth(entries: LedgerEntry[]): LedgerTotals['months'] {
+  const months = Object.entries(groupBy(entries, ({ date }) => getMonth(date))).map(([month, monthEntries]) => ({
+    month,
+    debit: sumBy(monthEntries, ({ debit }) => debit),
+    credit: sumBy(monthEntries, ({ credit }) => credit),
+  }));
+  return sortBy(months, ['month']);
+}

@@ -1,0 +1,117 @@
+import { compact, difference, groupBy, uniq, uniqBy } from 'es-toolkit';
+
+import type { Account } from '../accounts/account';
+import { getPaymentHistory, type PaidInvoice } from '../accounts/payment-history';
+import type { CalendarDate } from '../dates/calendar-date';
+import type { Invoice } from '../entities/invoice';
+import type { Payment } from '../entities/payment';
+import { getCollectionPath, getDocumentPath, type CollectionPath } from '../storage/paths';
+import { createCustomerRecordsQuery } from '../storage/queries';
+import type { Query } from '../storage/query';
+import type { ReportPeriod } from './periods';
+import type { ReportContext } from './report-context';
+
+export type AccountRecords = Pick<Account, 'invoices' | 'payments' | 'allocations'>;
+
+/** Lists the documents dated in `period`, newest first. */
+export function createPeriodQuery<T extends { date: CalendarDate }>(
+  path: CollectionPath<T>,
+  { startDate, endDate }: ReportPeriod,
+): Query<T> {
+  return {
+    path,
+    filters: [
+      ['date', '>=', startDate],
+      ['date', '<=', endDate],
+    ],
+    orderBy: [['date', 'desc']],
+  };
+}
+
+export function readOpenInvoices({ reader, companyId }: ReportContext): Promise<Invoice[]> {
+  const path = getCollectionPath(companyId, 'invoices');
+  return reader.listDocuments({ path, filters: [['isOpen', '==', true]], orderBy: [['dueDate', 'asc']] });
+}
+
+export function readUnmatchedPayments({ reader, companyId }: ReportContext): Promise<Payment[]> {
+  const path = getCollectionPath(companyId, 'payments');
+  return reader.listDocuments({ path, filters: [['isUnmatched', '==', true]], orderBy: [['date', 'desc']] });
+}
+
+/** Reads the allocations dated after `date`, and every invoice and payment that was not wholly settled by then. */
+export async function readRecordsAfter(context: ReportContext, date: CalendarDate): Promise<AccountRecords> {
+  const { reader, companyId } = context;
+  const [openInvoices, unmatchedPayments, paidInvoices, laterPayments, allocations] = await Promise.all([
+    readOpenInvoices(context),
+    readUnmatchedPayments(context),
+    reader.listDocuments({ path: getCollectionPath(companyId, 'invoices'), filters: [['paidDate', '>', date]] }),
+    reader.listDocuments({
+      path: getCollectionPath(companyId, 'payments'),
+      filters: [['date', '>', date]],
+      orderBy: [['date', 'desc']],
+    }),
+    reader.listDocuments({ path: getCollectionPath(companyId, 'allocations'), filters: [['date', '>', date]] }),
+  ]);
+
+  const payments = uniqBy([...unmatchedPayments, ...laterPayments], ({ id }) => id);
+  const allocatedPaymentIds = uniq(allocations.map(({ paymentId }) => paymentId));
+  const advanceIds = difference(
+    allocatedPaymentIds,
+    payments.map(({ id }) => id),
+  );
+  const advances = await Promise.all(
+    advanceIds.map((id) => reader.getDocument(getDocumentPath(companyId, 'payments', id))),
+  );
+  return {
+    // An invoice that is paid between the two queries is in both results.
+    invoices: uniqBy([...paidInvoices, ...openInvoices], ({ id }) => id),
+    payments: [...payments, ...compact(advances)],
+    allocations,
+  };
+}
+
+/** Reads the open invoices, and the part of every customer's payment history that was paid after `date`. */
+export async function readHistoryAfter(
+  context: ReportContext,
+  date: CalendarDate,
+): Promise<{ openInvoices: Invoice[]; history: PaidInvoice[] }> {
+  const { invoices, payments, allocations } = await readRecordsAfter(context, date);
+  const paymentsByCustomerId = groupBy(payments, ({ customerId }) => customerId);
+  const allocationsByCustomerId = groupBy(allocations, ({ customerId }) => customerId);
+
+  const histories = await Promise.all(
+    Object.entries(groupBy(invoices, ({ customerId }) => customerId)).map(([customerId, customerInvoices]) =>
+      readCustomerHistory(context, customerId, {
+        invoices: customerInvoices,
+        payments: paymentsByCustomerId[customerId] ?? [],
+        allocations: allocationsByCustomerId[customerId] ?? [],
+      }),
+    ),
+  );
+  return {
+    openInvoices: invoices.filter(({ isOpen }) => isOpen),
+    history: histories.flat().filter(({ paidDate }) => paidDate > date),
+  };
+}
+
+/**
+ * Reads the whole account only where `recentRecords` cannot decide: a Reversal may name an older sale, and a sale
+ * without a recent receipt may have had an older one.
+ */
+async function readCustomerHistory(
+  { reader, companyId }: ReportContext,
+  customerId: string,
+  recentRecords: AccountRecords,
+): Promise<PaidInvoice[]> {
+  const recentHistory = getPaymentHistory(recentRecords);
+  const paidSales = recentRecords.invoices.filter(({ kind, status }) => kind === 'Sale' && status === 'Paid');
+  const hasReversal = recentRecords.invoices.some(({ kind }) => kind === 'Reversal');
+  if (!hasReversal && recentHistory.length === paidSales.length) return recentHistory;
+
+  const [invoices, payments, allocations] = await Promise.all([
+    reader.listDocuments(createCustomerRecordsQuery(companyId, 'invoices', customerId)),
+    reader.listDocuments(createCustomerRecordsQuery(companyId, 'payments', customerId)),
+    reader.listDocuments(createCustomerRecordsQuery(companyId, 'allocations', customerId)),
+  ]);
+  return getPaymentHistory({ invoices, payments, allocations });
+}
