@@ -9,19 +9,22 @@ type Index = string[];
 interface IndexMode {
   order?: string;
   arrayConfig?: string;
+  queryScope?: string;
 }
+
+type QueryScope = 'COLLECTION' | 'COLLECTION_GROUP';
 
 const DEFAULT_MODES: IndexMode[] = [{ order: 'ASCENDING' }, { order: 'DESCENDING' }, { arrayConfig: 'CONTAINS' }];
 
 /** Throws where production Firestore would refuse `query` for lack of an index. The emulator never does. */
-export function assertIndexed<T>(query: Query<T>): void {
+export function assertIndexed<T>(query: Query<T>, scope: QueryScope = 'COLLECTION'): void {
   const collection = query.path.split('/').at(-1) ?? '';
   const { equalityTerms, orderTerms } = listRequiredTerms(query);
   const requiredTerms = [...equalityTerms, ...orderTerms];
   if (requiredTerms.length === 0) return;
 
   // Firestore merges indexes that end in the query's order, so each equality filter needs only one of them.
-  const prefixes = listIndexes(collection, requiredTerms)
+  const prefixes = listIndexes(collection, scope, requiredTerms)
     .filter((index) => isEqual(index.slice(index.length - orderTerms.length), orderTerms))
     .map((index) => index.slice(0, index.length - orderTerms.length))
     .filter((prefix) => prefix.every((term) => equalityTerms.includes(term)));
@@ -50,19 +53,21 @@ function listRequiredTerms<T>({ filters = [], orderBy = [] }: Query<T>): { equal
   };
 }
 
-function listIndexes(collection: string, terms: Index): Index[] {
+function listIndexes(collection: string, scope: QueryScope, terms: Index): Index[] {
   const toTerm = (field: string, mode: IndexMode): string => `${field} ${mode.order ?? mode.arrayConfig}`;
   const findOverride = (field: string): IndexMode[] | undefined =>
     indexFile.fieldOverrides.find((entry) => entry.collectionGroup === collection && entry.fieldPath === field)
       ?.indexes;
+  const listModes = (field: string): IndexMode[] =>
+    (findOverride(field) ?? findOverride('*') ?? DEFAULT_MODES).filter(
+      ({ queryScope = 'COLLECTION' }) => queryScope === scope,
+    );
 
   const compositeIndexes = indexFile.indexes
-    .filter(({ collectionGroup }) => collectionGroup === collection)
+    .filter(({ collectionGroup, queryScope }) => collectionGroup === collection && queryScope === scope)
     .map(({ fields }) => fields.map((field) => toTerm(field.fieldPath, field)));
   const singleFieldIndexes = terms
     .map((term) => term.slice(0, term.indexOf(' ')))
-    .flatMap((field) =>
-      (findOverride(field) ?? findOverride('*') ?? DEFAULT_MODES).map((mode) => [toTerm(field, mode)]),
-    );
+    .flatMap((field) => listModes(field).map((mode) => [toTerm(field, mode)]));
   return [...compositeIndexes, ...singleFieldIndexes];
 }

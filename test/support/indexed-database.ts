@@ -17,6 +17,10 @@ function checkQueries<Source extends Pick<Database, 'listDocuments'>>(source: So
 export function withIndexCheck(database: Database): Database {
   return {
     ...checkQueries(database),
+    async listGroupDocuments(query) {
+      assertIndexed(query, 'COLLECTION_GROUP');
+      return database.listGroupDocuments(query);
+    },
     runTransaction: (run) => database.runTransaction((transaction) => run(checkQueries(transaction))),
   };
 }

@@ -24,11 +24,29 @@ export interface Transaction extends Reader {
 /** Firestore, addressed by the typed paths and queries of `@chukta/core`. */
 export interface Database extends Reader {
   runTransaction<T>(run: (transaction: Transaction) => Promise<T>): Promise<T>;
+  /** Runs `query` over the collection named `query.path` in every company. */
+  listGroupDocuments<T>(query: Query<T>): Promise<{ companyId: string; document: T }[]>;
+  /** Deletes the document at `path` and every document below it. Not atomic. */
+  deleteTree(path: string): Promise<void>;
+  /** Deletes every document that `query` matches. Not atomic. */
+  deleteDocuments<T>(query: Query<T>): Promise<void>;
 }
 
 export function createDatabase(firestore: Firestore): Database {
   return {
     ...createReader(firestore, null),
+    async listGroupDocuments<T>(query: Query<T>) {
+      const { docs } = await buildQuery(firestore.collectionGroup(query.path), query).get();
+      return docs.map((snapshot) => ({
+        companyId: snapshot.ref.parent.parent?.id ?? '',
+        document: snapshot.data() as T,
+      }));
+    },
+    deleteTree: (path) => firestore.recursiveDelete(firestore.doc(path)),
+    async deleteDocuments(query) {
+      const { docs } = await buildQuery(firestore.collection(query.path), query).select().get();
+      await Promise.all(docs.map(({ ref }) => ref.delete()));
+    },
     runTransaction: (run) =>
       firestore.runTransaction((transaction) => run(createTransaction(firestore, transaction)), {
         maxAttempts: MAX_TRANSACTION_ATTEMPT_COUNT,
@@ -53,7 +71,7 @@ function createReader(firestore: Firestore, transaction: FirestoreTransaction | 
   }
 
   async function listDocuments<T>(query: Query<T>): Promise<T[]> {
-    const firestoreQuery = buildQuery(firestore, query);
+    const firestoreQuery = buildQuery(firestore.collection(query.path), query);
     const { docs } = await (transaction ? transaction.get(firestoreQuery) : firestoreQuery.get());
     return docs.map((snapshot) => snapshot.data() as T);
   }
@@ -61,8 +79,8 @@ function createReader(firestore: Firestore, transaction: FirestoreTransaction | 
   return { getDocuments, listDocuments, getDocument: async (path) => (await getDocuments([path]))[0] ?? null };
 }
 
-function buildQuery<T>(firestore: Firestore, query: Query<T>): FirestoreQuery {
-  let result: FirestoreQuery = firestore.collection(query.path);
+function buildQuery<T>(collection: FirestoreQuery, query: Query<T>): FirestoreQuery {
+  let result = collection;
   for (const [field, operator, value] of query.filters ?? []) result = result.where(field, operator, value);
   for (const [field, direction] of query.orderBy ?? []) result = result.orderBy(field, direction);
   if (query.startAfter)

@@ -13,7 +13,7 @@ interface StoredCounter extends Expiring {
 interface RateCounter {
   count: number;
   windowEndsAt: Instant;
-  incrementCount: () => void;
+  incrementCount: (amount?: number) => void;
 }
 
 /** Reads the count of `key` in a fixed window that starts with its first event. */
@@ -31,7 +31,8 @@ export async function readRateCounter(
   return {
     count,
     windowEndsAt,
-    incrementCount: () => transaction.setDocument(path, { count: count + 1, windowEndsAt, ...getExpiry(now, 2) }),
+    incrementCount: (amount = 1) =>
+      transaction.setDocument(path, { count: count + amount, windowEndsAt, ...getExpiry(now, 2) }),
   };
 }
 
