@@ -21,9 +21,8 @@ import {
   markPending,
   overlayList,
   upsertPending,
-  useAccountContext,
+  usePendingEdits,
   useRecord,
-  useWaitingCommands,
   type WaitingCommand,
   type WithPending,
 } from './pending';
@@ -69,14 +68,8 @@ function applyCommand(customers: Customer[], { name, request }: WaitingCommand, 
   }
 }
 
-function useCustomerEdits(): (customers: Customer[]) => Customer[] {
-  const commands = useWaitingCommands();
-  const context = useAccountContext();
-  return (customers) => commands.reduce((result, command) => applyCommand(result, command, context), customers);
-}
-
 export function useCustomer(customerId: string): Loadable<WithPending<Customer> | null> {
-  return useRecord('customers', customerId, useCustomerEdits());
+  return useRecord('customers', customerId, usePendingEdits(applyCommand));
 }
 
 export function useCustomerScore(customerId: string): Loadable<CustomerScore | null> {
@@ -85,7 +78,7 @@ export function useCustomerScore(customerId: string): Loadable<CustomerScore | n
 
 export function useCustomerList(options: CustomerListOptions): PagedLoadable<WithPending<Customer>> {
   const { companyId, today } = useCompany();
-  const applyEdits = useCustomerEdits();
+  const applyEdits = usePendingEdits(applyCommand);
   const query = createCustomerListQuery(companyId, options, today);
   const filtered = usePagedDocuments(query, {
     cacheKey: { ...options, searchText: getSearchTerm(options.searchText) ?? '' },

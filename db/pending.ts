@@ -38,6 +38,15 @@ export function useAccountContext(): AccountContext {
   return { companyId, baseCurrency: company.baseCurrency, defaultCreditDays: settings.defaultCreditDays, rates, today };
 }
 
+/** Returns a function that applies each waiting command, in order, to a list of records. */
+export function usePendingEdits<T>(
+  applyCommand: (records: T[], command: WaitingCommand, context: AccountContext) => T[],
+): (records: T[]) => T[] {
+  const commands = useWaitingCommands();
+  const context = useAccountContext();
+  return (records) => commands.reduce((result, command) => applyCommand(result, command, context), records);
+}
+
 export function markPending<T extends { id: string }>(records: T[], id: string, fields?: Partial<T>): WithPending<T>[] {
   return records.map((record) => (record.id === id ? { ...record, ...fields, isPending: true } : record));
 }

@@ -4,13 +4,13 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OverdueList } from '@/components/overdue/OverdueList';
+import { useOverdueList } from '@/components/overdue/use-overdue-list';
 import { ReminderSheet } from '@/components/reminders/ReminderSheet';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { UnconvertedNote } from '@/components/ui/UnconvertedNote';
 import { useCompany } from '@/db/company-scope';
-import { useOverdueInvoices } from '@/db/overdue';
 import { useOverview } from '@/db/summary';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 
@@ -27,7 +27,7 @@ export default function OverdueRoute(): ReactNode {
   const [remindedInvoice, setRemindedInvoice] = useState<Invoice | null>(null);
 
   const overdue = useOverview().data?.overdue;
-  const invoices = useOverdueInvoices(bucket, useDebouncedValue(searchText));
+  const invoices = useOverdueList(bucket, useDebouncedValue(searchText));
   const bucketOptions = [
     { value: null, label: t('overdue.allBuckets') },
     ...OVERDUE_BUCKETS.map((value) => ({ value, label: t(`common.buckets.${value}`) })),

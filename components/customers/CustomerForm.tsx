@@ -1,46 +1,61 @@
-import { emailSchema, nameSchema, typedMobileSchema, type ContactAddress } from '@chukta/core';
+import { emailSchema, nameSchema, typedMobileSchema, type ContactAddress, type Customer } from '@chukta/core';
 import { randomUUID } from 'expo-crypto';
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { useSubmitEdit } from '@/components/records/use-submit-edit';
 import { Card } from '@/components/ui/Card';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { navigateBack } from '@/components/ui/navigation';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { EMAIL_INPUT_PROPS, TextField } from '@/components/ui/TextField';
-import { useCommands } from '@/db/commands';
 import { allowBlank, useSchemaForm } from '@/hooks/use-schema-form';
-import { showToast } from '@/store/toast';
+import type { PhoneContact } from '@/services/phone-contacts';
+
+import { PickContactButton } from './PickContactButton';
 
 const schema = z.object({ name: nameSchema, email: allowBlank(emailSchema), mobile: allowBlank(typedMobileSchema) });
 
-export function CustomerForm(): ReactNode {
+/** Adds a customer with its first contacts, or renames `customer`. */
+export function CustomerForm({ customer }: { customer?: Customer }): ReactNode {
   const { t } = useTranslation();
-  const { submitCommand } = useCommands();
-  const [customerId] = useState(randomUUID);
+  const submitEdit = useSubmitEdit();
+  const [customerId] = useState(() => customer?.id ?? randomUUID());
+  const isEdit = Boolean(customer);
 
   const form = useSchemaForm({
     schema,
-    defaultValues: { name: '', email: '', mobile: '' },
+    defaultValues: { name: customer?.name ?? '', email: '', mobile: '' },
     async onSubmit({ name, email, mobile }) {
       const newContacts: ContactAddress[] = [];
       if (email) newContacts.push({ kind: 'Email', value: email });
       if (mobile) newContacts.push({ kind: 'Mobile', value: mobile });
 
-      const outcome = await submitCommand(
+      await submitEdit(
         'saveCustomer',
-        { customerId, name, newContacts },
-        { title: t('customers.outboxTitle'), subtitle: name },
+        { customerId, name, newContacts, isEdit },
+        { title: t('customers.outboxTitle'), subtitle: name, appliedMessage: t('customers.saved', { name }) },
       );
-      showToast(outcome === 'applied' ? t('customers.saved', { name }) : t('common.savedOffline'));
-      navigateBack();
+      if (isEdit) navigateBack();
+      else router.replace(`/customers/${customerId}`);
     },
   });
-  const { control, setFocus } = form;
+  const { control, setFocus, setValue } = form;
+
+  function fillFields({ name, emails: [email], mobiles: [mobile] }: PhoneContact): void {
+    if (!form.getValues('name')) setValue('name', name, { shouldDirty: true });
+    if (email) setValue('email', email, { shouldDirty: true });
+    if (mobile) setValue('mobile', mobile, { shouldDirty: true });
+  }
 
   return (
-    <FormScreen title={t('customers.newTitle')} submitLabel={t('customers.save')} form={form}>
+    <FormScreen
+      title={t(isEdit ? 'customers.editTitle' : 'customers.newTitle')}
+      submitLabel={t('customers.save')}
+      form={form}
+    >
       <Card>
         <TextField
           control={control}
@@ -48,33 +63,36 @@ export function CustomerForm(): ReactNode {
           label={t('customers.name')}
           autoFocus
           autoCapitalize="words"
-          returnKeyType="next"
+          returnKeyType={isEdit ? 'done' : 'next'}
           submitBehavior="submit"
-          onSubmitEditing={() => setFocus('email')}
+          onSubmitEditing={isEdit ? form.submit.start : () => setFocus('email')}
         />
       </Card>
-      <Card gap="lg">
-        <SectionHeading title={t('customers.contactsTitle')} />
-        <TextField
-          control={control}
-          name="email"
-          label={t('customers.email')}
-          placeholder={t('auth.emailPlaceholder')}
-          {...EMAIL_INPUT_PROPS}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus('mobile')}
-        />
-        <TextField
-          control={control}
-          name="mobile"
-          label={t('customers.mobile')}
-          placeholder={t('customers.mobilePlaceholder')}
-          inputMode="tel"
-          returnKeyType="done"
-          onSubmitEditing={form.submit.start}
-        />
-      </Card>
+      {!isEdit && (
+        <Card gap="lg">
+          <SectionHeading title={t('customers.contactsTitle')} />
+          <TextField
+            control={control}
+            name="email"
+            label={t('customers.email')}
+            placeholder={t('auth.emailPlaceholder')}
+            {...EMAIL_INPUT_PROPS}
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => setFocus('mobile')}
+          />
+          <TextField
+            control={control}
+            name="mobile"
+            label={t('customers.mobile')}
+            placeholder={t('customers.mobilePlaceholder')}
+            inputMode="tel"
+            returnKeyType="done"
+            onSubmitEditing={form.submit.start}
+          />
+          <PickContactButton onPick={fillFields} />
+        </Card>
+      )}
     </FormScreen>
   );
 }

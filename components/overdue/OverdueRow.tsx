@@ -1,55 +1,51 @@
 import { formatMoney, getDaysLate, type Invoice } from '@chukta/core';
-import type { ReactNode } from 'react';
+import { compact } from 'es-toolkit';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { getPendingBadge } from '@/components/records/pending-badge';
 import { RemindControl } from '@/components/reminders/RemindControl';
 import { Badge } from '@/components/ui/Badge';
 import { Column, Row } from '@/components/ui/Stack';
 import { SwipeRow } from '@/components/ui/SwipeRow';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { useCompany } from '@/db/company-scope';
+import type { WithPending } from '@/db/pending';
 import type { ReminderState } from '@/db/reminder';
 
 import { DaysLateBadge } from './DaysLateBadge';
+import { useTapGuard } from './use-tap-guard';
+
+const BOTTOM_PADDING = 6;
 
 interface OverdueRowProps {
-  invoice: Invoice;
+  invoice: WithPending<Invoice>;
   reminderState: ReminderState | undefined;
   onRemind: () => void;
 }
 
+/** The Remind control lies over the row's own button, not inside it, so that a screen reader reaches both. */
 export function OverdueRow({ invoice, reminderState, onRemind }: OverdueRowProps): ReactNode {
   const { t } = useTranslation();
-  const { today, canCollect } = useCompany();
+  const { canRemind } = useCompany();
+  const [controlWidth, setControlWidth] = useState(0);
 
   const content = (
-    <Column testID="overdue-row" style={styles.row}>
-      <Row gap="md" align="flex-start">
-        <Column isFlexible>
-          <Text weight="semibold" numberOfLines={2}>
-            {invoice.customerName}
-          </Text>
-        </Column>
-        <Text weight="semibold" isTabular>
-          {formatMoney(invoice.balance, invoice.currency)}
-        </Text>
-      </Row>
-      <Row gap="sm" style={styles.detailLine}>
-        <Row isFlexible canWrap style={styles.facts}>
-          <DaysLateBadge daysLate={getDaysLate(invoice, today)} />
-          <Text variant="secondary" color="textSecondary" numberOfLines={1}>
-            {invoice.number}
-          </Text>
-          {invoice.balanceBase === null && <Badge icon="globe" label={t('common.notConverted')} />}
-        </Row>
-        {canCollect && <RemindControl invoice={invoice} state={reminderState} onPress={onRemind} />}
-      </Row>
-    </Column>
+    <View testID="overdue-row">
+      <InvoiceButton invoice={invoice} reservedWidth={controlWidth} />
+      {canRemind && (
+        <View style={styles.control} onLayout={({ nativeEvent }) => setControlWidth(nativeEvent.layout.width)}>
+          <RemindControl invoice={invoice} state={reminderState} onPress={onRemind} />
+        </View>
+      )}
+    </View>
   );
 
-  if (!canCollect) return content;
+  if (!canRemind) return content;
   return (
     <SwipeRow itemId={invoice.id} icon="send" label={t('reminders.remind')} onSwipe={onRemind}>
       {content}
@@ -57,8 +53,56 @@ export function OverdueRow({ invoice, reminderState, onRemind }: OverdueRowProps
   );
 }
 
+function InvoiceButton({
+  invoice,
+  reservedWidth,
+}: {
+  invoice: WithPending<Invoice>;
+  reservedWidth: number;
+}): ReactNode {
+  const { t } = useTranslation();
+  const daysLate = getDaysLate(invoice, useCompany().today);
+  const tapHandlers = useTapGuard(() => router.push(`/invoices/${invoice.id}`));
+  const balanceText = formatMoney(invoice.balance, invoice.currency);
+  const badges = compact([
+    invoice.balanceBase === null && { icon: 'globe' as const, label: t('common.notConverted') },
+    invoice.isPending && getPendingBadge(t),
+  ]);
+  const facts = [invoice.customerName, invoice.number, balanceText, t('common.daysLate', { count: daysLate })];
+
+  return (
+    <Touchable label={[...facts, ...badges.map(({ label }) => label)].join(', ')} style={styles.row} {...tapHandlers}>
+      <Row gap="md" align="flex-start">
+        <Column isFlexible>
+          <Text weight="semibold" numberOfLines={2}>
+            {invoice.customerName}
+          </Text>
+        </Column>
+        <Text weight="semibold" isTabular>
+          {balanceText}
+        </Text>
+      </Row>
+      <Row canWrap style={[styles.facts, { marginRight: reservedWidth + SPACING.sm }]}>
+        <DaysLateBadge daysLate={daysLate} />
+        <Text variant="secondary" color="textSecondary" numberOfLines={1}>
+          {invoice.number}
+        </Text>
+        {badges.map((badge) => (
+          <Badge key={badge.label} {...badge} />
+        ))}
+      </Row>
+    </Touchable>
+  );
+}
+
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: SPACING.lg, paddingTop: 14, paddingBottom: 6 },
-  detailLine: { minHeight: MIN_TOUCH_SIZE },
-  facts: { columnGap: SPACING.sm, rowGap: 2, paddingVertical: SPACING.xs },
+  row: { paddingHorizontal: SPACING.lg, paddingTop: 14, paddingBottom: BOTTOM_PADDING },
+  facts: {
+    alignContent: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+    columnGap: SPACING.sm,
+    rowGap: 2,
+    paddingVertical: SPACING.xs,
+  },
+  control: { position: 'absolute', right: SPACING.lg, bottom: BOTTOM_PADDING },
 });

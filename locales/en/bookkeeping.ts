@@ -8,6 +8,7 @@ export const bookkeeping = {
   kind: 'Type',
   customer: 'Customer',
   pending: 'Pending',
+  stillSending: 'Saved. We’re still sending it.',
   pendingNotice: 'A change is waiting to be sent. Balances and matches update after that.',
   moreActions: 'More actions',
   missingMessage: 'It was deleted, or it belongs to another company.',
@@ -22,6 +23,8 @@ export const bookkeepingErrors: Record<BookkeepingErrorReason, string> = {
   'invoice-number-repeated': '{{customer}} already has an invoice {{number}}.',
   'invoice-void': 'That invoice is void, so it can’t be changed.',
   'payment-not-found': 'That payment no longer exists.',
+  'payment-derived':
+    'This stands for what your imported file showed as already paid. Import a newer file to change it.',
   'allocation-not-found': 'That match has already been undone or changed.',
   'allocation-exceeds-balance': 'Only {{limit}} is open on this invoice.',
   'allocation-exceeds-payment': 'Only {{limit}} of this payment is left to assign.',

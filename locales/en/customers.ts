@@ -50,6 +50,7 @@ export const customers = {
   missingTitle: 'This customer isn’t here',
   owesYou: 'Owes you',
   equalsBooks: 'Equals your books',
+  equalsBooksAfterCredit: 'Equals your books: {{amount}} after unassigned money',
   differsFromBooks:
     'Your books show {{books}}, but the entries here add up to {{balance}}. Automatic follow-ups wait until a sync makes them agree.',
   booksUnstated: 'From your books, which sent no closing balance to compare',

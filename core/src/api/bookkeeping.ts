@@ -87,6 +87,7 @@ export type BookkeepingErrorReason =
   | 'invoice-number-repeated'
   | 'invoice-void'
   | 'payment-not-found'
+  | 'payment-derived'
   | 'allocation-not-found'
   | 'allocation-exceeds-balance'
   | 'allocation-exceeds-payment'

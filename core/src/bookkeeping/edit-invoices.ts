@@ -7,7 +7,8 @@ import { assertManualCustomer } from '../customers/account-guards';
 import type { Invoice, InvoiceInput } from '../entities/invoice';
 import { DomainError } from '../errors';
 import { normalizeInvoiceNumber } from '../matching/invoice-number-index';
-import { planInvoiceWrite, retainBookedAmount } from './record-entries';
+import type { Amount } from '../money/amounts';
+import { createInvoiceEntry, planRecordChange, retainBookedAmount } from './record-entries';
 
 export type InvoiceFields = Omit<ParsedRequest<'saveInvoice'>, 'companyId' | 'requestId'>;
 
@@ -28,7 +29,7 @@ export function isInvoiceNumberRepeated(
   return matches.length > 0 && !matches.some(({ id }) => id === invoiceId);
 }
 
-export function toInvoiceInput(fields: InvoiceFields, stored: InvoiceInput | undefined): InvoiceInput {
+export function toInvoiceInput(fields: InvoiceFields, stored?: InvoiceInput): InvoiceInput {
   return {
     ...pick(fields, ['customerId', 'kind', 'number', 'date', 'dueDate', 'amount', 'currency']),
     id: fields.invoiceId,
@@ -36,7 +37,19 @@ export function toInvoiceInput(fields: InvoiceFields, stored: InvoiceInput | und
     isDueDateDefault: stored?.date === fields.date && stored.dueDate === fields.dueDate && stored.isDueDateDefault,
     bookedAmountBase: retainBookedAmount(fields, stored),
     isVoid: false,
+    ...(stored && shiftStatedBalance(stored, fields.amount)),
   };
+}
+
+/** A corrected amount changes what is owed on an imported invoice, not what its file showed as paid. */
+function shiftStatedBalance(stored: InvoiceInput, amount: Amount): Pick<InvoiceInput, 'statedBalance'> {
+  if (!stored.statedBalance) return {};
+  const paidAmount = stored.amount - stored.statedBalance.amount;
+  return { statedBalance: { ...stored.statedBalance, amount: Math.max(0, amount - paidAmount) } };
+}
+
+function planInvoiceWrite(record: InvoiceInput, context: AccountContext): AccountEdit {
+  return planRecordChange({ collection: 'invoices', id: record.id, record }, createInvoiceEntry(record, context));
 }
 
 export function planSaveInvoice(fields: InvoiceFields, account: Account, context: AccountContext): AccountEdit {

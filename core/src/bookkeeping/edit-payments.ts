@@ -6,17 +6,22 @@ import type { ParsedRequest } from '../api';
 import { assertManualCustomer } from '../customers/account-guards';
 import type { Payment, PaymentInput } from '../entities/payment';
 import { DomainError } from '../errors';
-import { planPaymentWrite, retainBookedAmount } from './record-entries';
+import { isBalancingAdjustment } from '../imports/balancing-adjustment';
+import { createPaymentEntry, planRecordChange, retainBookedAmount } from './record-entries';
 
 export type PaymentFields = Omit<ParsedRequest<'savePayment'>, 'companyId' | 'requestId'>;
 
+/** Returns a payment that a user may change. */
 export function requirePayment(payments: Payment[], paymentId: string): Payment {
   const payment = payments.find(({ id }) => id === paymentId);
   if (!payment) throw new DomainError('payment-not-found', `the customer has no payment ${paymentId}`);
+  if (isBalancingAdjustment(payment)) {
+    throw new DomainError('payment-derived', `payment ${paymentId} is derived from an invoice's statedBalance`);
+  }
   return payment;
 }
 
-export function toPaymentInput(fields: PaymentFields, stored: PaymentInput | undefined): PaymentInput {
+export function toPaymentInput(fields: PaymentFields, stored?: PaymentInput): PaymentInput {
   return {
     ...pick(fields, ['customerId', 'kind', 'date', 'amount', 'currency']),
     id: fields.paymentId,
@@ -29,20 +34,15 @@ export function toPaymentInput(fields: PaymentFields, stored: PaymentInput | und
 
 export function planSavePayment(fields: PaymentFields, account: Account, context: AccountContext): AccountEdit {
   assertManualCustomer(account);
-  if (fields.isEdit) requirePayment(account.payments, fields.paymentId);
-
   const stored = account.payments.find(({ id }) => id === fields.paymentId);
-  return planPaymentWrite(toPaymentInput(fields, stored), context);
+  if (stored || fields.isEdit) requirePayment(account.payments, fields.paymentId);
+
+  const record = toPaymentInput(fields, stored);
+  return planRecordChange({ collection: 'payments', id: record.id, record }, createPaymentEntry(record, context));
 }
 
 export function planRemovePayment({ paymentId }: { paymentId: string }, account: Account): AccountEdit {
   assertManualCustomer(account);
   const { id } = requirePayment(account.payments, paymentId);
-  return {
-    changes: [
-      { collection: 'payments', id, record: null },
-      { collection: 'ledgerEntries', id, record: null },
-    ],
-    shouldMatch: true,
-  };
+  return planRecordChange({ collection: 'payments', id, record: null }, null);
 }

@@ -79,6 +79,7 @@ export function planUndoAllocation(
   { paymentId, invoiceId }: Pick<Allocation, 'paymentId' | 'invoiceId'>,
   account: Account,
 ): AccountEdit {
+  requirePayment(account.payments, paymentId);
   const allocations = account.allocations.filter(({ id }) => id !== getAllocationId(paymentId, invoiceId));
   if (allocations.length === account.allocations.length) {
     throw new DomainError('allocation-not-found', `payment ${paymentId} has no allocation to invoice ${invoiceId}`);

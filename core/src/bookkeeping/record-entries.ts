@@ -1,5 +1,5 @@
 import type { AccountContext } from '../accounts/account';
-import type { AccountEdit } from '../accounts/account-changes';
+import type { AccountChange, AccountEdit } from '../accounts/account-changes';
 import type { InvoiceInput } from '../entities/invoice';
 import type { LedgerEntry } from '../entities/ledger-entry';
 import type { PaymentInput } from '../entities/payment';
@@ -43,37 +43,27 @@ function createEntry(
   };
 }
 
-/** Returns the edit that stores `invoice` and its ledger entry, which shares its ID. A void one keeps a line of 0. */
-export function planInvoiceWrite(invoice: InvoiceInput, context: AccountContext): AccountEdit {
-  const entry = {
+/** A void invoice keeps a line of 0, so that the ledger accounts for its number. */
+export function createInvoiceEntry(invoice: InvoiceInput, context: AccountContext): LedgerEntry {
+  return {
     ...createEntry(invoice, 'debit', context),
     voucherType: INVOICE_VOUCHER_TYPES[invoice.kind],
     narration: invoice.number,
     ...(invoice.isVoid && { voucherType: 'Void', debit: 0 }),
   };
-  return {
-    changes: [
-      { collection: 'invoices', id: invoice.id, record: invoice },
-      { collection: 'ledgerEntries', id: invoice.id, record: entry },
-    ],
-    shouldMatch: true,
-  };
 }
 
-/** Returns the edit that stores `payment` and its ledger entry, which shares its ID. */
-export function planPaymentWrite(payment: PaymentInput, context: AccountContext): AccountEdit {
-  const entry = {
+export function createPaymentEntry(payment: PaymentInput, context: AccountContext): LedgerEntry {
+  return {
     ...createEntry(payment, 'credit', context),
     voucherType: PAYMENT_VOUCHER_TYPES[payment.kind],
     narration: payment.reference ?? '',
   };
-  return {
-    changes: [
-      { collection: 'payments', id: payment.id, record: payment },
-      { collection: 'ledgerEntries', id: payment.id, record: entry },
-    ],
-    shouldMatch: true,
-  };
+}
+
+/** Returns the edit that applies `change` together with its ledger `entry`, which shares the record's ID. */
+export function planRecordChange(change: AccountChange, entry: LedgerEntry | null): AccountEdit {
+  return { changes: [change, { collection: 'ledgerEntries', id: change.id, record: entry }], shouldMatch: true };
 }
 
 /** Returns the collection that holds the record behind a Manual customer's ledger entry. */

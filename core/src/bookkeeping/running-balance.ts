@@ -1,4 +1,4 @@
-import { mapValues, sumBy } from 'es-toolkit';
+import { mapValues, orderBy, sumBy } from 'es-toolkit';
 
 import type { AccountContext } from '../accounts/account';
 import { getNetBalance, sumValues } from '../accounts/overview';
@@ -22,12 +22,13 @@ type BalanceChange = [currency: string, amount: Amount];
  * Adds running balances to a customer's newest `entries`, newest first. It counts back from today's balance, so a
  * page needs no older entry. `allocations` are those of the foreign-currency payments among `entries`.
  */
-export function attachRunningBalances<T extends LedgerEntry>(
-  { customer, entries, allocations }: { customer: Customer; entries: T[]; allocations: Allocation[] },
+export function attachRunningBalances(
+  { customer, entries, allocations }: { customer: Customer; entries: LedgerEntry[]; allocations: Allocation[] },
   context: AccountContext,
-): (T & BalancedEntry)[] {
+): BalancedEntry[] {
   const balances = getClosingBalances(customer, context.baseCurrency);
-  return entries.map((entry) => {
+  // Within a day a credit counts as later than a debit, so that a sale paid at once shows no negative balance.
+  return orderBy(entries, ['date', 'credit'], ['desc', 'desc']).map((entry) => {
     const line = { ...entry, balances: { ...balances }, isUnconverted: convertEntry(entry, context) === null };
     for (const [currency, amount] of listBalanceChanges(entry, allocations, context)) {
       addToSums(balances, currency, -amount);

@@ -13,6 +13,7 @@ import {
 import { editAccount } from '../customers/edit-account';
 import { defineCompanyCallable } from '../runtime/callable';
 import { changeRates } from './change-rates';
+import { recordPaymentEntry } from './payment-activity';
 import { assertRecordOwner, editPaymentAccount } from './record-owner';
 
 export const saveInvoice = defineCompanyCallable('saveInvoice', 'collect', async (request, context) => {
@@ -26,7 +27,9 @@ export const voidInvoice = defineCompanyCallable('voidInvoice', 'collect', (requ
 
 export const savePayment = defineCompanyCallable('savePayment', 'collect', async (request, context) => {
   await assertRecordOwner(context, request, 'payments', request.paymentId);
-  return editAccount(context, request, planSavePayment);
+  await editAccount(context, request, planSavePayment);
+  await recordPaymentEntry(context, request.companyId);
+  return {};
 });
 
 export const removePayment = defineCompanyCallable('removePayment', 'collect', (request, context) =>

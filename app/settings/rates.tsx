@@ -1,0 +1,52 @@
+import { formatMoneyList, MAX_RATE_AGE_DAYS } from '@chukta/core';
+import { noop } from 'es-toolkit';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RateRow } from '@/components/rates/RateRow';
+import { PermissionGuard } from '@/components/shell/PermissionGuard';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { PagedList } from '@/components/ui/PagedList';
+import { Screen } from '@/components/ui/Screen';
+import { StatusView } from '@/components/ui/StatusView';
+import { useCompany } from '@/db/company-scope';
+import { useRates } from '@/db/rates';
+import { useOverview } from '@/db/summary';
+
+export default function RatesRoute(): ReactNode {
+  const { t } = useTranslation();
+  const { baseCurrency } = useCompany().company;
+  const rates = useRates();
+  const amounts = formatMoneyList(useOverview().data?.receivable.unconverted ?? {});
+
+  return (
+    <PermissionGuard permission="administer">
+      <Screen
+        title={t('rates.title')}
+        source={rates}
+        footer={<Button icon="plus" label={t('rates.add')} onPress={() => router.push('/settings/rate')} />}
+      >
+        <PagedList
+          source={{ ...rates, hasNextPage: false, isLoadingNextPage: false, loadNextPage: noop }}
+          errorTitle={t('rates.loadFailed')}
+          renderRow={(rate) => <RateRow {...rate} />}
+          emptyView={
+            <StatusView
+              icon="globe"
+              title={t('rates.emptyTitle')}
+              message={t('rates.emptyMessage', { baseCurrency })}
+            />
+          }
+          header={
+            <>
+              {amounts !== '' && <Notice tone="warning" icon="globe" message={t('rates.missing', { amounts })} />}
+              <Notice tone="neutral" message={t('rates.explanation', { days: MAX_RATE_AGE_DAYS })} />
+            </>
+          }
+        />
+      </Screen>
+    </PermissionGuard>
+  );
+}

@@ -1,0 +1,53 @@
+import { formatCalendarDate, formatExactMoney, getEntryCollection, type Sums } from '@chukta/core';
+import { compact } from 'es-toolkit';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AmountRow } from '@/components/records/AmountRow';
+import { EmptySection } from '@/components/records/DetailParts';
+import { PagedList } from '@/components/ui/PagedList';
+import { useCompany } from '@/db/company-scope';
+import { useCustomerLedger, type CustomerLedgerLine } from '@/db/customer-ledger';
+
+import type { SectionProps } from './section-props';
+
+export function LedgerSection({ customer, header }: SectionProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <PagedList
+      source={useCustomerLedger(customer)}
+      header={header}
+      errorTitle={t('customers.ledgerFailed')}
+      renderRow={(line) => <LedgerLineRow line={line} hasRecord={customer.source === 'Manual'} />}
+      emptyView={<EmptySection icon="book-open" message={t('customers.ledgerEmpty')} />}
+    />
+  );
+}
+
+function formatBalances(balances: Sums, baseCurrency: string): string {
+  const amounts = Object.entries(balances)
+    .filter(([, amount]) => amount !== 0)
+    .map(([currency, amount]) => formatExactMoney(amount, currency));
+  return amounts.join(' + ') || formatExactMoney(0, baseCurrency);
+}
+
+/** Only a Manual customer's line shares its ID with an invoice or a payment, and so `hasRecord` to open. */
+function LedgerLineRow({ line, hasRecord }: { line: CustomerLedgerLine; hasRecord: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const { baseCurrency } = useCompany().company;
+  const amount = line.debit - line.credit;
+
+  return (
+    <AmountRow
+      title={compact([line.voucherType, line.narration]).join(' · ')}
+      subtitle={formatCalendarDate(line.date)}
+      amountText={formatExactMoney(amount, line.currency)}
+      amountColor={amount < 0 ? 'primary' : 'text'}
+      note={line.balances && t('customers.runningBalance', { amount: formatBalances(line.balances, baseCurrency) })}
+      isPending={line.isPending}
+      unconvertedText={line.isUnconverted && t('common.notConverted')}
+      onPress={hasRecord ? () => router.push(`/${getEntryCollection(line)}/${line.id}`) : undefined}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import type { Customer, Invoice } from '@chukta/core';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FooterButtons, type FooterButton } from '@/components/records/FooterButtons';
+import { ReminderSheet } from '@/components/reminders/ReminderSheet';
+import { useSendReminder } from '@/components/reminders/use-send-reminder';
+import { useCompany } from '@/db/company-scope';
+
+/** Send reminder takes one tap. It opens the sheet only where nothing can be sent: without a contact, or in the demo. */
+export function InvoiceFooter({ invoice, customer }: { invoice: Invoice; customer?: Customer | null }): ReactNode {
+  const { t } = useTranslation();
+  const { canCollect } = useCompany();
+  const send = useSendReminder(invoice);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const canSend = canCollect && customer?.hasContact !== false;
+
+  const paymentButton: FooterButton = {
+    icon: 'plus',
+    label: t('payments.kinds.Receipt'),
+    accessibilityLabel: t('payments.add'),
+    onPress: () => router.push(`/payments/new?invoiceId=${invoice.id}`),
+  };
+  const reminderButton: FooterButton = {
+    icon: 'send',
+    label: t('invoices.sendReminder'),
+    isLoading: send.isRunning,
+    onPress: canSend ? send.start : () => setIsSheetOpen(true),
+  };
+
+  return (
+    <>
+      <FooterButtons
+        buttons={canCollect && customer?.source === 'Manual' ? [paymentButton, reminderButton] : [reminderButton]}
+      />
+      {isSheetOpen && <ReminderSheet invoice={invoice} onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}

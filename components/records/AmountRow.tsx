@@ -1,0 +1,92 @@
+import { compact } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import type { ColorName } from '@/components/ui/tone';
+import { Touchable } from '@/components/ui/Touchable';
+import { SPACING } from '@/constants/theme';
+
+import { getPendingBadge, type BadgeProps } from './pending-badge';
+
+interface AmountRowProps {
+  title: string;
+  subtitle: string;
+  amountText: string;
+  amountColor?: ColorName;
+  /** Shows under the amount, unless a badge does. */
+  note?: string;
+  badge?: BadgeProps;
+  /** Replaces `badge` and `note` with the Pending badge. */
+  isPending?: boolean;
+  /** Marks an amount that has no exchange rate. */
+  unconvertedText?: string | false;
+  leading?: ReactNode;
+  onPress?: () => void;
+}
+
+/** A list row with an amount. The amount moves under the title when both do not fit on a line. */
+export function AmountRow({
+  title,
+  subtitle,
+  amountText,
+  note,
+  unconvertedText,
+  onPress,
+  ...props
+}: AmountRowProps): ReactNode {
+  const { t } = useTranslation();
+  const badge = props.isPending ? getPendingBadge(t) : props.badge;
+
+  const content = (
+    <Row gap="md" style={styles.row}>
+      {props.leading}
+      <Column isFlexible gap="xs">
+        <Row canWrap align="flex-start" style={styles.line}>
+          <Text weight="semibold" numberOfLines={2} style={styles.start}>
+            {title}
+          </Text>
+          <Text weight="semibold" color={props.amountColor} isTabular>
+            {amountText}
+          </Text>
+        </Row>
+        <Row canWrap style={styles.line}>
+          <Text variant="secondary" color="textSecondary" numberOfLines={2} style={styles.subtitle}>
+            {subtitle}
+          </Text>
+          {badge && <Badge {...badge} />}
+          {!badge && Boolean(note) && (
+            <Text variant="secondary" color="textSecondary" isTabular>
+              {note}
+            </Text>
+          )}
+        </Row>
+        {Boolean(unconvertedText) && (
+          <Text variant="secondary" color="warning">
+            {unconvertedText}
+          </Text>
+        )}
+      </Column>
+    </Row>
+  );
+
+  if (!onPress) return content;
+  return (
+    <Touchable
+      label={compact([title, amountText, subtitle, badge?.label ?? note, unconvertedText]).join(', ')}
+      onPress={onPress}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  line: { columnGap: SPACING.sm, rowGap: 2 },
+  start: { flexGrow: 1, flexBasis: 110 },
+  subtitle: { flexGrow: 1 },
+});

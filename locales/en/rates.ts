@@ -1,0 +1,21 @@
+export const rates = {
+  title: 'Exchange rates',
+  explanation:
+    'A foreign invoice takes the latest rate from the {{days}} days up to its date. An amount that your books converted stands.',
+  add: 'Add rate',
+  editTitle: 'Edit rate',
+  field: 'Value of 1 {{currency}} in {{baseCurrency}}',
+  dateHint: 'It converts invoices of this day and the next {{days}}.',
+  equation: '1 {{currency}} = {{value}}',
+  save: 'Save rate',
+  saved: 'Rate saved.',
+  outboxTitle: '{{currency}} rate',
+  delete: 'Delete rate',
+  deleteTitle: 'Delete this rate?',
+  deleteMessage: 'Invoices that no other rate covers become unconverted and leave your totals.',
+  deleted: 'Rate deleted.',
+  missing: '{{amounts}} has no rate yet, so it isn’t in your totals.',
+  loadFailed: 'Couldn’t load rates',
+  emptyTitle: 'No rates yet',
+  emptyMessage: 'Add a rate when you invoice in a currency other than {{baseCurrency}}.',
+};
