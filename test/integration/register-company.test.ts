@@ -1,13 +1,18 @@
 import { COMPANIES_PATH, getMembershipPath } from '@chukta/core';
-import { expect, it } from 'vitest';
+import { beforeEach, expect, it } from 'vitest';
 
-import { startTestServer } from '../support/test-server';
+import { storeProfile } from '../support/test-company';
+import { startTestServer, type TestServer } from '../support/test-server';
 
 const request = { requestId: 'request', name: 'Meridian Traders' };
+let server: TestServer;
+
+beforeEach(async () => {
+  server = await startTestServer();
+  await storeProfile(server, 'user');
+});
 
 it('makes the caller the company’s Owner', async () => {
-  const server = await startTestServer();
-
   const { companyId } = await server.callFunction('registerCompany', request, 'user');
 
   expect(await server.dependencies.database.getDocument(getMembershipPath(companyId, 'user'))).toMatchObject({
@@ -17,8 +22,6 @@ it('makes the caller the company’s Owner', async () => {
 });
 
 it('creates one company for a repeated request', async () => {
-  const server = await startTestServer();
-
   await server.callFunction('registerCompany', request, 'user');
   await server.callFunction('registerCompany', request, 'user');
 
@@ -28,7 +31,5 @@ it('creates one company for a repeated request', async () => {
 });
 
 it('refuses a caller who is signed out', async () => {
-  const server = await startTestServer();
-
   await expect(server.callFunction('registerCompany', request)).rejects.toMatchObject({ reason: 'unauthenticated' });
 });

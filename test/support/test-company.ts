@@ -5,12 +5,15 @@ import {
   getMembershipId,
   getMembershipPath,
   getSingletonPath,
+  getUserPath,
+  STORAGE_FORMAT_VERSION,
   type CallableRequest,
   type CompanyCallableName,
   type CompanyCollections,
   type CompanySingletons,
   type Role,
   type SyncMessage,
+  type User,
 } from '@chukta/core';
 
 import { ingestBatch } from '@/functions/src/connector/ingest-batch';
@@ -26,6 +29,21 @@ export function buildJsonRequest(body: unknown, bearerToken: string | null = nul
 
 export function redeemCode(server: TestServer, pairingCode: string) {
   return redeemPairingCode(buildJsonRequest({ pairingCode, deviceName: 'ACCOUNTS-PC' }), server.createContext());
+}
+
+/** Stores the profile that signing in as `<userId>@example.com` would create. */
+export function storeProfile(server: TestServer, userId: string, fields: Partial<User> = {}) {
+  return server.dependencies.database.runTransaction(async (transaction) =>
+    transaction.setDocument(getUserPath(userId), {
+      id: userId,
+      formatVersion: STORAGE_FORMAT_VERSION,
+      email: `${userId}@example.com`,
+      phone: null,
+      name: '',
+      createdAt: server.now.toISOString(),
+      ...fields,
+    }),
+  );
 }
 
 /** A company with a paired connector, on a `TestServer`. */
@@ -62,6 +80,7 @@ export class TestCompany {
   /** Returns the new member's user ID. */
   async addMember(role: Role): Promise<string> {
     const userId = role.toLowerCase();
+    await storeProfile(this.server, userId);
     await this.server.dependencies.database.runTransaction(async (transaction) =>
       transaction.setDocument(getMembershipPath(this.id, userId), {
         id: getMembershipId(this.id, userId),
@@ -69,7 +88,7 @@ export class TestCompany {
         userId,
         role,
         status: 'Active',
-        invitedEmail: null,
+        invitedEmail: role === 'Owner' ? null : `${userId}@example.com`,
         createdAt: this.server.now.toISOString(),
       }),
     );
@@ -83,6 +102,7 @@ export async function createTestCompany(
   existingServer?: TestServer,
 ): Promise<TestCompany> {
   const server = existingServer ?? (await startTestServer());
+  await storeProfile(server, OWNER_ID);
   const request = { requestId: randomUUID(), name: 'Meridian Traders', ...fields };
   const { companyId } = await server.callFunction('registerCompany', request, OWNER_ID);
   const { pairingCode } = await server.callFunction('pairConnector', { companyId }, OWNER_ID);

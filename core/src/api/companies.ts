@@ -5,7 +5,7 @@ import { taxIdSchema } from '../entities/company';
 import { idSchema, nameSchema } from '../entities/fields';
 import { DEFAULT_SETTINGS } from '../entities/settings';
 import { currencySchema } from '../money/amounts';
-import { requestIdSchema } from './endpoint';
+import { companyRequestSchema, emptyResponseSchema, requestIdSchema } from './endpoint';
 
 export const companyFieldsSchema = z.object({
   name: nameSchema,
@@ -19,4 +19,10 @@ export const companiesApi = {
     request: companyFieldsSchema.extend({ requestId: requestIdSchema }),
     response: z.object({ companyId: idSchema }),
   },
+  deleteCompany: {
+    request: companyRequestSchema.extend({ typedName: nameSchema }),
+    response: emptyResponseSchema,
+  },
 };
+
+export type CompaniesErrorReason = 'company-name-mismatch';

@@ -18,3 +18,13 @@ export const companySchema = z.object({
   nextRunAt: instantSchema,
 });
 export type Company = z.infer<typeof companySchema>;
+
+/** Ignores what a phone's keyboard changes by itself: letter case, spacing and the shape of quotation marks. */
+export function matchesCompanyName(company: Pick<Company, 'name'>, typedName: string): boolean {
+  const normalizeText = (text: string): string =>
+    text
+      .normalize()
+      .toLowerCase()
+      .replace(/[\s'‘’"“”]/g, '');
+  return normalizeText(typedName) === normalizeText(company.name);
+}

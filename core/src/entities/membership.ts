@@ -4,13 +4,21 @@ import { emailSchema } from '../contacts/addresses';
 import { instantSchema } from '../dates/time-zone';
 import { idSchema } from './fields';
 
+/** Active members and open invitations together. */
+export const MAX_TEAM_SIZE = 50;
+
+/** A company has one Owner, the user who created it. */
+export const memberRoleSchema = z.enum(['Collector', 'Viewer']);
+export type MemberRole = z.infer<typeof memberRoleSchema>;
+
 export const membershipSchema = z.object({
   id: idSchema,
   companyId: idSchema,
   /** Null while `status` is Invited. */
   userId: idSchema.nullable(),
-  role: z.enum(['Owner', 'Collector', 'Viewer']),
+  role: z.enum(['Owner', ...memberRoleSchema.options]),
   status: z.enum(['Invited', 'Active', 'Removed']),
+  /** Null for the Owner. */
   invitedEmail: emailSchema.nullable(),
   createdAt: instantSchema,
 });

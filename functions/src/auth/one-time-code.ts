@@ -20,6 +20,9 @@ import { requireHourlyCapacity } from '../runtime/rate-counter';
 const MAX_FAILURE_COUNT = 5;
 const LOCK_MINUTES = 15;
 
+/** A code works only for the purpose that it was issued for. The limits on an identifier span all purposes. */
+export type CodePurpose = 'sign-in' | 'verify-email' | 'delete-account';
+
 interface Challenge extends Expiring {
   /** Null once the code is used or the identifier is locked. */
   codeHash: string | null;
@@ -34,7 +37,11 @@ function getChallengePath(identifier: string): DocumentPath<Challenge> {
 }
 
 /** Stores the hash of a new code for `identifier`, which replaces any earlier one, and returns the code. */
-export async function issueCode(context: RequestContext, identifier: string): Promise<string> {
+export async function issueCode(
+  context: RequestContext,
+  identifier: string,
+  purpose: CodePurpose = 'sign-in',
+): Promise<string> {
   const now = context.getNow();
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
 
@@ -46,7 +53,7 @@ export async function issueCode(context: RequestContext, identifier: string): Pr
     }
     await countRequest(transaction, context, identifier);
     transaction.setDocument(getChallengePath(identifier), {
-      codeHash: signText(`${identifier}/${code}`, context.config.signingKey),
+      codeHash: signText(`${purpose}/${identifier}/${code}`, context.config.signingKey),
       requestedAt: now.toISOString(),
       failureCount: challenge?.failureCount ?? 0,
       lockedUntil: null,
@@ -61,6 +68,7 @@ export async function consumeCode(
   { config, database, getNow }: Dependencies,
   identifier: string,
   code: string,
+  purpose: CodePurpose,
 ): Promise<void> {
   const now = getNow();
   const path = getChallengePath(identifier);
@@ -72,7 +80,7 @@ export async function consumeCode(
     if (!challenge?.codeHash || now >= addMinutes(challenge.requestedAt, SIGN_IN_CODE_LIFETIME_MINUTES)) {
       throw new DomainError('code-expired', 'identifier has no unused code that is still valid');
     }
-    if (challenge.codeHash === signText(`${identifier}/${code}`, config.signingKey)) {
+    if (challenge.codeHash === signText(`${purpose}/${identifier}/${code}`, config.signingKey)) {
       transaction.updateDocument(path, { codeHash: null, failureCount: 0 });
       return null;
     }

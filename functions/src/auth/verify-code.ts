@@ -3,14 +3,16 @@ import { getUserPath, STORAGE_FORMAT_VERSION, USERS_PATH, type User } from '@chu
 import { definePublicCallable } from '../runtime/callable';
 import type { Dependencies } from '../runtime/dependencies';
 import { createRandomId } from '../runtime/hashing';
+import { activateInvitations } from '../team/invitations';
 import { consumeCode } from './one-time-code';
 
 export const verifyCode = definePublicCallable('verifyCode', async ({ identifier, code }, context) => {
-  await consumeCode(context, identifier, code);
+  await consumeCode(context, identifier, code, 'sign-in');
   const user = await findOrCreateUser(context, identifier);
   return { token: await context.auth.createCustomToken(user.id) };
 });
 
+/** Only a new user can have open invitations, because `inviteMember` activates an existing user's at once. */
 function findOrCreateUser({ database, getNow }: Dependencies, identifier: string): Promise<User> {
   const field = identifier.includes('@') ? 'email' : 'phone';
 
@@ -27,6 +29,7 @@ function findOrCreateUser({ database, getNow }: Dependencies, identifier: string
       name: '',
       createdAt: getNow().toISOString(),
     };
+    await activateInvitations(transaction, user);
     transaction.setDocument(getUserPath(user.id), user);
     return user;
   });

@@ -1,1 +1,2 @@
+export { deleteCompany } from './delete-company';
 export { registerCompany } from './register-company';

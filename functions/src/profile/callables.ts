@@ -1,0 +1,2 @@
+export { deleteAccount, requestDeletionCode } from './delete-account';
+export { requestEmailCode, verifyEmail } from './verify-email';

@@ -1,0 +1,2 @@
+export { changeMemberRole, removeMember } from './change-member';
+export { inviteMember, resendInvitation } from './invite-member';

@@ -1,0 +1,25 @@
+import { getMembershipId, MEMBERSHIPS_PATH, type DocumentPath, type Membership, type User } from '@chukta/core';
+
+import type { Transaction } from '../runtime/database';
+
+export function getMembershipPathById(membershipId: string): DocumentPath<Membership> {
+  return `${MEMBERSHIPS_PATH}/${membershipId}`;
+}
+
+/** Turns each invitation to `user.email` into an Active membership. It reads, so call it before any write. */
+export async function activateInvitations(transaction: Transaction, user: User): Promise<void> {
+  if (user.email === null) return;
+  const invitations = await transaction.listDocuments({
+    path: MEMBERSHIPS_PATH,
+    filters: [
+      ['invitedEmail', '==', user.email],
+      ['status', '==', 'Invited'],
+    ],
+  });
+
+  for (const invitation of invitations) {
+    const id = getMembershipId(invitation.companyId, user.id);
+    transaction.deleteDocument(getMembershipPathById(invitation.id));
+    transaction.setDocument(getMembershipPathById(id), { ...invitation, id, userId: user.id, status: 'Active' });
+  }
+}
