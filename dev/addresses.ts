@@ -14,6 +14,8 @@ export const PORTS = {
   hub: hub.port,
   smtp: 1025,
   inbox: 8025,
+  gateway: 8026,
+  whatsapp: 8027,
   app: 8081,
 };
 

@@ -1,5 +1,10 @@
+import { parseRequest } from '@chukta/core';
+import { z } from 'zod';
+
 import { createFunctions } from '@/functions/src/create-functions';
-import type { Dependencies } from '@/functions/src/runtime/dependencies';
+import { fixClock, type Dependencies } from '@/functions/src/runtime/dependencies';
+import { serveJson, type JsonHandler } from '@/functions/src/runtime/transport';
+import { runScheduledJobs } from '@/functions/src/scheduler/run-scheduled-jobs';
 
 import { PROJECT_ID } from '../addresses';
 import { createEmulatorDependencies, DEV_CONFIG } from './dependencies';
@@ -14,4 +19,15 @@ const dependencies: Dependencies = {
   },
 };
 
-module.exports = createFunctions(() => dependencies);
+const jobRequestSchema = z.object({ now: z.coerce.date().default(() => new Date()) });
+
+/** The emulator never fires a schedule, so this runs the jobs on request, as of `now`. */
+const runJobsOnRequest: JsonHandler = async ({ body }) => {
+  await runScheduledJobs(fixClock(dependencies, parseRequest(jobRequestSchema, body).now));
+  return {};
+};
+
+module.exports = {
+  ...createFunctions(() => dependencies),
+  runScheduledJobs: serveJson(runJobsOnRequest, () => dependencies),
+};

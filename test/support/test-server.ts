@@ -3,14 +3,16 @@ import { randomUUID } from 'node:crypto';
 import type { CallableName, CallableRequest, CallableResponse } from '@chukta/core';
 import { onTestFinished } from 'vitest';
 
-import { createEmulatorDependencies, DEV_CONFIG } from '@/dev/functions/dependencies';
+import { createDevConfig, createEmulatorDependencies } from '@/dev/functions/dependencies';
 import { callables } from '@/functions/src/callables';
 import type { RequestContext } from '@/functions/src/runtime/callable';
 import type { Config } from '@/functions/src/runtime/config';
 import type { Dependencies } from '@/functions/src/runtime/dependencies';
 
+import { startGatewayFake } from '../fakes/gateway';
 import type { ReceivedMessage } from '../fakes/received-message';
 import { startSmtpFake } from '../fakes/smtp';
+import { startWhatsappFake } from '../fakes/whatsapp';
 
 /** Runs the real handlers in this process, with a clock that the test sets. No trigger fires by itself. */
 export class TestServer {
@@ -43,15 +45,17 @@ export class TestServer {
   }
 }
 
-/** Starts a server for the present test, with its own emulator project and its own SMTP fake. */
+/** Starts a server for the present test, with its own emulator project and its own fakes. */
 export async function startTestServer(config: Partial<Config> = {}): Promise<TestServer> {
   const messages: ReceivedMessage[] = [];
-  const smtpFake = await startSmtpFake({ port: 0, onMessage: (message) => messages.push(message) });
-  onTestFinished(smtpFake.stopServer);
+  const options = { port: 0, onMessage: (message: ReceivedMessage) => messages.push(message) };
+  const fakes = await Promise.all([startSmtpFake(options), startGatewayFake(options), startWhatsappFake(options)]);
+  for (const { stopServer } of fakes) onTestFinished(stopServer);
 
-  const smtpUrl = `smtp://127.0.0.1:${smtpFake.port}`;
+  const [smtp, gateway, whatsapp] = fakes;
+  const devConfig = createDevConfig({ smtp: smtp.port, gateway: gateway.port, whatsapp: whatsapp.port });
   return new TestServer(
-    createEmulatorDependencies(`demo-${randomUUID().slice(0, 13)}`, { ...DEV_CONFIG, smtpUrl, ...config }),
+    createEmulatorDependencies(`demo-${randomUUID().slice(0, 13)}`, { ...devConfig, ...config }),
     messages,
   );
 }

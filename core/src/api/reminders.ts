@@ -1,21 +1,31 @@
 import { z } from 'zod';
 
+import { channelSetupSchema } from '../entities/channel-setup';
 import { idSchema } from '../entities/fields';
 import { channelSchema } from '../entities/reminder';
 import { commandSchema } from './endpoint';
 
+const sendCommandSchema = commandSchema.extend({ overrideCap: z.boolean().nullish() });
+const queuedResponseSchema = z.object({ reminderId: idSchema });
+
 export const remindersApi = {
   sendReminder: {
-    request: commandSchema.extend({
+    request: sendCommandSchema.extend({
       customerId: idSchema,
       /** Without it, the message covers all of the customer's overdue invoices. */
       invoiceId: idSchema.nullish(),
       channel: channelSchema.nullish(),
-      overrideCap: z.boolean().nullish(),
     }),
-    response: z.object({ reminderId: idSchema }),
+    response: queuedResponseSchema,
   },
+  retryReminder: { request: sendCommandSchema.extend({ reminderId: idSchema }), response: queuedResponseSchema },
+  listChannels: { request: z.object({}), response: channelSetupSchema },
 };
 
 export type RemindersErrorReason =
-  'nothing-owed' | 'no-contact' | 'channel-unavailable' | 'weekly-cap-reached' | 'daily-limit-reached';
+  | 'nothing-owed'
+  | 'no-contact'
+  | 'channel-unavailable'
+  | 'weekly-cap-reached'
+  | 'daily-limit-reached'
+  | 'retry-unavailable';

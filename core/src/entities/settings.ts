@@ -7,11 +7,12 @@ const timeOfDaySchema = z.iso.time({ precision: -1, error: 'time-invalid' });
 
 export const settingsSchema = z.object({
   timezone: timeZoneSchema,
+  /** Equal to `quietEnd` when there are no quiet hours. */
   quietStart: timeOfDaySchema,
   quietEnd: timeOfDaySchema,
-  maxRemindersPerWeek: z.int().min(1).max(21),
+  maxRemindersPerWeek: z.int('weekly-cap-invalid').min(1, 'weekly-cap-invalid').max(21, 'weekly-cap-invalid'),
   /** The credit period of an invoice that has no due date of its own. */
-  defaultCreditDays: z.int().min(0).max(365),
+  defaultCreditDays: z.int('credit-days-invalid').min(0, 'credit-days-invalid').max(365, 'credit-days-invalid'),
   replyTo: emailSchema.nullable(),
 });
 export type Settings = z.infer<typeof settingsSchema>;

@@ -1,33 +1,54 @@
 import { groupBy, sortBy, sumBy } from 'es-toolkit';
 
 import { formatCalendarDate } from '../dates/calendar-date';
+import type { ApprovedTemplate } from '../entities/channel-setup';
 import type { Invoice } from '../entities/invoice';
+import type { Channel } from '../entities/reminder';
+import type { Amount } from '../money/amounts';
 import { formatExactMoney } from '../money/format';
-import { renderTemplate, type MessagePart } from './template';
+import { collapseWhitespace, fillApprovedTemplate, type ComposedMessage } from './approved-template';
+import { formatBankText, type BankAccount } from './bank-text';
+import { formatSpokenMoney } from './speech';
+import { renderTemplate, type PlaceholderValues } from './template';
 
 const MAX_LISTED_NUMBER_COUNT = 3;
 
 export type RemindedInvoice = Pick<Invoice, 'number' | 'dueDate' | 'balance' | 'currency'>;
 
 export interface MessageContent {
+  channel: Channel;
   templateBody: string;
+  approvedTemplate?: ApprovedTemplate;
   companyName: string;
   customerName: string;
   invoices: RemindedInvoice[];
-  bankText: string | null;
+  bank: BankAccount | null;
 }
 
 /** Renders the message that a customer receives, signed with the company's name. The app's preview uses it too. */
-export function composeMessage(content: MessageContent): MessagePart[] {
+export function composeMessage(content: MessageContent): ComposedMessage {
+  const values = getPlaceholderValues(content);
+  const companyName = collapseWhitespace(content.companyName);
+  const signature = content.channel === 'Call' ? `This message is from ${companyName}.` : companyName;
+  const messageParts = [
+    ...renderTemplate(content.templateBody, values),
+    { text: `\n\n${signature}`, placeholder: null },
+  ];
+  return content.approvedTemplate
+    ? fillApprovedTemplate(content.approvedTemplate, { values, companyName, messageParts })
+    : { parts: messageParts, parameters: [] };
+}
+
+function getPlaceholderValues({ channel, customerName, bank, ...content }: MessageContent): PlaceholderValues {
   const invoices = sortBy(content.invoices, ['dueDate']);
-  const body = renderTemplate(content.templateBody, {
-    customer: content.customerName,
-    invoice: formatInvoiceNumbers(invoices),
-    amount: formatTotalBalance(invoices),
-    dueDate: invoices[0] ? formatCalendarDate(invoices[0].dueDate) : null,
-    bank: content.bankText,
-  });
-  return [...body, { text: `\n\n${content.companyName}`, placeholder: null }];
+  const datePattern = channel === 'Call' ? "'the' do 'of' MMMM yyyy" : undefined;
+  return {
+    customer: collapseWhitespace(customerName),
+    invoice: collapseWhitespace(formatInvoiceNumbers(invoices)),
+    amount: formatTotalBalance(invoices, channel),
+    dueDate: invoices[0] ? formatCalendarDate(invoices[0].dueDate, datePattern) : null,
+    bank: bank && collapseWhitespace(formatBankText(bank, channel)),
+  };
 }
 
 /** Returns `INV-1`, `INV-1 and INV-2`, or `INV-1, INV-2 and 3 more`. */
@@ -39,16 +60,21 @@ export function formatInvoiceNumbers(invoices: RemindedInvoice[]): string {
 }
 
 /** Returns one total for each currency. */
-export function formatTotalBalance(invoices: RemindedInvoice[]): string {
+export function formatTotalBalance(invoices: RemindedInvoice[], channel: Channel = 'Email'): string {
   const groups = Object.entries(groupBy(invoices, ({ currency }) => currency));
   return joinWithAnd(
-    groups.map(([currency, group]) =>
-      formatExactMoney(
-        sumBy(group, ({ balance }) => balance),
-        currency,
-      ),
-    ),
+    groups.map(([currency, group]) => {
+      const total = sumBy(group, ({ balance }) => balance);
+      return formatChannelMoney(total, currency, channel);
+    }),
   );
+}
+
+function formatChannelMoney(amount: Amount, currency: string, channel: Channel): string {
+  if (channel === 'Call') return formatSpokenMoney(amount, currency);
+  const text = formatExactMoney(amount, currency);
+  // `₹` is outside GSM-7, and would cut a segment from 160 characters to 70.
+  return channel === 'SMS' ? text.replace('₹', 'Rs. ') : text;
 }
 
 function joinWithAnd(items: string[]): string {

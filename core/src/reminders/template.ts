@@ -10,15 +10,6 @@ export interface MessagePart {
   placeholder: Placeholder | null;
 }
 
-export const DEFAULT_EMAIL_TEMPLATE = [
-  'Dear {customer},',
-  '',
-  'This is a gentle reminder that {amount} is outstanding on invoice {invoice}, due on {dueDate}.',
-  'Please pay to {bank}.',
-  '',
-  'If you have already paid, thank you, and please ignore this message.',
-].join('\n');
-
 const PLACEHOLDER_PATTERN = new RegExp(`(\\{(?:${PLACEHOLDERS.join('|')})\\})`);
 
 /** Substitutes in one pass, so a value that looks like a placeholder stays text. */
@@ -38,4 +29,8 @@ export function renderTemplate(body: string, values: PlaceholderValues): Message
 
 export function joinMessageParts(parts: MessagePart[]): string {
   return parts.map(({ text }) => text).join('');
+}
+
+export function listPlaceholders(body: string): Placeholder[] {
+  return PLACEHOLDERS.filter((name) => body.includes(`{${name}}`));
 }

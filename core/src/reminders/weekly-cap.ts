@@ -11,11 +11,15 @@ export function getWeekStart(now: Date, timeZone: string): Instant {
   return new Date(startOfISOWeek(new TZDate(now, timeZone))).toISOString();
 }
 
-export function createWeekRemindersQuery(companyId: string, customerId: string, weekStart: Instant): Query<Reminder> {
+export function createWeekRemindersQuery(
+  companyId: string,
+  customerIds: string[],
+  weekStart: Instant,
+): Query<Reminder> {
   return {
     path: getCollectionPath(companyId, 'reminders'),
     filters: [
-      ['customerId', '==', customerId],
+      ['customerId', 'in', customerIds],
       ['createdAt', '>=', weekStart],
     ],
     orderBy: [['createdAt', 'desc']],

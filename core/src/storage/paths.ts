@@ -1,9 +1,12 @@
+import type { Activity } from '../entities/activity';
 import type { Allocation } from '../entities/allocation';
+import type { BankDetail } from '../entities/bank-detail';
 import type { Company } from '../entities/company';
 import type { Connector } from '../entities/connector';
 import type { Contact } from '../entities/contact';
 import type { Customer } from '../entities/customer';
 import type { CustomerScore } from '../entities/customer-score';
+import type { FollowupStep } from '../entities/followup-step';
 import type { Invoice } from '../entities/invoice';
 import type { LedgerEntry } from '../entities/ledger-entry';
 import type { Membership } from '../entities/membership';
@@ -12,6 +15,7 @@ import type { RateTable } from '../entities/rates';
 import type { Reminder } from '../entities/reminder';
 import type { Settings } from '../entities/settings';
 import type { Summary } from '../entities/summary';
+import type { Template } from '../entities/template';
 import type { User } from '../entities/user';
 
 /** A Firestore path. `documentType` exists only for the compiler, which infers a read's result from it. */
@@ -27,9 +31,14 @@ export interface CompanyCollections {
   ledgerEntries: LedgerEntry;
   customerScores: CustomerScore;
   reminders: Reminder;
+  followupSteps: FollowupStep;
+  templates: Template;
 }
 
 export interface CompanySingletons {
+  activity: Activity;
+  /** Absent until the Owner enters bank details. */
+  bankDetail: BankDetail;
   connector: Connector;
   settings: Settings;
   rates: RateTable;

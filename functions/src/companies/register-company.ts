@@ -1,15 +1,18 @@
 import {
   createEmptyTotals,
   DEFAULT_SETTINGS,
+  EMPTY_ACTIVITY,
   getCompanyPath,
   getMembershipId,
   getMembershipPath,
+  getNextRunAt,
   getSingletonPath,
-  getUserPath,
+  listDefaultFollowupDocuments,
   STORAGE_FORMAT_VERSION,
   UNPAIRED_CONNECTOR,
 } from '@chukta/core';
 
+import { requireProfile } from '../profile/require-profile';
 import { defineUserCallable } from '../runtime/callable';
 import { createHashedId } from '../runtime/hashing';
 
@@ -20,7 +23,8 @@ export const registerCompany = defineUserCallable('registerCompany', async (requ
 
   await database.runTransaction(async (transaction) => {
     if (await transaction.getDocument(getCompanyPath(companyId))) return;
-    const user = await transaction.getDocument(getUserPath(userId));
+    const user = await requireProfile(transaction, userId);
+    const settings = { ...DEFAULT_SETTINGS, timezone: request.timezone, replyTo: user.email };
 
     transaction.setDocument(getCompanyPath(companyId), {
       id: companyId,
@@ -30,7 +34,7 @@ export const registerCompany = defineUserCallable('registerCompany', async (requ
       taxId: request.taxId || null,
       baseCurrency: request.baseCurrency,
       createdAt,
-      nextRunAt: createdAt,
+      nextRunAt: getNextRunAt(getNow(), settings),
     });
     transaction.setDocument(getMembershipPath(companyId, userId), {
       id: getMembershipId(companyId, userId),
@@ -41,14 +45,12 @@ export const registerCompany = defineUserCallable('registerCompany', async (requ
       invitedEmail: null,
       createdAt,
     });
-    transaction.setDocument(getSingletonPath(companyId, 'settings'), {
-      ...DEFAULT_SETTINGS,
-      timezone: request.timezone,
-      replyTo: user?.email ?? null,
-    });
+    transaction.setDocument(getSingletonPath(companyId, 'settings'), settings);
     transaction.setDocument(getSingletonPath(companyId, 'summary'), { revision: 0, totals: createEmptyTotals() });
     transaction.setDocument(getSingletonPath(companyId, 'connector'), UNPAIRED_CONNECTOR);
     transaction.setDocument(getSingletonPath(companyId, 'rates'), { rates: [] });
+    transaction.setDocument(getSingletonPath(companyId, 'activity'), EMPTY_ACTIVITY);
+    for (const [path, document] of listDefaultFollowupDocuments(companyId)) transaction.setDocument(path, document);
   });
   return { companyId };
 });

@@ -1,10 +1,10 @@
 import { createTransport } from 'nodemailer';
 import { z } from 'zod';
 
-import { DeliveryError } from '../reminders/delivery-error';
+import { DeliveryError } from '../channels/delivery-error';
 import type { Config } from '../runtime/config';
 
-const TIMEOUT_MS = 15_000;
+const AUTHENTICATION_CODES = [530, 535];
 
 export interface Email {
   senderName: string;
@@ -13,6 +13,7 @@ export interface Email {
   subject: string;
   text: string;
   html: string;
+  headers?: Record<string, string>;
 }
 
 export interface Mailer {
@@ -21,18 +22,18 @@ export interface Mailer {
 }
 
 const smtpErrorSchema = z.object({
-  message: z.string(),
   code: z.string().optional(),
   syscall: z.string().optional(),
   responseCode: z.number().optional(),
 });
 
-export function createMailer({ smtpUrl, mailFrom }: Pick<Config, 'smtpUrl' | 'mailFrom'>): Mailer {
+export function createMailer({ smtpUrl, mailFrom, providerTimeoutSeconds }: Config): Mailer {
+  const timeoutMs = providerTimeoutSeconds * 1000;
   const transport = createTransport({
     url: smtpUrl,
-    connectionTimeout: TIMEOUT_MS,
-    greetingTimeout: TIMEOUT_MS,
-    socketTimeout: TIMEOUT_MS,
+    connectionTimeout: timeoutMs,
+    greetingTimeout: timeoutMs,
+    socketTimeout: timeoutMs,
   });
 
   return {
@@ -47,7 +48,10 @@ export function createMailer({ smtpUrl, mailFrom }: Pick<Config, 'smtpUrl' | 'ma
   };
 }
 
-function toDeliveryError({ message, code, syscall, responseCode }: z.infer<typeof smtpErrorSchema>): DeliveryError {
+function toDeliveryError({ code, syscall, responseCode }: z.infer<typeof smtpErrorSchema>): DeliveryError {
+  // A server's reply can quote the message, with the account number, so only the codes are kept.
+  const message = `SMTP ${responseCode ?? code}`;
+  if (responseCode && AUTHENTICATION_CODES.includes(responseCode)) return new DeliveryError('channel-fault', message);
   if (responseCode)
     return new DeliveryError(responseCode < 500 ? 'refused-temporarily' : 'refused-permanently', message);
   // Without a connection nothing was submitted. After one, the server may have taken the message.

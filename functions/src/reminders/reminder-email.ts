@@ -22,21 +22,24 @@ const CELL_STYLE = `padding: 10px 0; border-bottom: 1px solid ${colors.border}`;
 export async function buildReminderEmail(
   content: MessageContent,
   addresses: Pick<Email, 'to' | 'replyTo'>,
+  unsubscribeUrl: string,
 ): Promise<Email> {
   const invoices = sortBy(content.invoices, ['dueDate']);
-  const parts = composeMessage(content);
+  const { parts } = composeMessage(content);
   const textSections =
     invoices.length > 1 ? [joinMessageParts(parts), formatInvoiceList(invoices)] : [joinMessageParts(parts)];
   return {
     ...addresses,
     senderName: content.companyName,
     subject: `Payment reminder from ${content.companyName}: ${formatInvoiceNumbers(invoices)}`,
-    text: textSections.join('\n\n'),
+    headers: { 'List-Unsubscribe': `<${unsubscribeUrl}>`, 'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click' },
+    text: [...textSections, `Unsubscribe: ${unsubscribeUrl}`].join('\n\n'),
     html: await renderEmailLayout({
       heading: content.companyName,
       content: html`<div>${parts.map(renderMessagePart)}</div>
         ${renderInvoiceTable(invoices)}`,
-      footer: `Sent for ${content.companyName} by Chukta.`,
+      footer: html`Sent for ${content.companyName} by Chukta.
+        <a href="${unsubscribeUrl}" style="color: inherit">Unsubscribe</a>`,
     }),
   };
 }

@@ -1,6 +1,10 @@
 import { describeValidationError, emailSchema } from '@chukta/core';
 import { z } from 'zod';
 
+import { smsProfileSchema, voiceProfileSchema, whatsappConfigSchema } from '../channels/channel-config';
+
+const encryptionKeySchema = z.base64().refine((key) => Buffer.byteLength(key, 'base64') === 32, 'must be 32 bytes');
+
 const configSchema = z.object({
   /** `smtps://user:password@host:465` */
   smtpUrl: z.url({ protocol: /^smtps?$/ }),
@@ -12,6 +16,14 @@ const configSchema = z.object({
   /** Keys the hashes of sign-in codes and pairing codes, which are too short to withstand an unkeyed search. */
   signingKey: z.string().min(32),
   dailyMessageLimit: z.int().positive().default(1000),
+  /** AES-256 keys for account numbers, by version. The highest version encrypts. */
+  encryptionKeys: z
+    .record(z.string().regex(/^[1-9]\d*$/), encryptionKeySchema)
+    .refine((keys) => Object.keys(keys).length > 0, 'must hold a key'),
+  providerTimeoutSeconds: z.int().positive().default(15),
+  whatsapp: whatsappConfigSchema.optional(),
+  sms: smsProfileSchema.optional(),
+  voice: voiceProfileSchema.optional(),
 });
 
 export type Config = z.infer<typeof configSchema>;

@@ -3,6 +3,7 @@ import type { App } from 'firebase-admin/app';
 import { getAuth, type Auth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
+import { createSenders, type Senders } from '../channels/senders';
 import { createMailer, type Mailer } from '../mail/mailer';
 import type { Config } from './config';
 import { createDatabase, type Database } from './database';
@@ -27,17 +28,24 @@ export interface Dependencies {
   database: Database;
   auth: Auth;
   mailer: Mailer;
+  senders: Senders;
   rateLimits: RateLimits;
   getNow: () => Date;
 }
 
 export function createDependencies(app: App, config: Config): Dependencies {
+  const mailer = createMailer(config);
   return {
     config,
     database: createDatabase(getFirestore(app)),
     auth: getAuth(app),
-    mailer: createMailer(config),
+    mailer,
+    senders: createSenders(config, mailer),
     rateLimits: RATE_LIMITS,
     getNow: () => new Date(),
   };
+}
+
+export function fixClock(dependencies: Dependencies, now: Date): Dependencies {
+  return { ...dependencies, getNow: () => now };
 }

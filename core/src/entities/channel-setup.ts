@@ -1,0 +1,23 @@
+import { z } from 'zod';
+
+import { PLACEHOLDERS } from '../reminders/template';
+import { channelSchema } from './reminder';
+
+/** Wording that WhatsApp or an SMS regulator has approved for the deployment. */
+export const approvedTemplateSchema = z.object({
+  /** Holds `{{1}}` for the first of `parameters`, and so on. */
+  wording: z.string().min(1),
+  /** `message` is the company's own template, rendered and signed. */
+  parameters: z
+    .array(z.enum([...PLACEHOLDERS, 'company', 'message']))
+    .refine((names) => names.includes('company') || names.includes('message'), 'must include company or message'),
+  maxParameterLength: z.int().min(10).optional(),
+});
+export type ApprovedTemplate = z.infer<typeof approvedTemplateSchema>;
+
+/** What the operator has configured. */
+export const channelSetupSchema = z.object({
+  channels: z.array(channelSchema),
+  approvedTemplates: z.partialRecord(channelSchema, approvedTemplateSchema),
+});
+export type ChannelSetup = z.infer<typeof channelSetupSchema>;

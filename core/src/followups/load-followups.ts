@@ -1,0 +1,92 @@
+import { chunk, groupBy, uniq } from 'es-toolkit';
+
+import { getDateInTimeZone, type Instant } from '../dates/time-zone';
+import { MIN_OFFSET_DAYS } from '../entities/followup-step';
+import type { Invoice } from '../entities/invoice';
+import type { Channel } from '../entities/reminder';
+import type { Settings } from '../entities/settings';
+import { countTowardCap, createWeekRemindersQuery, getWeekStart } from '../reminders/weekly-cap';
+import { getCollectionPath, getSingletonPath } from '../storage/paths';
+import { createOverdueQuery } from '../storage/queries';
+import { MAX_IN_VALUE_COUNT, type DocumentReader } from '../storage/query';
+import type { FollowupAccount, FollowupContext } from './plan-reminders';
+import { listActiveSteps } from './steps';
+
+const REACHABLE_RANGE = { minDaysLate: MIN_OFFSET_DAYS, maxDaysLate: Infinity };
+
+export interface FollowupEnvironment {
+  now: Date;
+  /** The channels that the deployment has configured. */
+  channels: Channel[];
+  remainingMessageCount: number;
+}
+
+interface FollowupScope extends FollowupEnvironment {
+  companyId: string;
+  settings: Settings;
+  /** Later than `now` in a preview. */
+  runAt: Date;
+  /** Limits the result to these customers. */
+  customerIds?: string[];
+  /** A step to treat as enabled. */
+  trialStepId?: string | null;
+}
+
+/** Reads the arguments of `planReminders`. Without an active step it reads no account. */
+export async function loadFollowups(
+  reader: DocumentReader,
+  { companyId, settings, runAt, now, customerIds, ...scope }: FollowupScope,
+): Promise<{ accounts: FollowupAccount[]; context: FollowupContext }> {
+  const [storedSteps, connector, activity] = await Promise.all([
+    reader.listDocuments({ path: getCollectionPath(companyId, 'followupSteps') }),
+    reader.getDocument(getSingletonPath(companyId, 'connector')),
+    reader.getDocument(getSingletonPath(companyId, 'activity')),
+  ]);
+  const schedule = storedSteps.map((step) => (step.id === scope.trialStepId ? { ...step, enabled: true } : step));
+  const today = getDateInTimeZone(runAt, settings.timezone);
+  const context = {
+    now,
+    today,
+    connector,
+    activity,
+    steps: listActiveSteps(schedule, scope.channels),
+    maxRemindersPerWeek: settings.maxRemindersPerWeek,
+    remainingMessageCount: scope.remainingMessageCount,
+  };
+  if (context.steps.length === 0) return { accounts: [], context };
+
+  const invoices = await reader.listDocuments(
+    createOverdueQuery(companyId, { today, range: REACHABLE_RANGE, customerIds }),
+  );
+  return {
+    accounts: await loadOwingAccounts(reader, companyId, invoices, getWeekStart(runAt, settings.timezone)),
+    context,
+  };
+}
+
+async function loadOwingAccounts(
+  reader: DocumentReader,
+  companyId: string,
+  invoices: Invoice[],
+  weekStart: Instant,
+): Promise<FollowupAccount[]> {
+  const invoicesByCustomerId = groupBy(invoices, ({ customerId }) => customerId);
+  const accounts: FollowupAccount[] = [];
+
+  for (const ids of chunk(uniq(invoices.map(({ customerId }) => customerId)), MAX_IN_VALUE_COUNT)) {
+    const [customers, contacts, reminders] = await Promise.all([
+      reader.listDocuments({ path: getCollectionPath(companyId, 'customers'), filters: [['id', 'in', ids]] }),
+      reader.listDocuments({ path: getCollectionPath(companyId, 'contacts'), filters: [['customerId', 'in', ids]] }),
+      reader.listDocuments(createWeekRemindersQuery(companyId, ids, weekStart)),
+    ]);
+    for (const customer of customers) {
+      accounts.push({
+        customer,
+        contacts: contacts.filter(({ customerId }) => customerId === customer.id),
+        invoices: invoicesByCustomerId[customer.id] ?? [],
+        weekReminderCount: countTowardCap(reminders.filter(({ customerId }) => customerId === customer.id)),
+      });
+    }
+  }
+  return accounts;
+}

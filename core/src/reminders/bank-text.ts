@@ -1,0 +1,28 @@
+import { compact } from 'es-toolkit';
+
+import type { BankDetail } from '../entities/bank-detail';
+import type { Channel } from '../entities/reminder';
+import { spellCharacters } from './speech';
+
+const IFSC_PATTERN = /^[A-Z]{4}0[A-Z\d]{6}$/;
+
+export interface BankAccount extends BankDetail {
+  /** Only delivery has it. A preview shows the last four digits. */
+  accountNumber?: string;
+}
+
+export function formatMaskedNumber({ lastFourDigits }: BankDetail): string {
+  return `••••${lastFourDigits}`;
+}
+
+/** Returns the value of `{bank}`. */
+export function formatBankText(bank: BankAccount, channel: Channel): string {
+  const formatCode = (code: string): string => (channel === 'Call' ? spellCharacters(code) : code);
+  const number = bank.accountNumber ? formatCode(bank.accountNumber) : formatMaskedNumber(bank);
+  return compact([
+    bank.accountName,
+    `${channel === 'Call' ? 'account number' : 'A/c'} ${number}`,
+    `${IFSC_PATTERN.test(bank.bankCode) ? 'IFSC' : 'bank code'} ${formatCode(bank.bankCode)}`,
+    bank.note?.replace(/\.$/, ''),
+  ]).join(', ');
+}

@@ -1,0 +1,1 @@
+export { saveBankDetail } from './save-bank-detail';

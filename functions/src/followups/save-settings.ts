@@ -1,0 +1,36 @@
+import { getCollectionPath, getCompanyPath, getNextRunAt, getSingletonPath } from '@chukta/core';
+
+import { reconcileCustomers } from '../accounts/reconcile-customers';
+import { readCompanyState } from '../companies/company-state';
+import { defineCompanyCallable } from '../runtime/callable';
+import { runCommand } from '../runtime/command';
+
+export const saveFollowupSettings = defineCompanyCallable(
+  'saveFollowupSettings',
+  'administer',
+  async (request, context) => {
+    const { companyId } = request;
+    await runCommand(context, request, async (transaction) => {
+      const now = context.getNow();
+      const state = await readCompanyState(transaction, companyId, now);
+      const settings = { ...state.settings, ...request.settings };
+      transaction.setDocument(getSingletonPath(companyId, 'settings'), settings);
+      // A run that is already due stays due.
+      if (state.company.nextRunAt > now.toISOString()) {
+        transaction.updateDocument(getCompanyPath(companyId), { nextRunAt: getNextRunAt(now, settings) });
+      }
+      return {};
+    });
+
+    // This runs for a repeated `requestId` too, so the outbox's retry finishes an interrupted redating.
+    if (request.settings.defaultCreditDays !== undefined) {
+      const customers = await context.database.listDocuments({ path: getCollectionPath(companyId, 'customers') });
+      await reconcileCustomers(
+        context,
+        companyId,
+        customers.map(({ id }) => id),
+      );
+    }
+    return {};
+  },
+);

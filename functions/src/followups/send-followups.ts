@@ -1,0 +1,75 @@
+import {
+  applyOutcome,
+  countOutgoingMessages,
+  createReminder,
+  getDocumentPath,
+  loadFollowups,
+  planReminders,
+  type CustomerPlan,
+  type FiredStep,
+} from '@chukta/core';
+import { pick } from 'es-toolkit';
+
+import { getChannelSetup } from '../channels/senders';
+import { lockCompany, readCompanyState } from '../companies/company-state';
+import { readMessageAllowance } from '../reminders/message-allowance';
+import { addReminder } from '../reminders/write-reminder';
+import type { Transaction } from '../runtime/database';
+import type { Dependencies } from '../runtime/dependencies';
+import { createRandomId } from '../runtime/hashing';
+
+/**
+ * Creates the company's due Auto reminders. Each customer is planned again in a transaction of their own, so a
+ * repeated or concurrent call creates nothing twice, and one customer's failure stops no other's messages.
+ */
+export async function sendFollowups(dependencies: Dependencies, companyId: string): Promise<void> {
+  const { database } = dependencies;
+  const now = dependencies.getNow();
+  const { company, settings } = await readCompanyState(database, companyId, now);
+  const scope = { companyId, settings, now, runAt: now, channels: getChannelSetup(dependencies).channels };
+
+  async function sendToCustomer(transaction: Transaction, customerId: string): Promise<void> {
+    await lockCompany(transaction, companyId);
+    const { remainingMessageCount, countMessages } = await readMessageAllowance(
+      transaction,
+      dependencies,
+      company.ownerId,
+    );
+    const current = await loadFollowups(transaction, { ...scope, remainingMessageCount, customerIds: [customerId] });
+    const [plan] = planReminders(current.accounts, current.context);
+    if (!plan || plan.hold) return;
+    countMessages(countOutgoingMessages(plan.messages));
+    writeReminders(transaction, plan, now);
+    writeFiredSteps(transaction, plan);
+  }
+
+  const { accounts, context } = await loadFollowups(database, { ...scope, remainingMessageCount: Infinity });
+  const errors: unknown[] = [];
+  for (const { customer } of planReminders(accounts, context).filter(({ hold }) => !hold)) {
+    await database
+      .runTransaction((transaction) => sendToCustomer(transaction, customer.id))
+      .catch((error) => errors.push(error));
+  }
+  if (errors.length > 0) {
+    throw new Error(`follow-ups failed for ${errors.length} customers of company ${companyId}`, { cause: errors[0] });
+  }
+}
+
+function writeReminders(transaction: Transaction, { customer, messages }: CustomerPlan, now: Date): void {
+  for (const { channel, templateId, invoices, isOverCap } of messages) {
+    const queued = createReminder({ id: createRandomId(), customer, invoices, channel, templateId, sentBy: null, now });
+    const reminder = isOverCap ? applyOutcome(queued, { status: 'Skipped', error: 'weekly-cap-reached' }, now) : queued;
+    addReminder(transaction, reminder, invoices);
+  }
+}
+
+function writeFiredSteps(transaction: Transaction, { customer, messages }: CustomerPlan): void {
+  const stepsByInvoiceId = new Map<string, FiredStep[]>();
+  for (const { invoice, step } of messages.flatMap(({ firings }) => firings)) {
+    const earlierSteps = stepsByInvoiceId.get(invoice.id) ?? invoice.firedSteps ?? [];
+    stepsByInvoiceId.set(invoice.id, [...earlierSteps, pick(step, ['id', 'offsetDays', 'channel'])]);
+  }
+  for (const [invoiceId, firedSteps] of stepsByInvoiceId) {
+    transaction.updateDocument(getDocumentPath(customer.companyId, 'invoices', invoiceId), { firedSteps });
+  }
+}

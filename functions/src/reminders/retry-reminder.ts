@@ -1,0 +1,41 @@
+import { canRetryReminder, createReminder, DomainError, getDocumentPath, type Reminder } from '@chukta/core';
+
+import { defineCompanyCallable } from '../runtime/callable';
+import { runCommand } from '../runtime/command';
+import type { Transaction } from '../runtime/database';
+import { createRandomId } from '../runtime/hashing';
+import { queueReminder, readSendState, type SendState } from './queue-reminder';
+import { loadUnpaidInvoices } from './write-reminder';
+
+export const retryReminder = defineCompanyCallable('retryReminder', 'collect', (request, context) =>
+  runCommand(context, request, async (transaction) => {
+    const { companyId, reminderId, overrideCap } = request;
+    const failed = await transaction.getDocument(getDocumentPath(companyId, 'reminders', reminderId));
+    if (!failed || !canRetryReminder(failed)) {
+      throw new DomainError('retry-unavailable', `reminder ${reminderId} is not Failed or has had its retry`);
+    }
+    const state = await readSendState(transaction, context, failed);
+    return { reminderId: await queueRetry(transaction, state, { ...failed, sentBy: context.userId }, overrideCap) };
+  }),
+);
+
+/** Queues the one retry of `failed` and returns its ID. */
+export async function queueRetry(
+  transaction: Transaction,
+  state: SendState,
+  failed: Reminder,
+  overrideCap?: boolean | null,
+): Promise<string> {
+  const { customer, now } = state;
+  const { channel, templateId, sentBy } = failed;
+  const invoices = await loadUnpaidInvoices(transaction, failed);
+  const retry = createReminder({ id: createRandomId(), customer, invoices, channel, templateId, sentBy, now });
+
+  queueReminder(transaction, state, { reminder: { ...retry, retryOfId: failed.id }, invoices, overrideCap });
+  transaction.updateDocument(getDocumentPath(failed.companyId, 'reminders', failed.id), {
+    retryId: retry.id,
+    checkAt: null,
+    updatedAt: retry.createdAt,
+  });
+  return retry.id;
+}
