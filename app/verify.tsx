@@ -1,3 +1,4 @@
+import { formatMobile } from '@chukta/core';
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,13 +13,14 @@ export default function VerifyRoute(): ReactNode {
   const services = useServices();
   const { identifier } = usePendingSignIn();
   if (!identifier) return <Redirect href="/sign-in" />;
+  const isEmail = identifier.includes('@');
 
   return (
     <CodeForm
-      identifier={identifier}
+      identifier={isEmail ? identifier : formatMobile(identifier)}
       onSubmit={(code) => signInWithCode(services, identifier, code)}
       onResend={() => requestSignInCode(services, identifier)}
-      changeLink={{ label: t('auth.changeEmail'), onPress: navigateBack }}
+      changeLink={{ label: t(isEmail ? 'auth.changeEmail' : 'auth.changeMobile'), onPress: navigateBack }}
     />
   );
 }

@@ -8,7 +8,7 @@ import { callOnline } from './commands';
 export const usePendingSignIn = create<{ identifier: string | null }>(() => ({ identifier: null }));
 
 export async function requestSignInCode({ server }: Services, identifier: string): Promise<void> {
-  await callOnline(server, 'requestCode', { email: identifier });
+  await callOnline(server, 'requestCode', identifier.includes('@') ? { email: identifier } : { phone: identifier });
   usePendingSignIn.setState({ identifier });
 }
 

@@ -1,29 +1,26 @@
-import { emailSchema } from '@chukta/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { FormScreen } from '@/components/ui/FormScreen';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { EMAIL_INPUT_PROPS, TextField } from '@/components/ui/TextField';
 import { TextLink } from '@/components/ui/TextLink';
 import { requestSignInCode } from '@/db/auth';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useServices } from '@/services/services';
 
-const schema = z.object({ email: emailSchema });
+import { AddressField, typedAddressSchema } from './AddressField';
 
 /** Signing up and signing in differ only in their words: a first code creates the user. */
 export function IdentifierForm({ mode }: { mode: 'signUp' | 'signIn' }): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
   const form = useSchemaForm({
-    schema,
-    defaultValues: { email: '' },
-    async onSubmit({ email }) {
-      await requestSignInCode(services, email);
+    schema: typedAddressSchema,
+    defaultValues: { kind: 'Email', value: '' },
+    async onSubmit({ value }) {
+      await requestSignInCode(services, value);
       router.push('/verify');
     },
   });
@@ -37,17 +34,7 @@ export function IdentifierForm({ mode }: { mode: 'signUp' | 'signIn' }): ReactNo
           </Text>
           <Text color="textSecondary">{t('auth.intro')}</Text>
         </Column>
-        <TextField
-          control={form.control}
-          name="email"
-          label={t('auth.email')}
-          placeholder={t('auth.emailPlaceholder')}
-          {...EMAIL_INPUT_PROPS}
-          autoComplete="email"
-          autoFocus
-          returnKeyType="send"
-          onSubmitEditing={form.submit.start}
-        />
+        <AddressField form={form} isOwn />
       </Column>
       <Row gap="sm">
         <Text variant="secondary" color="textSecondary">

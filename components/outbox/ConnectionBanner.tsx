@@ -10,6 +10,8 @@ import type { Loadable } from '@/db/loadable';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useIsOnline } from '@/hooks/use-is-online';
 
+import { isAwaitingConfirmation } from './cap-refusal';
+
 /** A send that is over sooner does not shift the screen with a banner. */
 const SLOW_SEND_MS = 3000;
 
@@ -21,11 +23,12 @@ export function ConnectionBanner({ source }: { source?: Loadable<unknown> }): Re
   const allItems = useOutboxItems();
   const items = isOutboxOpen ? [] : allItems;
   const failedCount = items.filter(({ failure }) => failure).length;
+  const needsConfirmation = failedCount > 0 && items.filter(isAwaitingConfirmation).length === failedCount;
   const isSendSlow = useDebouncedValue(items.length > 0, SLOW_SEND_MS) && items.length > 0;
 
   const label =
     failedCount > 0
-      ? t('outbox.failedCount', { count: failedCount })
+      ? t(needsConfirmation ? 'outbox.confirmCount' : 'outbox.failedCount', { count: failedCount })
       : t('outbox.queuedCount', { count: items.length });
   const action = items.length > 0 ? { label, onPress: () => router.push('/pending-changes') } : undefined;
   const hasOldData = source?.hasFailed && source.data !== undefined;
@@ -36,6 +39,8 @@ export function ConnectionBanner({ source }: { source?: Loadable<unknown> }): Re
       : t('outbox.offline');
     return <Notice isBanner tone="warning" icon="wifi-off" message={message} action={action} />;
   }
+  if (needsConfirmation)
+    return <Notice isBanner tone="warning" icon="pause" message={t('outbox.someAwaitConfirmation')} action={action} />;
   if (failedCount > 0)
     return <Notice isBanner tone="danger" icon="alert-circle" message={t('outbox.someFailed')} action={action} />;
   return isSendSlow && <Notice isBanner icon="upload-cloud" message={t('outbox.sending')} action={action} />;

@@ -15,13 +15,17 @@ import { useElapsedText } from '@/hooks/use-elapsed-text';
 import { describeReason } from '@/locales/describe-error';
 import { requestConfirmation } from '@/store/confirmation';
 
+import { isAwaitingConfirmation } from './cap-refusal';
+
 export function OutboxCard({ item }: { item: OutboxItem }): ReactNode {
   const { t } = useTranslation();
   const { outbox } = useUserScope();
   const elapsed = useElapsedText(item.createdAt);
   const { title, subtitle } = item.label;
 
-  const retry = useAction(() => outbox.updateItem(item.id, { failure: null }));
+  const needsConfirmation = isAwaitingConfirmation(item);
+  const request = needsConfirmation ? { ...item.request, overrideCap: true } : item.request;
+  const retry = useAction(() => outbox.updateItem(item.id, { failure: null, request }));
   const discard = useAction(async () => {
     const question = {
       title: t('outbox.discardTitle'),
@@ -41,11 +45,7 @@ export function OutboxCard({ item }: { item: OutboxItem }): ReactNode {
             {compact([subtitle, elapsed]).join(' · ')}
           </Text>
         </Column>
-        {item.failure ? (
-          <Badge tone="danger" icon="alert-circle" label={t('outbox.failed')} />
-        ) : (
-          <Badge tone="info" icon="clock" label={t('outbox.queued')} />
-        )}
+        <OutboxBadge item={item} />
       </Row>
       <ErrorText message={item.failure && describeReason(item.failure.reason, item.failure.parameters)} />
       <Row gap="sm" justify="flex-end" canWrap>
@@ -61,13 +61,21 @@ export function OutboxCard({ item }: { item: OutboxItem }): ReactNode {
           <Button
             isCompact
             variant="soft"
-            icon="refresh-cw"
-            label={t('outbox.retry')}
-            accessibilityLabel={t('outbox.retryLabel', { title })}
+            icon={needsConfirmation ? 'send' : 'refresh-cw'}
+            label={t(needsConfirmation ? 'reminders.capConfirm' : 'outbox.retry')}
+            accessibilityLabel={t(needsConfirmation ? 'outbox.sendAnywayLabel' : 'outbox.retryLabel', { title })}
             onPress={retry.start}
           />
         )}
       </Row>
     </Card>
   );
+}
+
+function OutboxBadge({ item }: { item: OutboxItem }): ReactNode {
+  const { t } = useTranslation();
+  if (isAwaitingConfirmation(item))
+    return <Badge tone="warning" icon="pause" label={t('outbox.awaitingConfirmation')} />;
+  if (item.failure) return <Badge tone="danger" icon="alert-circle" label={t('outbox.failed')} />;
+  return <Badge tone="info" icon="clock" label={t('outbox.queued')} />;
 }

@@ -1,4 +1,4 @@
-import { formatMoney, getNetBalance } from '@chukta/core';
+import { formatMoney, hasBooksMismatch } from '@chukta/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,6 +17,7 @@ export function BalanceWarning({ customerId }: { customerId: string }): ReactNod
     const amount = formatMoney(customer.totals.unallocated, baseCurrency);
     return <Notice tone="warning" icon="alert-triangle" message={t('reminders.unallocatedWarning', { amount })} />;
   }
-  const differsFromBooks = customer.closingBalance !== null && customer.closingBalance !== getNetBalance(customer);
-  return differsFromBooks && <Notice tone="warning" icon="alert-triangle" message={t('reminders.booksWarning')} />;
+  return (
+    hasBooksMismatch(customer) && <Notice tone="warning" icon="alert-triangle" message={t('reminders.booksWarning')} />
+  );
 }

@@ -1,20 +1,66 @@
-import { formatInTimeZone, type Reminder } from '@chukta/core';
+import { canRetryReminder, formatInTimeZone, type Reminder } from '@chukta/core';
+import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { ListRow } from '@/components/ui/ListRow';
+import { IconTile } from '@/components/ui/IconTile';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/theme';
 import { useCompany } from '@/db/company-scope';
 
+import { CHANNEL_ICONS } from './channel-icons';
 import { ReminderBadge } from './ReminderBadge';
+import { RetryButton } from './RetryButton';
 
-export function ReminderRow({ reminder }: { reminder: Reminder }): ReactNode {
+interface ReminderRowProps {
+  reminder: Reminder;
+  /** For a list of several customers' reminders. */
+  showsCustomer?: boolean;
+}
+
+export function ReminderRow({ reminder, showsCustomer }: ReminderRowProps): ReactNode {
   const { t } = useTranslation();
-  const timeText = formatInTimeZone(reminder.createdAt, useCompany().settings.timezone, 'd MMM yyyy, h:mm aaa');
+  const { settings, canCollect } = useCompany();
+  const channelName = t(`reminders.channels.${reminder.channel}`);
+  const details = compact([
+    showsCustomer && channelName,
+    reminder.invoiceNumber ?? t('common.invoices', { count: reminder.invoiceIds.length }),
+    reminder.retryOfId ? t('reminders.retry') : t(`reminders.kinds.${reminder.kind}`),
+  ]);
+  const causeSentences = reminder.error && [
+    t(`reminders.causes.${reminder.error}`),
+    reminder.checkAt && t('reminders.willRetry'),
+    reminder.retryId && t('reminders.wasRetried'),
+  ];
+
   return (
-    <ListRow
-      title={t(`reminders.channels.${reminder.channel}`)}
-      subtitle={reminder.error ? `${timeText}\n${t(`reminders.causes.${reminder.error}`)}` : timeText}
-      trailing={<ReminderBadge status={reminder.status} />}
-    />
+    <Row gap="md" align="flex-start" style={styles.row} testID="reminder-row">
+      <IconTile icon={CHANNEL_ICONS[reminder.channel]} tone="neutral" />
+      <Column isFlexible gap="xs">
+        <Row gap="sm" align="flex-start">
+          <Column isFlexible>
+            <Text weight="semibold">{showsCustomer ? reminder.customerName : channelName}</Text>
+          </Column>
+          <ReminderBadge status={reminder.status} />
+        </Row>
+        <Text variant="secondary" color="textSecondary">
+          {`${details.join(' · ')}\n${formatInTimeZone(reminder.createdAt, settings.timezone, 'd MMM yyyy, h:mm aaa')}`}
+        </Text>
+        {causeSentences && (
+          <Text variant="secondary" color={reminder.status === 'Failed' ? 'danger' : 'text'}>
+            {compact(causeSentences).join(' ')}
+          </Text>
+        )}
+        {canCollect && canRetryReminder(reminder) && (
+          <Row>
+            <RetryButton reminder={reminder} />
+          </Row>
+        )}
+      </Column>
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({ row: { paddingHorizontal: 14, paddingVertical: SPACING.md } });

@@ -6,6 +6,11 @@ export const auth = {
   intro: 'We’ll send you a one-time code. There’s no password to remember.',
   email: 'E-mail address',
   emailPlaceholder: 'name@example.com',
+  mobile: 'Mobile number',
+  mobilePlaceholder: '98765 43210',
+  mobileHint: 'Outside India, start with + and the country code.',
+  addressKind: 'E-mail or mobile',
+  kinds: { Email: 'E-mail', Mobile: 'Mobile' },
   sendCode: 'Send code',
   codeTitle: 'Enter your code',
   codeSentTo: 'We sent {{length}} digits to',
@@ -15,6 +20,7 @@ export const auth = {
   sendAgainIn: 'Send again in {{time}}',
   codeSentAgain: 'We sent a new code.',
   changeEmail: 'Change e-mail',
+  changeMobile: 'Change number',
 };
 
 export const authErrors: Record<AuthErrorReason | 'code-incorrect_one', string> = {
@@ -26,5 +32,5 @@ export const authErrors: Record<AuthErrorReason | 'code-incorrect_one', string> 
   'code-expired': 'That code has expired or was already used. Send a new one.',
   'code-requested-too-soon': 'We just sent you a code. You can ask for another in {{seconds}} s.',
   'code-not-delivered': 'We couldn’t send a code there. Check it and try again.',
-  'mobile-sign-in-unavailable': 'Sign in with your e-mail address.',
+  'mobile-sign-in-unavailable': 'We can’t send codes by SMS. Use your e-mail address.',
 };

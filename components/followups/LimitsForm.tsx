@@ -1,0 +1,113 @@
+import { emailSchema, settingsSchema } from '@chukta/core';
+import { range } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/ui/Card';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { navigateBack } from '@/components/ui/navigation';
+import type { Option } from '@/components/ui/option';
+import { SelectField } from '@/components/ui/SelectField';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { EMAIL_INPUT_PROPS, TextField } from '@/components/ui/TextField';
+import { useFollowupSettings } from '@/db/followup';
+import { allowBlank, useSchemaForm } from '@/hooks/use-schema-form';
+import { showToast } from '@/store/toast';
+
+import { formatTimeOfDay } from './followup-text';
+import { typedIntegerSchema } from './typed-integer';
+import { useFollowupCommands } from './use-followup-commands';
+import { useTimeZoneOptions } from './use-time-zone-options';
+
+const schema = settingsSchema.extend({
+  maxRemindersPerWeek: typedIntegerSchema.pipe(settingsSchema.shape.maxRemindersPerWeek),
+  defaultCreditDays: typedIntegerSchema.pipe(settingsSchema.shape.defaultCreditDays),
+  replyTo: allowBlank(emailSchema),
+});
+
+const TIME_OPTIONS = range(24)
+  .flatMap((hour) => ['00', '30'].map((minutes) => `${String(hour).padStart(2, '0')}:${minutes}`))
+  .map((value) => ({ value, label: formatTimeOfDay(value) }));
+
+export function LimitsForm(): ReactNode {
+  const { t } = useTranslation();
+  const settings = useFollowupSettings();
+  const { saveSettings } = useFollowupCommands();
+  const timeZoneOptions = useTimeZoneOptions(settings.timezone);
+  const form = useSchemaForm({
+    schema,
+    defaultValues: {
+      ...settings,
+      maxRemindersPerWeek: String(settings.maxRemindersPerWeek),
+      defaultCreditDays: String(settings.defaultCreditDays),
+      replyTo: settings.replyTo ?? '',
+    },
+    async onSubmit(values) {
+      await saveSettings(values);
+      showToast(t('followups.saved'));
+      navigateBack();
+    },
+  });
+  const { control } = form;
+
+  function renderChoice(
+    name: 'quietStart' | 'quietEnd' | 'timezone',
+    label: string,
+    options: Option<string>[],
+  ): ReactNode {
+    return (
+      <Controller
+        control={control}
+        name={name}
+        render={({ field }) => (
+          <SelectField label={label} options={options} value={field.value} onChange={field.onChange} />
+        )}
+      />
+    );
+  }
+
+  return (
+    <FormScreen title={t('followups.limitsTitle')} submitLabel={t('followups.save')} form={form}>
+      <Card gap="md">
+        <Row gap="md" align="flex-start">
+          <Column isFlexible>{renderChoice('quietStart', t('followups.quietStart'), TIME_OPTIONS)}</Column>
+          <Column isFlexible>{renderChoice('quietEnd', t('followups.quietEnd'), TIME_OPTIONS)}</Column>
+        </Row>
+        <Text variant="caption" color="textSecondary">
+          {t('followups.quietHint')}
+        </Text>
+        {renderChoice('timezone', t('followups.timeZone'), timeZoneOptions)}
+      </Card>
+      <Card gap="lg">
+        <TextField
+          control={control}
+          name="maxRemindersPerWeek"
+          label={t('followups.weeklyLimit')}
+          hint={t('followups.weeklyHint')}
+          inputMode="numeric"
+          returnKeyType="done"
+        />
+        <TextField
+          control={control}
+          name="defaultCreditDays"
+          label={t('followups.creditDays')}
+          hint={t('followups.creditDaysHint')}
+          inputMode="numeric"
+          returnKeyType="done"
+        />
+        <TextField
+          control={control}
+          name="replyTo"
+          label={t('followups.replyTo')}
+          hint={t('followups.replyToHint')}
+          {...EMAIL_INPUT_PROPS}
+          autoComplete="email"
+          returnKeyType="done"
+          onSubmitEditing={form.submit.start}
+        />
+      </Card>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,33 @@
+import { formatInTimeZone, getDateInTimeZone, type CalendarDate, type Instant, type Settings } from '@chukta/core';
+import type { TFunction } from 'i18next';
+
+export function describeOffset(t: TFunction, offsetDays: number): string {
+  if (offsetDays === 0) return t('followups.onDueDate');
+  return t(offsetDays < 0 ? 'followups.daysBefore' : 'common.daysLate', { count: Math.abs(offsetDays) });
+}
+
+export function describeRunTime(
+  t: TFunction,
+  runAt: Instant,
+  { settings, today }: { settings: Settings; today: CalendarDate },
+): string {
+  const isToday = getDateInTimeZone(runAt, settings.timezone) === today;
+  const time = formatInTimeZone(runAt, settings.timezone, 'h:mm aaa');
+  return t(isToday ? 'followups.runToday' : 'followups.runTomorrow', { time });
+}
+
+/** Formats `20:00` as `8:00 pm`. */
+export function formatTimeOfDay(time: string): string {
+  return formatInTimeZone(`2000-01-01T${time}:00Z`, 'UTC', 'h:mm aaa');
+}
+
+export function getTimeZoneName(t: TFunction, timeZone: string): string {
+  const city = timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+  return city === 'Kolkata' || city === 'Calcutta' ? t('followups.india') : city;
+}
+
+export function describeQuietHours(t: TFunction, { quietStart, quietEnd, timezone }: Settings): string {
+  const zone = getTimeZoneName(t, timezone);
+  if (quietStart === quietEnd) return t('followups.noQuietHours', { zone });
+  return t('followups.quietSummary', { start: formatTimeOfDay(quietStart), end: formatTimeOfDay(quietEnd), zone });
+}
