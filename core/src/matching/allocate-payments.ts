@@ -58,12 +58,12 @@ function replayAllocations(
 
   const tracker = new AllocationTracker(baseCurrency);
   for (const { allocation, invoice, payment } of entries) {
-    tracker.allocate(payment, invoice, allocation, allocation.amount);
+    tracker.restoreAllocation(payment, invoice, allocation);
   }
   return tracker;
 }
 
-function createAutoCause(rule: Allocation['rule']): Pick<Allocation, 'method' | 'rule' | 'isLocked'> {
+export function createAutoCause(rule: Allocation['rule']): Pick<Allocation, 'method' | 'rule' | 'isLocked'> {
   return { method: 'Auto', rule, isLocked: false };
 }
 

@@ -5,6 +5,7 @@ import type { Payment } from '../entities/payment';
 import { prorateAmount, type Amount } from '../money/amounts';
 
 type AllocationCause = Pick<Allocation, 'method' | 'rule' | 'isLocked'>;
+type AllocationAmounts = Record<'amount' | 'invoiceAmount' | 'invoiceAmountBase', Amount>;
 type Balances = Pick<Invoice, 'balance' | 'balanceBase'>;
 
 /** Returns the invoice's balances before any allocation. */
@@ -46,15 +47,42 @@ export class AllocationTracker {
 
   /** Allocates as much as fits, up to `limit`, and returns that amount in the payment's currency. */
   allocate(payment: Payment, invoice: Invoice, cause: AllocationCause, limit: Amount = Infinity): Amount {
-    const remainder = this.getRemainder(payment);
-    const amount = Math.min(limit, remainder, this.getPayableAmount(invoice, payment.currency));
+    const amount = Math.min(limit, this.getRemainder(payment), this.getPayableAmount(invoice, payment.currency));
     if (amount === 0) return 0;
 
     const { balance, balanceBase } = this.getBalances(invoice);
     const isSameCurrency = payment.currency === invoice.currency;
     const invoiceAmount = isSameCurrency ? amount : convertFromBase(amount, balance, balanceBase ?? 0);
     const invoiceAmountBase = isSameCurrency ? prorateAmount(balanceBase ?? 0, amount, balance) : amount;
-    this.remaindersByPaymentId.set(payment.id, remainder - amount);
+    this.addAllocation(payment, invoice, cause, { amount, invoiceAmount, invoiceAmountBase });
+    return amount;
+  }
+
+  /**
+   * Repeats a stored allocation, shrunk to what fits. One that fits at an unchanged rate keeps its converted amounts,
+   * because their rounding depends on the order of an invoice's allocations.
+   */
+  restoreAllocation(payment: Payment, invoice: Invoice, allocation: Allocation): void {
+    const { amount, invoiceAmount, invoiceRate } = allocation;
+    const invoiceAmountBase = allocation.invoiceAmountBase ?? 0;
+    const { balance, balanceBase } = this.getBalances(invoice);
+    const amountsByCurrency = { [invoice.currency]: invoiceAmount, [this.baseCurrency]: invoiceAmountBase };
+    const isUnchanged =
+      invoiceRate !== null && invoiceRate === this.getRate(invoice) && amountsByCurrency[payment.currency] === amount;
+    const doesFit =
+      amount <= this.getRemainder(payment) && invoiceAmount <= balance && invoiceAmountBase <= (balanceBase ?? 0);
+
+    if (isUnchanged && doesFit) {
+      this.addAllocation(payment, invoice, allocation, { amount, invoiceAmount, invoiceAmountBase });
+    } else {
+      this.allocate(payment, invoice, allocation, amount);
+    }
+  }
+
+  private addAllocation(payment: Payment, invoice: Invoice, cause: AllocationCause, amounts: AllocationAmounts): void {
+    const { amount, invoiceAmount, invoiceAmountBase } = amounts;
+    const { balance, balanceBase } = this.getBalances(invoice);
+    this.remaindersByPaymentId.set(payment.id, this.getRemainder(payment) - amount);
     this.balancesByInvoiceId.set(invoice.id, {
       balance: balance - invoiceAmount,
       balanceBase: balanceBase === null ? null : balanceBase - invoiceAmountBase,
@@ -72,12 +100,16 @@ export class AllocationTracker {
       amount: (earlier?.amount ?? 0) + amount,
       invoiceAmount: (earlier?.invoiceAmount ?? 0) + invoiceAmount,
       invoiceAmountBase: balanceBase === null ? null : (earlier?.invoiceAmountBase ?? 0) + invoiceAmountBase,
+      invoiceRate: this.getRate(invoice),
       date: getLaterDate(payment.date, invoice.date),
       method,
       rule,
       isLocked,
     });
-    return amount;
+  }
+
+  private getRate({ currency, amount, amountBase }: Invoice): number | null {
+    return currency === this.baseCurrency || amountBase === null ? null : amountBase / amount;
   }
 
   private getBalances(invoice: Invoice): Balances {
