@@ -1,5 +1,12 @@
-type ImportErrorReason =
+export type ImportErrorReason =
   | 'file-too-large'
+  | 'too-many-rows'
+  | 'not-a-spreadsheet'
+  | 'workbook-binary'
+  | 'workbook-protected'
+  | 'spreadsheet-damaged'
+  | 'no-invoices'
+  | 'question-unanswered'
   | 'file-empty'
   | 'encoding-invalid'
   | 'format-unknown'

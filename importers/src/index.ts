@@ -1,3 +1,6 @@
+export * from './balancing-adjustments';
 export * from './import-error';
+export * from './import-history';
 export * from './import-result';
+export * from './read-files';
 export * from './tally';

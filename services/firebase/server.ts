@@ -7,12 +7,14 @@ import type { FirebaseClient } from './client';
 import { throwDomainError } from './errors';
 
 const CALL_TIMEOUT_MS = 45_000;
+/** These upload a file, and may run until the function's own timeout. */
+const TIMEOUTS_MS_BY_NAME: Partial<Record<CallableName, number>> = { previewImport: 540_000, importFiles: 540_000 };
 
 export function createServer({ firestore, functions }: FirebaseClient): Server {
   return {
     async callFunction<Name extends CallableName>(name: Name, request: CallableRequest<Name>) {
       const sendRequest = httpsCallable<CallableRequest<Name>, CallableResponse<Name>>(functions, name, {
-        timeout: CALL_TIMEOUT_MS,
+        timeout: TIMEOUTS_MS_BY_NAME[name] ?? CALL_TIMEOUT_MS,
       });
       // The SDK would send an undefined field as null, which an optional field's schema refuses.
       const { data } = await sendRequest(JSON.parse(JSON.stringify(request)) as CallableRequest<Name>).catch(

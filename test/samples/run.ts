@@ -2,11 +2,12 @@ import assert from 'node:assert/strict';
 import { existsSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 
+import { EXPORT_CHECKS } from './export-checks';
 import type { SampleCheck } from './sample-check';
 import { TALLY_CHECKS } from './tally-checks';
 
 /** The checks for each subdirectory of the data directory. */
-const CHECKS_BY_SUITE: Record<string, SampleCheck[]> = { tally: TALLY_CHECKS };
+const CHECKS_BY_SUITE: Record<string, SampleCheck[]> = { tally: TALLY_CHECKS, exports: EXPORT_CHECKS };
 
 /** Adds a failing check for each sample directory that has none. */
 function addMissingChecks(suiteDirectory: string, checks: SampleCheck[]): SampleCheck[] {

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { calendarDateSchema } from '../dates/calendar-date';
 import { amountSchema, currencySchema } from '../money/amounts';
 import { createRequiredTextSchema, idSchema } from './fields';
+import { firedStepSchema } from './followup-step';
 import { reminderSchema } from './reminder';
 
 export const invoiceKindSchema = z.enum(['Sale', 'Opening', 'Adjustment', 'Reversal']);
@@ -24,6 +25,10 @@ const invoiceInputSchema = z.object({
   /** The base-currency amount that the books state, which no exchange rate overrides. */
   bookedAmountBase: amountSchema.nullable(),
   isVoid: z.boolean(),
+  /** What a file showed as unpaid on `date`. `sameDayPaymentIds` are that day's payments entered by hand before it. */
+  statedBalance: z
+    .object({ amount: amountSchema, date: calendarDateSchema, sameDayPaymentIds: z.array(idSchema) })
+    .optional(),
 });
 export type InvoiceInput = z.infer<typeof invoiceInputSchema>;
 
@@ -39,5 +44,6 @@ export const invoiceSchema = invoiceInputSchema.extend({
   isOpen: z.boolean(),
   paidDate: calendarDateSchema.nullable(),
   lastReminder: reminderSchema.pick({ id: true, status: true, createdAt: true }).optional(),
+  firedSteps: z.array(firedStepSchema).optional(),
 });
 export type Invoice = z.infer<typeof invoiceSchema>;

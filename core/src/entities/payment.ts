@@ -22,6 +22,8 @@ const paymentInputSchema = z.object({
   reference: paymentReferenceSchema.nullable(),
   /** The invoices that the books name. A null `amount` means as much as the invoice needs. */
   invoiceRefs: z.array(z.object({ number: invoiceNumberSchema, amount: amountSchema.nullable() })),
+  /** The part that a file showed as applied to no invoice, so that no `statedBalance` includes it. */
+  unusedAmount: amountSchema.optional(),
 });
 export type PaymentInput = z.infer<typeof paymentInputSchema>;
 

@@ -1,0 +1,10 @@
+export * from './balancing-adjustment';
+export * from './customer-imports';
+export * from './import-preview';
+export * from './import-progress';
+export * from './mapping';
+export * from './plan-import';
+export * from './record-keys';
+export * from './sheet-facts';
+export * from './sheet-report';
+export type { ImportRules } from './plan-records';

@@ -1,0 +1,11 @@
+/** Starts the key of a credit that an outstanding report lists. The next report replaces all of a customer's. */
+export const REPORT_CREDIT_LABEL = 'OnAccount';
+
+/** A spreadsheet record's `externalRef` is `<label>|<customer>|<number>|<date>`. Any other has no label. */
+export function getKeyLabel(externalRef: string | null): string | null {
+  return /^(\w+)\|/.exec(externalRef ?? '')?.[1] ?? null;
+}
+
+export function isReportCredit({ externalRef }: { externalRef: string | null }): boolean {
+  return getKeyLabel(externalRef) === REPORT_CREDIT_LABEL;
+}

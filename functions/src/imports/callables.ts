@@ -1,0 +1,2 @@
+export { importFiles } from './import-files';
+export { previewImport } from './preview-import';

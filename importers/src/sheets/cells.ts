@@ -1,0 +1,32 @@
+import { ImportError } from '../import-error';
+
+/** A trimmed text, or the value of a workbook's numeric cell. A date cell is its `YYYY-MM-DD` text. */
+export type Cell = string | number;
+
+/** A row with at least one value. */
+export interface SheetRow {
+  rowNumber: number;
+  cells: Cell[];
+}
+
+/** The rows in which the header is looked for. */
+export const MAX_TITLE_ROW_COUNT = 50;
+
+/** Also drops the apostrophe and the `="…"` with which exports keep a value from being read as a number. */
+export function cleanText(text: string): string {
+  return text
+    .replace(/[\u200B\u200E\u200F]/g, '')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .replace(/^'(?=[\d=+@-])|^="(.*)"$/, '$1');
+}
+
+export function listValues({ cells }: SheetRow): Cell[] {
+  return cells.filter((cell) => cell !== '');
+}
+
+/** While a file is being parsed, `rowCount` may include `allowance` title rows. */
+export function assertRowCount(rowCount: number, maxRowCount: number, allowance = MAX_TITLE_ROW_COUNT): void {
+  if (rowCount <= maxRowCount + allowance) return;
+  throw new ImportError('too-many-rows', `The file has more than ${maxRowCount} rows. Export a shorter period.`);
+}
