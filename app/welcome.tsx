@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { WelcomeHero } from '@/components/auth/WelcomeHero';
+import { useOpenDemo } from '@/components/demo/demo-navigation';
 import { Button } from '@/components/ui/Button';
 import { Logo } from '@/components/ui/Logo';
 import { ScrollBody } from '@/components/ui/ScrollBody';
@@ -14,6 +15,7 @@ import { createStyles } from '@/hooks/use-theme';
 
 export default function WelcomeRoute(): ReactNode {
   const { t } = useTranslation();
+  const openDemo = useOpenDemo();
   const styles = useStyles();
   return (
     <SafeAreaView style={styles.screen}>
@@ -32,6 +34,7 @@ export default function WelcomeRoute(): ReactNode {
         <Column gap="sm">
           <Button label={t('auth.signUp.action')} onPress={() => router.push('/sign-up')} />
           <Button variant="soft" label={t('auth.signIn.action')} onPress={() => router.push('/sign-in')} />
+          <Button variant="plain" label={t('demo.explore')} onPress={openDemo.start} isLoading={openDemo.isRunning} />
         </Column>
       </ScrollBody>
     </SafeAreaView>

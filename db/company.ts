@@ -14,12 +14,13 @@ import { useMemo } from 'react';
 import { useClock } from '@/hooks/use-clock';
 
 import { useCompany, type CompanyScope } from './company-scope';
+import { useEditableDocument } from './editable-document';
 import { useLiveDocument } from './live-reads';
 import { combineLoadables, type Loadable } from './loadable';
 import { useUserScope } from './user-scope';
 
 export function useCompanyDocument(companyId: string): Loadable<Company | null> {
-  return useLiveDocument(getCompanyPath(companyId));
+  return useEditableDocument(getCompanyPath(companyId));
 }
 
 /** Follows a document that every company has. It is missing only while the company is being deleted. */

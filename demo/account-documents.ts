@@ -1,6 +1,18 @@
-import { addTotals, createEmptyTotals, getDocumentPath, getSingletonPath, type ReconciledAccount } from '@chukta/core';
+import {
+  addTotals,
+  createEmptyTotals,
+  getDocumentPath,
+  getSingletonPath,
+  type DocumentPath,
+  type ReconciledAccount,
+} from '@chukta/core';
 
 export type DocumentEntry = [path: string, document: object];
+
+/** Has the compiler check `document` against the type of `path`. */
+export function createEntry<T extends object>(path: DocumentPath<T>, document: NoInfer<T>): DocumentEntry {
+  return [path, document];
+}
 
 /** Returns the documents that the server would store for `accounts`, with the summary that they add up to. */
 export function listAccountDocuments(companyId: string, accounts: ReconciledAccount[], revision = 1): DocumentEntry[] {

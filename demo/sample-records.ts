@@ -9,13 +9,13 @@ import {
 } from '@chukta/core';
 import { kebabCase, range, sortBy, sumBy } from 'es-toolkit';
 
+import { createIntegerGenerator, type IntegerGenerator } from './random';
 import { SAMPLE_CUSTOMERS, type SampleCustomer } from './sample-customers';
+import { createSpecialCases } from './sample-special-cases';
 
 const HISTORY_DAYS = 548;
 const FIRST_INVOICE_NUMBER = 1701;
-
-/** Returns an integer from `min` to `max`. */
-type IntegerGenerator = (min: number, max: number) => number;
+const RANDOM_SEED = 2024;
 
 interface Sale {
   customer: SampleCustomer;
@@ -25,14 +25,13 @@ interface Sale {
 
 /** Returns 18 months of an invented distributor's books that end on `today`, the same ones on every call. */
 export function createSampleRecords(today: CalendarDate): SyncRecords {
-  const drawInteger = createIntegerGenerator();
+  const drawInteger = createIntegerGenerator(RANDOM_SEED);
   const sales = sortBy(
     SAMPLE_CUSTOMERS.flatMap((customer) => listSales(customer, today, drawInteger)),
     ['date'],
   );
 
-  const invoices: SyncInvoice[] = [];
-  const payments: SyncPayment[] = [];
+  const { customerNames, invoices, payments } = createSpecialCases(today);
   for (const [index, { customer, date, amount }] of sales.entries()) {
     const number = `INV-${FIRST_INVOICE_NUMBER + index}`;
     const dueDate = addDays(date, customer.creditDays);
@@ -42,17 +41,9 @@ export function createSampleRecords(today: CalendarDate): SyncRecords {
   }
 
   const ledger = [...invoices.map(toDebitEntry), ...payments.map(toCreditEntry)];
-  const customers = SAMPLE_CUSTOMERS.map(({ name }, index) => toSyncCustomer(name, index, ledger));
+  const names = [...SAMPLE_CUSTOMERS.map(({ name }) => name), ...customerNames];
+  const customers = names.map((name, index) => toSyncCustomer(name, index, ledger));
   return { customers, invoices, payments, ledger };
-}
-
-/** The Park–Miller generator, because `Math.random` takes no seed. */
-function createIntegerGenerator(): IntegerGenerator {
-  let state = 2024;
-  return (min, max) => {
-    state = (state * 48_271) % 2_147_483_647;
-    return min + (state % (max - min + 1));
-  };
 }
 
 function listSales(customer: SampleCustomer, today: CalendarDate, drawInteger: IntegerGenerator): Sale[] {
@@ -83,8 +74,9 @@ function listPayments(invoice: SyncInvoice, customer: SampleCustomer, drawIntege
     });
 }
 
-function toDebitEntry({ externalRef, customerRef, date, amount, number }: SyncInvoice): SyncLedgerEntry {
-  return { externalRef, customerRef, date, voucherType: 'Sales', debit: amount, credit: 0, narration: number };
+function toDebitEntry({ externalRef, customerRef, date, amount, amountBase, number }: SyncInvoice): SyncLedgerEntry {
+  const debit = amountBase ?? amount;
+  return { externalRef, customerRef, date, voucherType: 'Sales', debit, credit: 0, narration: number };
 }
 
 function toCreditEntry({ externalRef, customerRef, date, amount, reference }: SyncPayment): SyncLedgerEntry {

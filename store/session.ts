@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-import { useDemo } from './demo';
+import { clearDemo } from './demo';
 
 interface Session {
   /** A copy of Firebase Auth's user, which a cold start can read without waiting for a request. */
@@ -22,7 +22,7 @@ export const useSession = create<Session>()(
 export function setSessionUser(userId: string | null): void {
   if (userId === useSession.getState().userId) return;
   useSession.setState({ userId, activeCompanyId: null });
-  useDemo.setState({ isOpen: false });
+  clearDemo();
 }
 
 export function selectCompany(companyId: string): void {

@@ -1,4 +1,3 @@
-import { companyFieldsSchema, currencySchema, taxIdSchema } from '@chukta/core';
 import { randomUUID } from 'expo-crypto';
 import { getCalendars } from 'expo-localization';
 import { Redirect } from 'expo-router';
@@ -7,19 +6,18 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useSignOut } from '@/components/auth/use-sign-out';
+import { CompanyFields, companyFormSchema } from '@/components/companies/CompanyFields';
+import { JoinTeamSection } from '@/components/companies/JoinTeamSection';
 import { useCurrencyOptions } from '@/components/companies/use-currency-options';
 import { Card } from '@/components/ui/Card';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { SelectField } from '@/components/ui/SelectField';
-import { TextField } from '@/components/ui/TextField';
 import { TextLink } from '@/components/ui/TextLink';
 import { callOnline } from '@/db/commands';
 import { useActiveMembership } from '@/db/membership';
 import { useUserScope } from '@/db/user-scope';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { selectCompany } from '@/store/session';
-
-const schema = companyFieldsSchema.pick({ name: true }).extend({ taxId: taxIdSchema, baseCurrency: currencySchema });
 
 export default function NewCompanyRoute(): ReactNode {
   const { t } = useTranslation();
@@ -28,10 +26,11 @@ export default function NewCompanyRoute(): ReactNode {
   const currencyOptions = useCurrencyOptions();
   const membership = useActiveMembership().data;
   const [requestId] = useState(randomUUID);
+  const [isFirstCompany, setIsFirstCompany] = useState(false);
   const [createdCompanyId, setCreatedCompanyId] = useState<string | null>(null);
 
   const form = useSchemaForm({
-    schema,
+    schema: companyFormSchema,
     defaultValues: { name: '', taxId: '', baseCurrency: 'INR' },
     async onSubmit(fields) {
       // Rupee books keep India's time, which is the default, wherever the device is.
@@ -47,6 +46,9 @@ export default function NewCompanyRoute(): ReactNode {
 
   // The next screen needs the new membership, which arrives by a listener and can trail the response.
   if (membership?.companyId === createdCompanyId) return <Redirect href="/connect" />;
+  if (membership === null && !isFirstCompany) setIsFirstCompany(true);
+  const wasInvitedMeanwhile = isFirstCompany && membership && membership.role !== 'Owner';
+  if (wasInvitedMeanwhile) return <Redirect href="/" />;
 
   return (
     <FormScreen
@@ -57,26 +59,7 @@ export default function NewCompanyRoute(): ReactNode {
       form={form}
     >
       <Card gap="lg">
-        <TextField
-          control={form.control}
-          name="name"
-          label={t('companies.name')}
-          hint={t('companies.createIntro')}
-          autoFocus
-          autoCapitalize="words"
-          autoComplete="organization"
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('taxId')}
-        />
-        <TextField
-          control={form.control}
-          name="taxId"
-          label={t('companies.taxId')}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          returnKeyType="done"
-        />
+        <CompanyFields form={form} autoFocus />
         <SelectField
           label={t('companies.baseCurrency')}
           hint={t('companies.baseCurrencyHint')}
@@ -85,6 +68,7 @@ export default function NewCompanyRoute(): ReactNode {
           onChange={setCurrency}
         />
       </Card>
+      {isFirstCompany && <JoinTeamSection />}
     </FormScreen>
   );
 }

@@ -24,17 +24,20 @@ interface CodeFormProps {
   onSubmit: (code: string) => Promise<unknown>;
   onResend: () => Promise<unknown>;
   changeLink: { label: string; onPress: () => void };
+  /** Names an action that cannot be undone. It then takes a tap, where the last digit otherwise submits. */
+  destructiveLabel?: string;
 }
 
 function getResendDeadline(): number {
   return Date.now() + SIGN_IN_CODE_INTERVAL_SECONDS * 1000;
 }
 
-export function CodeForm({ identifier, onSubmit, onResend, changeLink }: CodeFormProps): ReactNode {
+export function CodeForm({ identifier, onSubmit, onResend, changeLink, destructiveLabel }: CodeFormProps): ReactNode {
   const { t } = useTranslation();
   const [code, setCode] = useState('');
   const [submittedCode, setSubmittedCode] = useState<string | null>(null);
   const [resendDeadline, setResendDeadline] = useState(getResendDeadline);
+  const isDestructive = destructiveLabel !== undefined;
   const resendCountdown = useCountdown(resendDeadline);
 
   const submit = useAction(async (typedCode: string = code) => {
@@ -53,11 +56,16 @@ export function CodeForm({ identifier, onSubmit, onResend, changeLink }: CodeFor
 
   function handleChange(digits: string): void {
     setCode(digits);
-    if (digits.length === SIGN_IN_CODE_LENGTH && digits !== code) submit.start(digits);
+    if (!isDestructive && digits.length === SIGN_IN_CODE_LENGTH && digits !== code) submit.start(digits);
   }
 
   return (
-    <FormScreen isPlain submitLabel={t('common.continue')} form={{ submit: { ...submit, errorMessage: null } }}>
+    <FormScreen
+      isPlain
+      isDestructive={isDestructive}
+      submitLabel={destructiveLabel ?? t('common.continue')}
+      form={{ submit: { ...submit, errorMessage: null } }}
+    >
       <Column gap="xl">
         <Column gap="md">
           <Text variant="display" role="heading">

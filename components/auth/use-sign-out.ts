@@ -1,15 +1,15 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { dismissScreens } from '@/components/shell/DismissRedirect';
 import { useUserScope } from '@/db/user-scope';
 import { useAction, type Action } from '@/hooks/use-action';
 import { useServices } from '@/services/services';
 import { requestConfirmation } from '@/store/confirmation';
 import { usePreferences } from '@/store/preferences';
-import { hideToast } from '@/store/toast';
+import { hideToast, showToast } from '@/store/toast';
 
 /** Returns a function that ends the session and removes the user's data from the device, without asking. */
-export function useEndSession(): () => Promise<void> {
+function useEndSession(): () => Promise<void> {
   const { authenticator } = useServices();
   const { clearDeviceData } = useUserScope();
 
@@ -17,8 +17,18 @@ export function useEndSession(): () => Promise<void> {
     await clearDeviceData();
     hideToast();
     usePreferences.setState({ isAppLockEnabled: false });
-    if (router.canDismiss()) router.dismissAll();
+    dismissScreens();
     await authenticator.signOut();
+  };
+}
+
+export function useEndDeletedSession(): () => Promise<void> {
+  const { t } = useTranslation();
+  const endSession = useEndSession();
+
+  return async () => {
+    await endSession();
+    showToast(t('profile.deletion.done'));
   };
 }
 

@@ -1,21 +1,28 @@
-import type { Membership } from '@chukta/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { closeDemo } from '@/components/demo/demo-navigation';
 import { Button } from '@/components/ui/Button';
 import { RowCard } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
-import { useCompanyDocument } from '@/db/company';
 import { useCompany } from '@/db/company-scope';
 import { useOwnMemberships } from '@/db/membership';
+import { useUserScope } from '@/db/user-scope';
 import { selectCompany } from '@/store/session';
+
+import { CompanyRow } from './CompanyRow';
 
 export function CompanySwitcher({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
+  const { isDemo } = useUserScope();
+  const activeCompanyId = useCompany().companyId;
   const memberships = useOwnMemberships().data ?? [];
+
+  function switchCompany(companyId: string): void {
+    onClose();
+    if (companyId !== activeCompanyId) selectCompany(companyId);
+  }
 
   function openNewCompany(): void {
     onClose();
@@ -26,34 +33,19 @@ export function CompanySwitcher({ onClose }: { onClose: () => void }): ReactNode
     <Sheet title={t('companies.switchTitle')} onClose={onClose}>
       <RowCard>
         {memberships.map((membership) => (
-          <CompanyRow key={membership.id} membership={membership} onSelected={onClose} />
+          <CompanyRow
+            key={membership.id}
+            membership={membership}
+            isActive={membership.companyId === activeCompanyId}
+            onPress={() => switchCompany(membership.companyId)}
+          />
         ))}
       </RowCard>
-      <Button variant="soft" icon="plus" label={t('companies.addAnother')} onPress={openNewCompany} />
+      {isDemo ? (
+        <Button variant="soft" icon="log-out" label={t('demo.exit')} onPress={closeDemo} />
+      ) : (
+        <Button variant="soft" icon="plus" label={t('companies.addAnother')} onPress={openNewCompany} />
+      )}
     </Sheet>
-  );
-}
-
-function CompanyRow({ membership, onSelected }: { membership: Membership; onSelected: () => void }): ReactNode {
-  const { t } = useTranslation();
-  const company = useCompanyDocument(membership.companyId).data;
-  const isActive = useCompany().companyId === membership.companyId;
-
-  function handlePress(): void {
-    onSelected();
-    selectCompany(membership.companyId);
-  }
-
-  return (
-    <ListRow
-      icon="briefcase"
-      tone={isActive ? 'primary' : 'neutral'}
-      title={company?.name ?? t('common.loading')}
-      subtitle={t(`companies.roles.${membership.role}`)}
-      trailing={isActive && <Icon name="check" color="primary" />}
-      trailingLabel={isActive ? t('companies.current') : undefined}
-      onPress={handlePress}
-      hasChevron={false}
-    />
   );
 }

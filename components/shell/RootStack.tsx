@@ -8,7 +8,7 @@ import { CompanyGuard, UserGuard } from './RouteGuards';
 
 const SIGNED_OUT_ROUTES = ['welcome', 'sign-up', 'sign-in', 'verify'];
 const UNGUARDED_ROUTES = [...SIGNED_OUT_ROUTES, '+not-found'];
-const ROUTES_WITHOUT_COMPANY = ['companies/new'];
+const ROUTES_WITHOUT_COMPANY = ['companies/new', 'settings/email', 'settings/delete-account'];
 
 /** Every route needs a user and a company unless it is listed above. Sheets open inside those providers. */
 function guardRoute({ route, children }: { route: { name: string }; children: ReactNode }): ReactElement {

@@ -1,6 +1,14 @@
+import type { CompaniesErrorReason } from '@chukta/core';
+
 export const companies = {
+  title: 'Companies',
+  count_one: '{{count}} company',
+  count_other: '{{count}} companies',
   createTitle: 'Create company',
   createIntro: 'Your customers see this name on their reminders.',
+  joinTitle: 'Joining a team instead?',
+  joinWithEmail: 'Ask the owner to invite {{email}}. Their company then opens here by itself.',
+  joinWithoutEmail: 'Invitations go to an e-mail address. Add yours, and the company opens here.',
   name: 'Company name',
   taxId: 'GSTIN or tax ID (optional)',
   baseCurrency: 'Base currency',
@@ -8,6 +16,31 @@ export const companies = {
   switchTitle: 'Your companies',
   switchLabel: '{{name}}, switch company',
   addAnother: 'Add another company',
-  current: 'Open now',
+  current: '{{role}} · open now',
   roles: { Owner: 'Owner', Collector: 'Collector', Viewer: 'Viewer' },
+  joined: 'You’ve been added to another company.',
+  open: 'Open',
+  accessEnded: 'You no longer have access to that company.',
+  editLabel: 'Edit {{name}}',
+  editTitle: 'Company details',
+  save: 'Save company',
+  saved: 'Company saved.',
+  detailsChange: 'Change company details',
+  deletion: {
+    title: 'Delete company',
+    hint: 'With all of its data',
+    warning: 'This deletes {{name}} for everyone. It can’t be undone.',
+    recordsTitle: 'Its data is erased',
+    recordsHint: 'Customers, invoices, payments, reminders and bank details.',
+    teamTitle: 'The team loses access',
+    teamHint: 'No more reminders go out.',
+    booksTitle: 'Your own books stay',
+    booksHint: 'Syncing stops. Nothing changes in your accounting software.',
+    typedName: 'Type the company’s name to confirm',
+    done: '{{name}} has been deleted.',
+  },
+};
+
+export const companiesErrors: Record<CompaniesErrorReason, string> = {
+  'company-name-mismatch': 'That isn’t this company’s name.',
 };

@@ -1,6 +1,6 @@
 export const demo = {
   explore: 'Explore demo',
-  exploreHint: 'A sample company, apart from your data',
+  exploreHint: 'A read-only sample company',
   banner: 'You’re exploring a read-only demo',
   sampleData: 'Sample data',
   exit: 'Exit demo',

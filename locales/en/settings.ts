@@ -1,6 +1,8 @@
 export const settings = {
   title: 'Settings',
   account: 'Account',
+  remindersHint: 'What was sent, and to whom',
+  ratesHint: 'For invoices in other currencies',
   appLock: 'App lock',
   appLockHint: 'Face, fingerprint or passcode',
   appLockUnavailable: 'Set a screen lock on this phone first.',

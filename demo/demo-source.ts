@@ -1,0 +1,132 @@
+import {
+  DEFAULT_SETTINGS,
+  EMPTY_ACTIVITY,
+  getCompanyPath,
+  getDateInTimeZone,
+  getDocumentPath,
+  getMembershipId,
+  getMembershipPath,
+  getSingletonPath,
+  listDefaultFollowupDocuments,
+  mergeAccountChanges,
+  reconcileAccount,
+  STORAGE_FORMAT_VERSION,
+  toAccountChanges,
+  UNPAIRED_CONNECTOR,
+  type AccountContext,
+  type CalendarDate,
+  type ReconciledAccount,
+} from '@chukta/core';
+import { subMonths } from 'date-fns/subMonths';
+import { kebabCase } from 'es-toolkit';
+
+import { createEntry, listAccountDocuments, type DocumentEntry } from './account-documents';
+import { MemorySource } from './memory-source';
+import { createSampleRecords } from './sample-records';
+import { simulateFollowups } from './sample-reminders';
+
+export const DEMO_USER_ID = 'demo-user';
+export const DEMO_COMPANY_ID = 'demo';
+const COMPANY_NAME = 'Demo Traders';
+const BASE_CURRENCY = 'INR';
+
+/** Returns the documents that the server would hold after syncing the sample books at `now`. */
+export function createDemoSource(now: Date): MemorySource {
+  const source = new MemorySource();
+  source.setDocuments([...listCompanyDocuments(DEMO_COMPANY_ID, now), ...listRecordDocuments(DEMO_COMPANY_ID, now)]);
+  return source;
+}
+
+/** The demo's user is a Viewer, so no screen offers them an edit. */
+function listCompanyDocuments(companyId: string, now: Date): DocumentEntry[] {
+  const createdAt = subMonths(now, 6).toISOString();
+  return [
+    createEntry(getCompanyPath(companyId), {
+      id: companyId,
+      formatVersion: STORAGE_FORMAT_VERSION,
+      ownerId: 'demo-owner',
+      name: COMPANY_NAME,
+      taxId: null,
+      baseCurrency: BASE_CURRENCY,
+      createdAt,
+      nextRunAt: now.toISOString(),
+    }),
+    createEntry(getMembershipPath(companyId, DEMO_USER_ID), {
+      id: getMembershipId(companyId, DEMO_USER_ID),
+      companyId,
+      userId: DEMO_USER_ID,
+      role: 'Viewer',
+      status: 'Active',
+      invitedEmail: null,
+      createdAt,
+    }),
+    createEntry(getSingletonPath(companyId, 'connector'), {
+      ...UNPAIRED_CONNECTOR,
+      status: 'Online',
+      deviceName: 'ACCOUNTS-PC',
+      pairedAt: createdAt,
+      lastSyncAt: now.toISOString(),
+    }),
+    createEntry(getSingletonPath(companyId, 'settings'), DEFAULT_SETTINGS),
+    createEntry(getSingletonPath(companyId, 'rates'), { rates: [] }),
+    createEntry(getSingletonPath(companyId, 'activity'), EMPTY_ACTIVITY),
+    createEntry(getSingletonPath(companyId, 'bankDetail'), {
+      accountName: COMPANY_NAME,
+      lastFourDigits: '6789',
+      bankCode: 'DEMO0001234',
+      note: null,
+    }),
+  ];
+}
+
+function listRecordDocuments(companyId: string, now: Date): DocumentEntry[] {
+  const { timezone, defaultCreditDays } = DEFAULT_SETTINGS;
+  const today = getDateInTimeZone(now, timezone);
+  const context: AccountContext = { companyId, baseCurrency: BASE_CURRENCY, defaultCreditDays, rates: [], today };
+
+  const changes = toAccountChanges(createSampleRecords(today), {
+    ...context,
+    source: 'Sync',
+    origin: 'Live',
+    createId: kebabCase,
+  });
+  const accounts = mergeAccountChanges([], changes).drafts.map((draft) => reconcileAccount(draft, context));
+  const ledger = changes.flatMap((change) => (change.collection === 'ledgerEntries' && change.record) || []);
+
+  return [
+    ...listFollowedUpAccounts(companyId, accounts, { now, today }),
+    ...ledger.map((entry) => createEntry(getDocumentPath(companyId, 'ledgerEntries', entry.id), entry)),
+  ];
+}
+
+/** Returns the documents of `accounts` and of the suggested schedule, as they stand after months of follow-ups. */
+function listFollowedUpAccounts(
+  companyId: string,
+  accounts: ReconciledAccount[],
+  time: { now: Date; today: CalendarDate },
+): DocumentEntry[] {
+  const setup = listDefaultFollowupDocuments(companyId).map(([path, document]): [string, typeof document] => [
+    path,
+    'offsetDays' in document ? { ...document, enabled: document.offsetDays > 0 } : document,
+  ]);
+  const steps = setup.flatMap(([, document]) => ('offsetDays' in document && document.enabled ? document : []));
+  const results = accounts.map((account, index) =>
+    simulateFollowups(index % 2 === 0 ? optInToWhatsApp(account) : account, { ...time, steps }),
+  );
+
+  return [
+    ...setup,
+    ...listAccountDocuments(
+      companyId,
+      results.map(({ account }) => account),
+    ),
+    ...results
+      .flatMap(({ reminders }) => reminders)
+      .map((reminder) => createEntry(getDocumentPath(companyId, 'reminders', reminder.id), reminder)),
+  ];
+}
+
+function optInToWhatsApp(account: ReconciledAccount): ReconciledAccount {
+  const contacts = account.contacts.map((contact) => ({ ...contact, whatsappOptIn: contact.kind === 'Mobile' }));
+  return { ...account, contacts };
+}
