@@ -1,4 +1,4 @@
-import { DomainError } from '@chukta/core';
+import { DomainError, getUserPath } from '@chukta/core';
 import { screen } from '@testing-library/react-native';
 
 import type { FakeBackend } from '../fakes/app-backend';
@@ -24,6 +24,15 @@ it('refuses a malformed address under the field', async () => {
   expect(await screen.findByText('Enter an e-mail address like name@example.com.')).toBeOnTheScreen();
 });
 
+it('requests a code for a mobile number as people type it', async () => {
+  await pressControl('Mobile', 'radio');
+  await enterText('Mobile number', '098765-43210');
+
+  await pressControl('Send code');
+
+  expect(backend.listRequests('requestCode')).toEqual([{ phone: '+919876543210' }]);
+});
+
 it('keeps the address when the server is unreachable', async () => {
   backend.handlers.requestCode = () => Promise.reject(new DomainError('unavailable', 'timeout'));
 
@@ -46,6 +55,7 @@ it.each([
   ['a member', 'user', 'Total receivable'],
   ['a new user', 'newcomer', 'Company name'],
 ])('takes %s to the right first screen', async (_description, token, expectedText) => {
+  backend.documents.setDocuments([[getUserPath(token), { id: token, email: 'owner@example.com', name: '' }]]);
   backend.handlers.verifyCode = () => ({ token });
   await submitEmail();
 

@@ -69,6 +69,14 @@ describe('sendReminder', () => {
   });
 });
 
+it('queues one of two simultaneous sends for the week’s last reminder', async () => {
+  for (let index = 0; index < 2; index++) await queueReminder();
+
+  await Promise.allSettled([queueReminder(), queueReminder()]);
+
+  expect(await company.listDocuments('reminders')).toHaveLength(3);
+});
+
 describe('with 3 reminders this week', () => {
   beforeEach(async () => {
     for (let index = 0; index < 3; index++) await queueReminder();

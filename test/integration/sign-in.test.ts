@@ -129,3 +129,25 @@ describe('requestCode', () => {
     await expect(requestCode('bounce@example.com')).rejects.toMatchObject({ reason: 'code-not-delivered' });
   });
 });
+
+describe('by mobile number', () => {
+  const phone = '+919876543210';
+
+  it('signs in with the code from an SMS', async () => {
+    await server.callFunction('requestCode', { phone });
+
+    await verifyCode(server.messages.find(({ channel }) => channel === 'SMS')!.text.match(/\d{6}/)![0], phone);
+
+    expect(await server.dependencies.database.listDocuments({ path: USERS_PATH })).toMatchObject([
+      { phone, email: null },
+    ]);
+  });
+
+  it('is refused without an SMS channel', async () => {
+    server = await startTestServer({ sms: undefined });
+
+    await expect(server.callFunction('requestCode', { phone })).rejects.toMatchObject({
+      reason: 'mobile-sign-in-unavailable',
+    });
+  });
+});

@@ -4,6 +4,7 @@ import { warn } from 'firebase-functions/logger';
 import type { SmsProfile } from '../channels/channel-config';
 import { DeliveryError } from '../channels/delivery-error';
 import { sendGatewayMessage } from '../channels/gateway';
+import { createSignedUrl } from '../channels/signed-links';
 import type { Config } from '../runtime/config';
 import type { Dependencies } from '../runtime/dependencies';
 import { buildCodeEmail } from './code-email';
@@ -31,6 +32,8 @@ async function sendCodeSms(config: Config, to: string, code: string): Promise<vo
   const profile = requireSmsProfile(config);
   const { codeTemplate, entityId } = profile;
   const text = (codeTemplate?.wording ?? DEFAULT_SMS_WORDING).replace('{{1}}', code);
-  const message = { to, text, entityId, templateId: codeTemplate?.id, variables: [code] };
+  // A profile can require a callback address. A code has no reminder, so its report changes nothing.
+  const callbackUrl = createSignedUrl(config, 'reportDelivery', { companyId: 'none', id: 'none' });
+  const message = { to, text, entityId, callbackUrl, templateId: codeTemplate?.id, variables: [code] };
   await sendGatewayMessage(profile, message, config.providerTimeoutSeconds);
 }

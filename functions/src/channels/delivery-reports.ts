@@ -6,7 +6,7 @@ import type { Dependencies } from '../runtime/dependencies';
 import { signText } from '../runtime/hashing';
 import { parseGatewayReport, readField } from './gateway';
 import { loadLinkedReminder } from './linked-reminder';
-import { matchesSecret } from './signed-links';
+import { matchesSecret, readLinkToken } from './signed-links';
 import { FORBIDDEN_RESPONSE, type WebhookRequest, type WebhookResponse } from './webhook';
 import { parseWhatsappReports } from './whatsapp';
 
@@ -17,6 +17,11 @@ export async function reportDelivery(
 ): Promise<WebhookResponse> {
   const { sms, voice } = dependencies.config;
   const linkedReminder = await loadLinkedReminder(dependencies, 'reportDelivery', query.token);
+  // A sign-in code has no reminder, nor has a deleted company. The acknowledgement stops the gateway's retries.
+  if (!linkedReminder && readLinkToken(dependencies.config, 'reportDelivery', query.token)) {
+    return { status: 200, body: sms?.callback?.responseBody ?? '' };
+  }
+
   const gateways = [
     { channel: 'SMS', profile: sms },
     { channel: 'Call', profile: voice },
