@@ -5,6 +5,7 @@ import { CHART_COLOR } from '@/constants/colors';
 import { useColors } from '@/hooks/use-theme';
 
 import { ChartFrame } from './ChartFrame';
+import type { ChartProps } from './chart-props';
 
 const MAX_BAR_WIDTH = 36;
 
@@ -13,19 +14,16 @@ interface Bar {
   value: number;
   /** The part of `value` that is drawn on top, in a lighter shade. */
   lighterValue?: number;
+  color?: string;
 }
 
-interface BarChartProps {
-  summary: string;
-  bars: Bar[];
-  formatTick: (value: number) => string;
-  /** The parent shows this bar's value as text. */
-  selectedIndex: number | null;
-  onSelect: (index: number) => void;
-  height?: number;
-}
-
-export function BarChart({ bars, selectedIndex, onSelect, height = 132, ...frameProps }: BarChartProps): ReactNode {
+export function BarChart({
+  bars,
+  selectedIndex,
+  onSelect,
+  height = 132,
+  ...frameProps
+}: ChartProps & { bars: Bar[] }): ReactNode {
   const colors = useColors();
   const maxValue = Math.max(...bars.map(({ value }) => value));
 
@@ -38,10 +36,11 @@ export function BarChart({ bars, selectedIndex, onSelect, height = 132, ...frame
       onSelectSlot={onSelect}
     >
       {({ slotWidth, getX, getY }) =>
-        bars.map(({ value, lighterValue = 0 }, index) => {
+        bars.map(({ value, lighterValue = 0, color }, index) => {
           const width = Math.min(slotWidth * 0.68, MAX_BAR_WIDTH);
           const isSelected = index === selectedIndex;
-          const shape = { x: getX(index) - width / 2, width, rx: 3, fill: isSelected ? colors.primary : CHART_COLOR };
+          const fill = color ?? (isSelected ? colors.primary : CHART_COLOR);
+          const shape = { x: getX(index) - width / 2, width, rx: 3, fill };
           const solidTop = getY(value - lighterValue);
           return (
             <G key={index}>

@@ -25,9 +25,12 @@ interface ChartFrameProps {
   summary: string;
   /** One for each slot along the x axis. Those that would overlap are left out. */
   labels: string[];
+  /** The slots from one shown label to the next are a multiple of this. */
+  labelStep?: number;
   maxValue: number;
   formatTick: (value: number) => string;
   height: number;
+  rightMargin?: number;
   onSelectSlot: (index: number) => void;
   children: (scale: ChartScale) => ReactNode;
 }
@@ -36,9 +39,11 @@ interface ChartFrameProps {
 export function ChartFrame({
   summary,
   labels,
+  labelStep = 1,
   maxValue,
   formatTick,
   height,
+  rightMargin = 0,
   onSelectSlot,
   children,
 }: ChartFrameProps): ReactNode {
@@ -47,9 +52,9 @@ export function ChartFrame({
 
   const ticks = listAxisTicks(maxValue);
   const leftMargin = measureWidest(ticks.map(formatTick)) + 8;
-  const slotWidth = Math.max(width - leftMargin, 1) / labels.length;
+  const slotWidth = Math.max(width - leftMargin - rightMargin, 1) / labels.length;
   const labelWidth = measureWidest(labels);
-  const labelInterval = Math.ceil((labelWidth + 12) / slotWidth);
+  const labelInterval = labelStep * Math.ceil((labelWidth + 12) / (slotWidth * labelStep));
   const getX = (index: number): number => leftMargin + (index + 0.5) * slotWidth;
   const getY = (value: number): number =>
     TOP_MARGIN + (height - TOP_MARGIN - BOTTOM_MARGIN) * (1 - Math.max(value, 0) / ticks[2]);

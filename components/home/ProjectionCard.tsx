@@ -1,5 +1,6 @@
 import { formatCalendarDate, formatCompactMoney, getProjectedWeeks, type Sums } from '@chukta/core';
 import { sumBy } from 'es-toolkit';
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,7 +11,12 @@ import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useCompany } from '@/db/company-scope';
 
-export function ProjectionCard({ projectedByDate }: { projectedByDate: Sums }): ReactNode {
+interface ProjectionCardProps {
+  projectedByDate: Sums;
+  hasDetailsLink?: boolean;
+}
+
+export function ProjectionCard({ projectedByDate, hasDetailsLink = true }: ProjectionCardProps): ReactNode {
   const { t } = useTranslation();
   const { company, today } = useCompany();
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
@@ -24,11 +30,12 @@ export function ProjectionCard({ projectedByDate }: { projectedByDate: Sums }): 
   const totalText = t('home.projectedTotal', { amount: formatAmount(sumBy(bars, ({ value }) => value)) });
   const lateAmount = sumBy(bars, ({ lighterValue }) => lighterValue);
   const selectedBar = selectedIndex === null ? undefined : bars[selectedIndex];
+  const detailsLink = { label: t('reports.details'), onPress: (): void => router.push('/reports/projection') };
 
   return (
     <Card gap="sm">
       <Column>
-        <SectionHeading title={t('home.projectedInflow')} />
+        <SectionHeading title={t('home.projectedInflow')} link={hasDetailsLink ? detailsLink : undefined} />
         <Text variant="secondary" color="textSecondary">
           {selectedBar
             ? t('home.projectedWeek', { amount: formatAmount(selectedBar.value), date: selectedBar.label })

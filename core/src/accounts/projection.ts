@@ -6,7 +6,7 @@ import type { Invoice } from '../entities/invoice';
 import type { Sums } from '../entities/summary';
 import { prorateAmount, type Amount } from '../money/amounts';
 
-const PROJECTION_DAY_COUNT = 90;
+export const PROJECTION_DAY_COUNT = 90;
 
 export interface ProjectedWeek {
   startDate: CalendarDate;

@@ -6,7 +6,7 @@ import { collectionsReportSchema } from '../reports/collections-report';
 import { figureRecordsSchema, reportFigureSchema } from '../reports/figure-records';
 import { forecastReportSchema } from '../reports/forecast-report';
 import { customerHealthSchema } from '../reports/health-report';
-import { ledgerExportRowSchema, ledgerFilterSchema, ledgerTotalsSchema } from '../reports/ledger-report';
+import { ledgerExportSchema, ledgerFilterSchema, ledgerTotalsSchema } from '../reports/ledger-report';
 import { remindersReportSchema } from '../reports/reminders-report';
 import { companyRequestSchema } from './endpoint';
 
@@ -34,7 +34,7 @@ export const reportsApi = {
     request: companyRequestSchema.extend({ figure: reportFigureSchema, rowRange: rowRangeSchema }),
     response: figureRecordsSchema,
   },
-  exportLedger: { request: ledgerRequestSchema, response: z.object({ rows: z.array(ledgerExportRowSchema) }) },
+  exportLedger: { request: ledgerRequestSchema, response: ledgerExportSchema },
   exportCustomerHealth: { request: companyRequestSchema, response: z.object({ rows: z.array(customerHealthSchema) }) },
 };
 

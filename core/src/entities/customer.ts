@@ -4,6 +4,7 @@ import { calendarDateSchema } from '../dates/calendar-date';
 import { amountSchema } from '../money/amounts';
 import { gradeSchema } from './customer-score';
 import { idSchema, nameSchema } from './fields';
+import { channelSchema } from './reminder';
 import { totalsSchema } from './summary';
 
 /** What a sync or a user states about a customer. `reconcileAccount` derives the other fields. */
@@ -23,6 +24,8 @@ export type CustomerInput = z.infer<typeof customerInputSchema>;
 export const customerSchema = customerInputSchema.extend({
   companyId: idSchema,
   automationPaused: z.boolean(),
+  /** The channel of the customer's latest reminder. */
+  lastChannel: channelSchema.optional(),
   normalizedName: z.string(),
   searchTerms: z.array(z.string()),
   hasContact: z.boolean(),

@@ -9,7 +9,7 @@ import { readCollectionsReport } from './collections-report';
 import { readFigureRecords } from './figure-records';
 import { readForecastReport } from './forecast-report';
 import { readCustomerHealth } from './health-report';
-import { readLedgerExportRows, readLedgerTotals } from './ledger-report';
+import { readLedgerExport, readLedgerTotals } from './ledger-report';
 import { readRemindersReport } from './reminders-report';
 import type { ReportCache, ReportContext } from './report-context';
 import { assertExportable } from './row-limit';
@@ -36,7 +36,7 @@ const REPORT_COMPUTATIONS: ReportComputations = {
   getRemindersReport: ({ dayCount }, context) => readRemindersReport(context, dayCount),
   listFigureRecords: async ({ figure, rowRange }, context) =>
     sliceRows(await readFigureRecords(context, figure), rowRange),
-  exportLedger: async ({ filter }, context) => ({ rows: await readLedgerExportRows(context, filter) }),
+  exportLedger: ({ filter }, context) => readLedgerExport(context, filter),
   exportCustomerHealth: async (_request, context) => sliceRows({ rows: await readCustomerHealth(context) }, null),
 };
 

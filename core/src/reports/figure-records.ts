@@ -13,7 +13,7 @@ import { readForecastRecords } from './forecast-report';
 import { readOpenItems } from './open-items';
 import { reportPeriodSchema } from './periods';
 import { readProjectedRecords } from './projection-report';
-import { readOpenInvoices } from './read-records';
+import { readCustomer, readOpenInvoices } from './read-records';
 import { readPaidAfterReminderRecords, readReminderRecords, reminderTallySchema } from './reminders-report';
 import type { ReportContext } from './report-context';
 import { reportRecordSchema, toBalanceRecord, type ReportRecord } from './report-record';
@@ -51,6 +51,8 @@ export type FigureRecords = z.infer<typeof figureRecordsSchema>;
 
 /** Reads the records that add up to `figure`. */
 export async function readFigureRecords(context: ReportContext, figure: ReportFigure): Promise<FigureRecords> {
+  if (figure.type === 'open' && figure.customerId) await readCustomer(context, figure.customerId);
+
   // A reminder's status changes without a new revision of the summary, which a cached result would miss.
   const dependsOnReminders = figure.type === 'reminders' || figure.type === 'paidAfterReminder';
   const records = await (dependsOnReminders

@@ -33,18 +33,24 @@ type ExpectedPayment = z.infer<typeof expectedPaymentSchema>;
 const forecastHorizonSchema = z.object({
   dayCount: z.int(),
   endDate: calendarDateSchema,
-  /** The open balance that is due by `endDate`. */
-  dueAmount: z.int(),
   /** Ordered by balance × probability. */
   largestPayments: z.array(expectedPaymentSchema),
 });
 export type ForecastHorizon = z.infer<typeof forecastHorizonSchema>;
 
+/** The expected receipts from tomorrow up to `date`, their 80% range, and the open balance that is due by then. */
+const forecastDaySchema = z.object({
+  date: calendarDateSchema,
+  amount: z.int(),
+  lowAmount: z.int(),
+  highAmount: z.int(),
+  dueAmount: z.int(),
+});
+
 export const forecastReportSchema = z.object({
   method: z.enum(['history', 'dueDates']),
   invoiceCount: z.int(),
-  /** For each day from tomorrow, the expected receipts up to the end of it and their 80% range. */
-  days: z.array(z.object({ date: calendarDateSchema, amount: z.int(), lowAmount: z.int(), highAmount: z.int() })),
+  days: z.array(forecastDaySchema),
   horizons: z.array(forecastHorizonSchema),
   /** Open balances that the forecast leaves out, by currency. */
   unconverted: sumsSchema,
@@ -57,7 +63,11 @@ export async function readForecastReport(context: ReportContext): Promise<Foreca
   return {
     method,
     invoiceCount: invoiceForecasts.length,
-    days: cumulativeRanges.map((range, index) => ({ date: addDays(today, index + 1), ...range })),
+    days: cumulativeRanges.map((range, index) => {
+      const date = addDays(today, index + 1);
+      const dueAmount = sumBy(invoiceForecasts, ({ invoice, balance }) => (invoice.dueDate <= date ? balance : 0));
+      return { date, ...range, dueAmount };
+    }),
     horizons: HORIZON_DAY_COUNTS.map((dayCount) => getHorizon(invoiceForecasts, dayCount, today)),
     unconverted: ageInvoices(openInvoices, today).unconverted,
   };
@@ -90,7 +100,6 @@ function getHorizon(forecasts: InvoiceForecast<Invoice>[], dayCount: number, tod
   return {
     dayCount,
     endDate,
-    dueAmount: sumBy(forecasts, ({ invoice, balance }) => (invoice.dueDate <= endDate ? balance : 0)),
     largestPayments: orderBy(payments, [getExpectedAmount], ['desc']).slice(0, LARGEST_PAYMENT_COUNT),
   };
 }

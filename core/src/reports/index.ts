@@ -6,7 +6,7 @@ export {
   type MonthlyDaysToPay,
 } from './collections-report';
 export { computeReport, isReportName } from './compute-report';
-export { toBaseTotal, type BaseTotal } from './currency-sums';
+export { toBaseTotal } from './currency-sums';
 export { reportFigureSchema, type FigureRecords, type ReportFigure } from './figure-records';
 export type { ForecastHorizon, ForecastReport } from './forecast-report';
 export {
@@ -16,13 +16,13 @@ export {
   getSharePercent,
   listGradeTotals,
   type CustomerHealth,
-  type GradeTotal,
 } from './health-report';
-export { createLedgerReportQuery, type LedgerExportRow, type LedgerFilter, type LedgerTotals } from './ledger-report';
+export { createLedgerReportQuery, type LedgerExport, type LedgerFilter, type LedgerTotals } from './ledger-report';
 export {
   getMonthPeriod,
-  getYearStartMonth,
-  listMonthsUpTo,
+  getPresetPeriod,
+  PERIOD_PRESETS,
+  type PeriodPreset,
   shiftMonth,
   type ReportPeriod,
   type YearType,
@@ -35,4 +35,12 @@ export {
 } from './reminders-report';
 export type { ReportCache } from './report-context';
 export type { ReportRecord } from './report-record';
-export { getSalesChangePercent, getTurnover, listTurnoverYears, listYearMonths } from './sales-report';
+export { getProjectedWeekPeriod } from './projection-report';
+export {
+  getSalesChangePercent,
+  getTurnover,
+  listRecentSalesMonths,
+  listTurnoverYears,
+  listYearMonths,
+  type Turnover,
+} from './sales-report';

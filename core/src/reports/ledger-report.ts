@@ -9,6 +9,7 @@ import { getCollectionPath } from '../storage/paths';
 import type { Filter, Query } from '../storage/query';
 import { sumAmountsByCurrency } from './currency-sums';
 import { isInPeriod, reportPeriodSchema } from './periods';
+import { readCustomer } from './read-records';
 import type { ReportContext } from './report-context';
 import { assertExportable, MAX_EXPORT_ROW_COUNT } from './row-limit';
 
@@ -33,10 +34,17 @@ export const ledgerTotalsSchema = z.object({
 });
 export type LedgerTotals = z.infer<typeof ledgerTotalsSchema>;
 
-export const ledgerExportRowSchema = ledgerEntrySchema
+const ledgerExportRowSchema = ledgerEntrySchema
   .pick({ date: true, voucherType: true, narration: true, debit: true, credit: true, currency: true })
   .extend({ customerName: z.string().nullable() });
-export type LedgerExportRow = z.infer<typeof ledgerExportRowSchema>;
+
+export const ledgerExportSchema = z.object({
+  /** Oldest first. */
+  rows: z.array(ledgerExportRowSchema),
+  /** Also null for one voucher type, whose rows would not lead from the opening to the closing balance. */
+  balances: ledgerTotalsSchema.shape.balances,
+});
+export type LedgerExport = z.infer<typeof ledgerExportSchema>;
 
 /** Lists ledger entries, newest first. */
 export function createLedgerReportQuery(companyId: string, filter: LedgerFilter): Query<LedgerEntry> {
@@ -50,6 +58,8 @@ export function createLedgerReportQuery(companyId: string, filter: LedgerFilter)
 
 export async function readLedgerTotals(context: ReportContext, filter: LedgerFilter): Promise<LedgerTotals> {
   const { customerId, period, voucherType } = filter;
+  if (customerId !== null) await readCustomer(context, customerId);
+
   // A customer's opening balance needs the entries before the period too.
   const queryFilter = { customerId, period: customerId === null ? period : null, voucherType: null };
   const allEntries = await context.reader.listDocuments(createLedgerReportQuery(context.companyId, queryFilter));
@@ -66,23 +76,23 @@ export async function readLedgerTotals(context: ReportContext, filter: LedgerFil
   };
 }
 
-/** Reads every entry that `filter` lets through, oldest first. */
-export async function readLedgerExportRows(context: ReportContext, filter: LedgerFilter): Promise<LedgerExportRow[]> {
+export async function readLedgerExport(context: ReportContext, filter: LedgerFilter): Promise<LedgerExport> {
   const { reader, companyId } = context;
-  const [entries, customers] = await Promise.all([
-    reader.listDocuments({ ...createLedgerReportQuery(companyId, filter), limit: MAX_EXPORT_ROW_COUNT + 1 }),
-    reader.listDocuments({
-      path: getCollectionPath(companyId, 'customers'),
-      filters: filter.customerId === null ? [] : [['id', '==', filter.customerId]],
-    }),
-  ]);
+  const customers =
+    filter.customerId === null
+      ? await reader.listDocuments({ path: getCollectionPath(companyId, 'customers') })
+      : [await readCustomer(context, filter.customerId)];
+  const query = { ...createLedgerReportQuery(companyId, filter), limit: MAX_EXPORT_ROW_COUNT + 1 };
+  const entries = await reader.listDocuments(query);
   assertExportable(entries.length);
 
   const namesById = new Map<string | null, string>(customers.map(({ id, name }) => [id, name]));
-  return entries.reverse().map(({ customerId, date, voucherType, narration, debit, credit, currency }) => {
+  const rows = entries.reverse().map(({ customerId, date, voucherType, narration, debit, credit, currency }) => {
     const customerName = namesById.get(customerId) ?? null;
     return { date, customerName, voucherType, narration, debit, credit, currency };
   });
+  const hasBalances = filter.customerId !== null && filter.voucherType === null;
+  return { rows, balances: hasBalances ? (await readLedgerTotals(context, filter)).balances : null };
 }
 
 function getBalances(entries: LedgerEntry[], period: LedgerFilter['period']): { opening: Sums; closing: Sums } {

@@ -10,6 +10,9 @@ export type ReportPeriod = z.infer<typeof reportPeriodSchema>;
 /** A financial year runs from April to March. */
 export type YearType = 'financial' | 'calendar';
 
+export const PERIOD_PRESETS = ['thisMonth', 'lastMonth', 'threeMonths', 'thisYear', 'lastYear'] as const;
+export type PeriodPreset = (typeof PERIOD_PRESETS)[number];
+
 export function shiftMonth(month: CalendarMonth, monthCount: number): CalendarMonth {
   const date = new Date(`${month}-01`);
   date.setUTCMonth(date.getUTCMonth() + monthCount);
@@ -29,6 +32,19 @@ export function getYearStartMonth(month: CalendarMonth, yearType: YearType): Cal
 
 export function getMonthPeriod(firstMonth: CalendarMonth, monthCount = 1): ReportPeriod {
   return { startDate: `${firstMonth}-01`, endDate: addDays(`${shiftMonth(firstMonth, monthCount)}-01`, -1) };
+}
+
+/** The years are financial ones, and `threeMonths` ends with the current month. */
+export function getPresetPeriod(preset: PeriodPreset, today: CalendarDate): ReportPeriod {
+  const month = getMonth(today);
+  const yearStartMonth = getYearStartMonth(month, 'financial');
+  return {
+    thisMonth: getMonthPeriod(month),
+    lastMonth: getMonthPeriod(shiftMonth(month, -1)),
+    threeMonths: getMonthPeriod(shiftMonth(month, -2), 3),
+    thisYear: getMonthPeriod(yearStartMonth, 12),
+    lastYear: getMonthPeriod(shiftMonth(yearStartMonth, -12), 12),
+  }[preset];
 }
 
 export function getTrailingPeriod(endDate: CalendarDate, dayCount: number): ReportPeriod {

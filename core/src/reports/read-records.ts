@@ -3,8 +3,10 @@ import { compact, difference, groupBy, uniq, uniqBy } from 'es-toolkit';
 import type { Account } from '../accounts/account';
 import { getPaymentHistory, type PaidInvoice } from '../accounts/payment-history';
 import type { CalendarDate } from '../dates/calendar-date';
+import type { Customer } from '../entities/customer';
 import type { Invoice } from '../entities/invoice';
 import type { Payment } from '../entities/payment';
+import { DomainError } from '../errors';
 import { getCollectionPath, getDocumentPath, type CollectionPath } from '../storage/paths';
 import { createCustomerRecordsQuery } from '../storage/queries';
 import type { Query } from '../storage/query';
@@ -26,6 +28,12 @@ export function createPeriodQuery<T extends { date: CalendarDate }>(
     ],
     orderBy: [['date', 'desc']],
   };
+}
+
+export async function readCustomer({ reader, companyId }: ReportContext, customerId: string): Promise<Customer> {
+  const customer = await reader.getDocument(getDocumentPath(companyId, 'customers', customerId));
+  if (!customer) throw new DomainError('customer-not-found', `customer ${customerId} is not in company ${companyId}`);
+  return customer;
 }
 
 export function readOpenInvoices({ reader, companyId }: ReportContext): Promise<Invoice[]> {

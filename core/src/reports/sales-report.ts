@@ -47,6 +47,13 @@ export function listYearMonths(totals: Totals, startMonth: CalendarMonth, today:
   );
 }
 
+/** Returns the 6 months up to the latest finished one with turnover, or else up to the first one with turnover. */
+export function listRecentSalesMonths(totals: Totals, today: CalendarDate): CalendarMonth[] {
+  const months = listTurnoverMonths(totals).sort();
+  const lastMonth = months.filter((month) => month < getMonth(today)).at(-1) ?? months[0];
+  return lastMonth ? listMonthsUpTo(lastMonth, 6) : [];
+}
+
 /** Returns the percent change in sales from the month before `month`, or null when that month had none. */
 export function getSalesChangePercent({ salesByMonth }: Totals, month: CalendarMonth): number | null {
   const previousSales = salesByMonth[shiftMonth(month, -1)] ?? 0;
