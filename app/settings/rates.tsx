@@ -12,14 +12,19 @@ import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { StatusView } from '@/components/ui/StatusView';
 import { useCompany } from '@/db/company-scope';
-import { useRates } from '@/db/rates';
+import { useMissingRate, useRates } from '@/db/rates';
 import { useOverview } from '@/db/summary';
 
 export default function RatesRoute(): ReactNode {
   const { t } = useTranslation();
   const { baseCurrency } = useCompany().company;
   const rates = useRates();
+  const missingRate = useMissingRate();
   const amounts = formatMoneyList(useOverview().data?.receivable.unconverted ?? {});
+  const addMissingRate = missingRate && {
+    label: t('rates.addMissing'),
+    onPress: (): void => router.push({ pathname: '/settings/rate', params: missingRate }),
+  };
 
   return (
     <PermissionGuard permission="administer">
@@ -41,7 +46,9 @@ export default function RatesRoute(): ReactNode {
           }
           header={
             <>
-              {amounts !== '' && <Notice tone="warning" icon="globe" message={t('rates.missing', { amounts })} />}
+              {amounts !== '' && (
+                <Notice tone="warning" icon="globe" message={t('rates.missing', { amounts })} action={addMissingRate} />
+              )}
               <Notice tone="neutral" message={t('rates.explanation', { days: MAX_RATE_AGE_DAYS })} />
             </>
           }

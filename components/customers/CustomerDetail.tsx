@@ -19,18 +19,13 @@ import { useAction } from '@/hooks/use-action';
 import { AutomationRow } from './AutomationRow';
 import { BalanceCard } from './BalanceCard';
 import { CustomerMenu } from './CustomerMenu';
-import { ContactsSection } from './sections/ContactsSection';
-import { HistorySection } from './sections/HistorySection';
-import { InvoicesSection } from './sections/InvoicesSection';
-import { LedgerSection } from './sections/LedgerSection';
+import { SectionBody } from './sections/SectionBody';
+import { useContactsSection } from './sections/use-contacts-section';
+import { useHistorySection } from './sections/use-history-section';
+import { useInvoicesSection } from './sections/use-invoices-section';
+import { useLedgerSection } from './sections/use-ledger-section';
 
-const SECTIONS = {
-  invoices: InvoicesSection,
-  ledger: LedgerSection,
-  history: HistorySection,
-  contacts: ContactsSection,
-};
-const SECTION_NAMES = Object.keys(SECTIONS) as (keyof typeof SECTIONS)[];
+const SECTION_NAMES = ['invoices', 'ledger', 'history', 'contacts'] as const;
 
 function useFooterButtons(customer: Customer, onRemind: () => void): FooterButton[] {
   const { t } = useTranslation();
@@ -64,7 +59,13 @@ export function CustomerDetail({ customer, source, initialSection }: CustomerDet
   const [sectionName, setSectionName] = useState(SECTION_NAMES.find((name) => name === initialSection) ?? 'invoices');
   const [isReminding, setIsReminding] = useState(false);
   const footerButtons = useFooterButtons(customer, () => setIsReminding(true));
-  const Section = SECTIONS[sectionName];
+  // Each section reads its first page at once, so that it opens without a wait and is cached for offline use.
+  const sections = {
+    invoices: useInvoicesSection(customer),
+    ledger: useLedgerSection(customer),
+    history: useHistorySection(customer),
+    contacts: useContactsSection(customer),
+  };
 
   const header = (
     <>
@@ -87,7 +88,7 @@ export function CustomerDetail({ customer, source, initialSection }: CustomerDet
       actions={canCollect && customer.source === 'Manual' && <CustomerMenu customer={customer} />}
       footer={footerButtons.length > 0 && <FooterButtons buttons={footerButtons} />}
     >
-      <Section customer={customer} header={header} />
+      <SectionBody section={sections[sectionName]} header={header} />
       {isReminding && <CustomerReminderSheet customer={customer} onClose={() => setIsReminding(false)} />}
     </Screen>
   );

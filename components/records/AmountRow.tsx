@@ -87,6 +87,6 @@ export function AmountRow({
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   line: { columnGap: SPACING.sm, rowGap: 2 },
-  start: { flexGrow: 1, flexBasis: 110 },
+  start: { flexGrow: 1, flexBasis: 92 },
   subtitle: { flexGrow: 1 },
 });

@@ -46,14 +46,25 @@ export function DetailLine({ label, children }: PropsWithChildren<{ label: strin
   );
 }
 
+export interface EmptyMessageProps {
+  icon: IconName;
+  message: string;
+}
+
+export function EmptyMessage({ icon, message }: EmptyMessageProps): ReactNode {
+  return (
+    <Row gap="md">
+      <IconTile icon={icon} tone="neutral" />
+      <Text color="textSecondary">{message}</Text>
+    </Row>
+  );
+}
+
 /** The empty state of one section of a screen. */
-export function EmptySection({ icon, message }: { icon: IconName; message: string }): ReactNode {
+export function EmptySection(props: EmptyMessageProps): ReactNode {
   return (
     <Card>
-      <Row gap="md">
-        <IconTile icon={icon} tone="neutral" />
-        <Text color="textSecondary">{message}</Text>
-      </Row>
+      <EmptyMessage {...props} />
     </Card>
   );
 }

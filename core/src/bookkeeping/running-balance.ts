@@ -16,6 +16,7 @@ export interface BalancedEntry extends LedgerEntry {
   isUnconverted: boolean;
 }
 
+type ConversionContext = Pick<AccountContext, 'baseCurrency' | 'rates'>;
 type BalanceChange = [currency: string, amount: Amount];
 
 /**
@@ -24,7 +25,7 @@ type BalanceChange = [currency: string, amount: Amount];
  */
 export function attachRunningBalances(
   { customer, entries, allocations }: { customer: Customer; entries: LedgerEntry[]; allocations: Allocation[] },
-  context: AccountContext,
+  context: ConversionContext,
 ): BalancedEntry[] {
   const balances = getClosingBalances(customer, context.baseCurrency);
   // Within a day a credit counts as later than a debit, so that a sale paid at once shows no negative balance.
@@ -46,12 +47,16 @@ function getClosingBalances(customer: Customer, baseCurrency: string): Sums {
   return balances;
 }
 
-function convertEntry(entry: LedgerEntry, { baseCurrency, rates }: AccountContext): Amount | null {
+function convertEntry(entry: LedgerEntry, { baseCurrency, rates }: ConversionContext): Amount | null {
   return convertToBase({ ...entry, amount: entry.debit + entry.credit, bookedAmountBase: null }, baseCurrency, rates);
 }
 
 /** A foreign payment lowers the balance at the rates of the invoices that it settles, and its remainder at its own. */
-function listBalanceChanges(entry: LedgerEntry, allocations: Allocation[], context: AccountContext): BalanceChange[] {
+export function listBalanceChanges(
+  entry: LedgerEntry,
+  allocations: Allocation[],
+  context: ConversionContext,
+): BalanceChange[] {
   const { currency, debit, credit } = entry;
   if (currency === context.baseCurrency) return [[currency, debit - credit]];
 

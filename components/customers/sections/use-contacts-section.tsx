@@ -1,60 +1,50 @@
-import type { Contact } from '@chukta/core';
+import type { Contact, Customer } from '@chukta/core';
 import { compact, orderBy } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptySection } from '@/components/records/DetailParts';
 import { getPendingBadge } from '@/components/records/pending-badge';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
-import { RowCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
-import { LoadableView } from '@/components/ui/LoadableView';
-import { ScrollBody } from '@/components/ui/ScrollBody';
-import { SkeletonRows } from '@/components/ui/Skeleton';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { useCompany } from '@/db/company-scope';
 import { useContacts } from '@/db/contact';
+import { mapLoadable } from '@/db/loadable';
 import type { WithPending } from '@/db/pending';
 
 import { formatAddress } from '../format-address';
-import type { SectionProps } from './section-props';
+import { createSection, type Section } from './section';
 
 function openContactForm(params: { customerId: string; contactId?: string }): void {
   router.push({ pathname: '/customers/contact', params });
 }
 
-export function ContactsSection({ customer, header }: SectionProps): ReactNode {
+export function useContactsSection(customer: Customer): Section {
   const { t } = useTranslation();
   const { canCollect } = useCompany();
-  const contacts = useContacts(customer.id);
+  const contacts = mapLoadable(useContacts(customer.id), (items) =>
+    orderBy(items, ['kind', 'primary', 'value'], ['desc', 'desc', 'asc']),
+  );
 
-  return (
-    <ScrollBody onRefresh={contacts.refresh}>
-      {header}
-      <LoadableView source={contacts} errorTitle={t('contacts.loadFailed')} skeleton={<SkeletonRows rowCount={2} />}>
-        {(items) =>
-          items.length === 0 ? (
-            <EmptySection icon="user-x" message={t('contacts.empty')} />
-          ) : (
-            <RowCard>
-              {orderBy(items, ['kind', 'primary', 'value'], ['desc', 'desc', 'asc']).map((contact) => (
-                <ContactRow key={contact.id} contact={contact} />
-              ))}
-            </RowCard>
-          )
-        }
-      </LoadableView>
-      {canCollect && (
+  return createSection(contacts, (contact) => <ContactRow contact={contact} />, {
+    errorTitle: t('contacts.loadFailed'),
+    empty: { icon: 'user-x', message: t('contacts.empty') },
+    toolbar: canCollect && (
+      <Row gap="sm" justify="space-between">
+        <Text weight="semibold">{t('customers.contactsTitle')}</Text>
         <Button
+          isCompact
           variant="soft"
           icon="plus"
           label={t('contacts.add')}
           onPress={() => openContactForm({ customerId: customer.id })}
         />
-      )}
-    </ScrollBody>
-  );
+      </Row>
+    ),
+  });
 }
 
 function ContactRow({ contact }: { contact: WithPending<Contact> }): ReactNode {

@@ -1,28 +1,22 @@
-import { formatCalendarDate, formatExactMoney, getEntryCollection, type Sums } from '@chukta/core';
+import { formatCalendarDate, formatExactMoney, getEntryCollection, type Customer, type Sums } from '@chukta/core';
 import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AmountRow } from '@/components/records/AmountRow';
-import { EmptySection } from '@/components/records/DetailParts';
-import { PagedList } from '@/components/ui/PagedList';
 import { useCompany } from '@/db/company-scope';
 import { useCustomerLedger, type CustomerLedgerLine } from '@/db/customer-ledger';
 
-import type { SectionProps } from './section-props';
+import { createSection, type Section } from './section';
 
-export function LedgerSection({ customer, header }: SectionProps): ReactNode {
+export function useLedgerSection(customer: Customer): Section {
   const { t } = useTranslation();
-  return (
-    <PagedList
-      source={useCustomerLedger(customer)}
-      header={header}
-      errorTitle={t('customers.ledgerFailed')}
-      renderRow={(line) => <LedgerLineRow line={line} hasRecord={customer.source === 'Manual'} />}
-      emptyView={<EmptySection icon="book-open" message={t('customers.ledgerEmpty')} />}
-    />
-  );
+  const hasRecord = customer.source === 'Manual';
+  return createSection(useCustomerLedger(customer), (line) => <LedgerLineRow line={line} hasRecord={hasRecord} />, {
+    errorTitle: t('customers.ledgerFailed'),
+    empty: { icon: 'book-open', message: t('customers.ledgerEmpty') },
+  });
 }
 
 function formatBalances(balances: Sums, baseCurrency: string): string {
