@@ -12,6 +12,8 @@ const LABEL_FONT_SIZE = 11;
 const LABEL_CHARACTER_WIDTH = 7;
 const TOP_MARGIN = 8;
 const BOTTOM_MARGIN = 22;
+/** A chart of so few slots names categories, which a reader cannot infer from their neighbors. */
+const MAX_CATEGORY_COUNT = 5;
 
 interface ChartScale {
   slotWidth: number;
@@ -54,7 +56,8 @@ export function ChartFrame({
   const leftMargin = measureWidest(ticks.map(formatTick)) + 8;
   const slotWidth = Math.max(width - leftMargin - rightMargin, 1) / labels.length;
   const labelWidth = measureWidest(labels);
-  const labelInterval = labelStep * Math.ceil((labelWidth + 12) / (slotWidth * labelStep));
+  const fittingInterval = labelStep * Math.ceil((labelWidth + 12) / (slotWidth * labelStep));
+  const labelInterval = labels.length <= MAX_CATEGORY_COUNT ? 1 : fittingInterval;
   const getX = (index: number): number => leftMargin + (index + 0.5) * slotWidth;
   const getY = (value: number): number =>
     TOP_MARGIN + (height - TOP_MARGIN - BOTTOM_MARGIN) * (1 - Math.max(value, 0) / ticks[2]);

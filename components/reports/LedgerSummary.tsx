@@ -1,4 +1,5 @@
 import { toBaseTotal, type LedgerTotals, type Sums } from '@chukta/core';
+import { uniqBy } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -40,6 +41,7 @@ function TotalsCard({ totals }: { totals: LedgerTotals }): ReactNode {
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
 
   const { months, balances } = totals;
+  const repeatsMonthName = uniqBy(months, ({ month }) => formatMonth(month, 'MMM')).length < months.length;
   const selected = selectedIndex === null ? undefined : months[selectedIndex];
   const amounts = {
     debit: formatCompactAmount(selected?.debit ?? totals.debitByCurrency[baseCurrency] ?? 0),
@@ -55,7 +57,7 @@ function TotalsCard({ totals }: { totals: LedgerTotals }): ReactNode {
       {months.length > 0 && (
         <PairedBarChart
           summary={summary}
-          labels={months.map(({ month }) => formatMonth(month, months.length > 12 ? 'MMM yyyy' : 'MMM'))}
+          labels={months.map(({ month }) => formatMonth(month, repeatsMonthName ? 'MMM yy' : 'MMM'))}
           series={[
             { name: t('reports.ledger.debit'), color: CHART_COLOR, values: months.map(({ debit }) => debit) },
             { name: t('reports.ledger.credit'), color: colors.info, values: months.map(({ credit }) => credit) },

@@ -80,7 +80,7 @@ it('opens the invoices behind an ageing bucket', async () => {
 it('opens the customers behind a grade', async () => {
   await renderApp(createReportBackend(), '/reports/health');
 
-  await pressControl(/^Not enough history/);
+  await pressControl(/^Not enough history, ₹1,000/);
 
   expect(await screen.findByText('1 open invoice')).toBeOnTheScreen();
 });

@@ -5,6 +5,7 @@ import type { Customer } from '../entities/customer';
 import type { Sums, Totals } from '../entities/summary';
 import type { Amount } from '../money/amounts';
 import { getAgeing, OVERDUE_RANGE, sumByDaysLate, type AgeingBucket } from './ageing';
+import { addToSums } from './totals';
 
 export interface OpenBalance {
   /** In the base currency. */
@@ -38,6 +39,16 @@ export function getOverview(totals: Totals, today: CalendarDate): Overview {
 /** Returns what the customer owes after its unallocated credit, which is the figure that the books show. */
 export function getNetBalance(customer: Pick<Customer, 'balance' | 'totals'>): Amount {
   return customer.balance - customer.totals.unallocated;
+}
+
+/** Returns the balance at the end of the customer's ledger: in `baseCurrency`, and in each currency without a rate. */
+export function getCurrentBalances(customer: Customer, baseCurrency: string): Sums {
+  if (customer.source === 'Sync') return { [baseCurrency]: customer.closingBalance ?? getNetBalance(customer) };
+
+  const { unconvertedBalances, unconvertedCreditByCurrency } = customer.totals;
+  const balances = { [baseCurrency]: getNetBalance(customer), ...mapValues(unconvertedBalances, sumValues) };
+  for (const [currency, credit] of Object.entries(unconvertedCreditByCurrency)) addToSums(balances, currency, -credit);
+  return balances;
 }
 
 export function sumValues(sums: Sums): number {

@@ -30,7 +30,7 @@ const collectionMetricsSchema = z.object({
   /** `settled` as a percentage of `collectible`. Null when nothing was collectible. */
   effectivenessIndex: z.int().nullable(),
 });
-export type CollectionMetrics = z.infer<typeof collectionMetricsSchema>;
+type CollectionMetrics = z.infer<typeof collectionMetricsSchema>;
 
 export const collectionsReportSchema = z.object({
   current: collectionMetricsSchema,

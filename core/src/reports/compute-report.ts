@@ -14,7 +14,7 @@ import { readRemindersReport } from './reminders-report';
 import type { ReportCache, ReportContext } from './report-context';
 import { assertExportable } from './row-limit';
 
-export interface ReportSource {
+interface ReportSource {
   reader: DocumentReader;
   now: Date;
   /** Must drop its results when the summary's revision changes. Without it, every request is computed. */
@@ -56,8 +56,11 @@ export async function computeReport<Name extends ReportName>(
 }
 
 async function readContext({ reader, now, cache }: ReportSource, companyId: string): Promise<ReportContext> {
-  const company = await reader.getDocument(getCompanyPath(companyId));
-  const settings = await reader.getDocument(getSingletonPath(companyId, 'settings'));
+  const [company, settings, rateTable] = await Promise.all([
+    reader.getDocument(getCompanyPath(companyId)),
+    reader.getDocument(getSingletonPath(companyId, 'settings')),
+    reader.getDocument(getSingletonPath(companyId, 'rates')),
+  ]);
   if (!company || !settings) throw new DomainError('company-not-found', `company ${companyId} does not exist`);
 
   const today = getDateInTimeZone(now, settings.timezone);
@@ -65,6 +68,7 @@ async function readContext({ reader, now, cache }: ReportSource, companyId: stri
     reader,
     companyId,
     baseCurrency: company.baseCurrency,
+    rates: rateTable?.rates ?? [],
     timezone: settings.timezone,
     today,
     readCached: (key, computeResult) => (cache ? cache([today, ...key], computeResult) : computeResult()),

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import { sumValues } from '../accounts/overview';
 import { customerSchema, type Customer } from '../entities/customer';
@@ -21,7 +21,7 @@ export const customerHealthSchema = customerSchema.pick({
 });
 export type CustomerHealth = z.infer<typeof customerHealthSchema>;
 
-export interface GradeTotal {
+interface GradeTotal {
   /** Null for the customers without enough history. */
   grade: Grade | null;
   customerCount: number;

@@ -1,4 +1,4 @@
-export { getAgedBalance, type AgedBalance, type AgeingReport, type CustomerAgeing } from './ageing-report';
+export { getAgedBalance, type AgeingReport, type CustomerAgeing } from './ageing-report';
 export {
   COLLECTION_PERIOD_DAY_COUNT,
   listMonthlyDaysToPay,

@@ -4,10 +4,11 @@ import { z } from 'zod';
 import { getMonth } from '../dates/calendar-date';
 import { idSchema } from '../entities/fields';
 import { ledgerEntrySchema, type LedgerEntry } from '../entities/ledger-entry';
-import { sumsSchema, type Sums } from '../entities/summary';
+import { sumsSchema } from '../entities/summary';
 import { getCollectionPath } from '../storage/paths';
 import type { Filter, Query } from '../storage/query';
 import { sumAmountsByCurrency } from './currency-sums';
+import { convertEntries, getPeriodBalances } from './ledger-balances';
 import { isInPeriod, reportPeriodSchema } from './periods';
 import { readCustomer } from './read-records';
 import type { ReportContext } from './report-context';
@@ -29,7 +30,7 @@ export const ledgerTotalsSchema = z.object({
   months: z.array(z.object({ month: z.string(), debit: z.int(), credit: z.int() })),
   /** The voucher types of the customer and the period, whichever one the filter names. */
   voucherTypes: z.array(z.string()),
-  /** Debits less credits by currency, over every voucher type. Null without a customer. */
+  /** What the customer owed, by currency, whichever voucher type the filter names. Null without a customer. */
   balances: z.object({ opening: sumsSchema, closing: sumsSchema }).nullable(),
 });
 export type LedgerTotals = z.infer<typeof ledgerTotalsSchema>;
@@ -58,21 +59,25 @@ export function createLedgerReportQuery(companyId: string, filter: LedgerFilter)
 
 export async function readLedgerTotals(context: ReportContext, filter: LedgerFilter): Promise<LedgerTotals> {
   const { customerId, period, voucherType } = filter;
-  if (customerId !== null) await readCustomer(context, customerId);
+  const { reader, companyId, baseCurrency } = context;
+  const customer = customerId === null ? null : await readCustomer(context, customerId);
 
-  // A customer's opening balance needs the entries before the period too.
-  const queryFilter = { customerId, period: customerId === null ? period : null, voucherType: null };
-  const allEntries = await context.reader.listDocuments(createLedgerReportQuery(context.companyId, queryFilter));
-  const periodEntries = allEntries.filter(({ date }) => !period || isInPeriod(date, period));
-  const entries = periodEntries.filter((entry) => voucherType === null || entry.voucherType === voucherType);
+  // A customer's balances need the entries after the period too.
+  const queryFilter = { customerId, period: customer ? null : period, voucherType: null };
+  const entries = await reader.listDocuments(createLedgerReportQuery(companyId, queryFilter));
+  const convertedEntries = await convertEntries(context, entries);
+  const matchesPeriod = ({ date }: LedgerEntry): boolean => !period || isInPeriod(date, period);
+  const matchesFilter = (entry: LedgerEntry): boolean =>
+    matchesPeriod(entry) && (voucherType === null || entry.voucherType === voucherType);
+  const totalledEntries = convertedEntries.filter(matchesFilter);
 
   return {
-    entryCount: entries.length,
-    debitByCurrency: sumAmountsByCurrency(entries, ({ debit }) => debit),
-    creditByCurrency: sumAmountsByCurrency(entries, ({ credit }) => credit),
-    months: sumByMonth(entries.filter(({ currency }) => currency === context.baseCurrency)),
-    voucherTypes: uniq(periodEntries.map((entry) => entry.voucherType)).sort(),
-    balances: customerId === null ? null : getBalances(allEntries, period),
+    entryCount: entries.filter(matchesFilter).length,
+    debitByCurrency: sumAmountsByCurrency(totalledEntries, ({ debit }) => debit),
+    creditByCurrency: sumAmountsByCurrency(totalledEntries, ({ credit }) => credit),
+    months: sumByMonth(totalledEntries.filter(({ currency }) => currency === baseCurrency)),
+    voucherTypes: uniq(entries.filter(matchesPeriod).map((entry) => entry.voucherType)).sort(),
+    balances: customer && getPeriodBalances({ customer, convertedEntries }, period, baseCurrency),
   };
 }
 
@@ -93,15 +98,6 @@ export async function readLedgerExport(context: ReportContext, filter: LedgerFil
   });
   const hasBalances = filter.customerId !== null && filter.voucherType === null;
   return { rows, balances: hasBalances ? (await readLedgerTotals(context, filter)).balances : null };
-}
-
-function getBalances(entries: LedgerEntry[], period: LedgerFilter['period']): { opening: Sums; closing: Sums } {
-  const sumEntries = (items: LedgerEntry[]): Sums => sumAmountsByCurrency(items, ({ debit, credit }) => debit - credit);
-  if (!period) return { opening: {}, closing: sumEntries(entries) };
-  return {
-    opening: sumEntries(entries.filter(({ date }) => date < period.startDate)),
-    closing: sumEntries(entries.filter(({ date }) => date <= period.endDate)),
-  };
 }
 
 function sumByMonth(entries: LedgerEntry[]): LedgerTotals['months'] {

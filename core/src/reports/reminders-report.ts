@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { addDays, countDaysBetween, type CalendarDate } from '../dates/calendar-date';
 import { getDateInTimeZone } from '../dates/time-zone';
-import { channelSchema, type Channel, type Reminder } from '../entities/reminder';
+import { CHANNELS, channelSchema, type Channel, type Reminder } from '../entities/reminder';
 import { sumsSchema } from '../entities/summary';
 import { getCollectionPath } from '../storage/paths';
 import { sumAmountsByCurrency } from './currency-sums';
@@ -51,7 +51,7 @@ export async function readRemindersReport(context: ReportContext, dayCount: numb
   const activity = await readActivity(context, dayCount);
   return {
     total: getFigures(activity),
-    channels: channelSchema.options.map((channel) => ({ channel, ...getFigures(filterByChannel(activity, channel)) })),
+    channels: CHANNELS.map((channel) => ({ channel, ...getFigures(filterByChannel(activity, channel)) })),
   };
 }
 
