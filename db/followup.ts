@@ -45,7 +45,11 @@ export function useNextRunAt(): Instant {
 export function useFollowupPreview(trialStepId?: string): Loadable<FollowupPreview> {
   const { server } = useUserScope();
   const { companyId } = useCompany();
-  return useCachedRead([getCompanyPath(companyId), 'computed', { name: 'previewFollowups', trialStepId }], () =>
-    server.callFunction('previewFollowups', { companyId, trialStepId }),
+  // The server plans by the stored schedule, so the read waits for an edit that is still in the outbox.
+  const isScheduleWaiting = useOutboxCommands('saveFollowupSteps').some(({ failure }) => !failure);
+  const steps = useFollowupSteps().data?.filter(({ enabled }) => enabled);
+  return useCachedRead(
+    [getCompanyPath(companyId), 'computed', { name: 'previewFollowups', steps, trialStepId }],
+    isScheduleWaiting ? null : () => server.callFunction('previewFollowups', { companyId, trialStepId }),
   );
 }

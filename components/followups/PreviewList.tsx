@@ -28,7 +28,7 @@ export function PreviewList({
     return messages.map((message, index) => {
       const templateName = templates?.find(({ id }) => id === message.templateId)?.name;
       const lines = [
-        `${message.amountText} · ${message.invoiceText}`,
+        `${message.amountText} · ${message.invoiceCount === 1 ? message.invoiceText : t('common.invoices', { count: message.invoiceCount })}`,
         compact([t(`reminders.channels.${message.channel}`), templateName]).join(' · '),
         message.isOverCap && t('followups.overCap'),
       ];

@@ -13,6 +13,8 @@ export function BalanceWarning({ customerId }: { customerId: string }): ReactNod
   const customer = useCustomer(customerId).data;
   if (!customer) return null;
 
+  if (customer.isReconciling)
+    return <Notice tone="warning" icon="alert-triangle" message={t('reminders.reconcilingWarning')} />;
   if (customer.totals.unallocated > 0) {
     const amount = formatMoney(customer.totals.unallocated, baseCurrency);
     return <Notice tone="warning" icon="alert-triangle" message={t('reminders.unallocatedWarning', { amount })} />;

@@ -45,10 +45,10 @@ export function ChannelPicker({ channels, value, onChange }: ChannelPickerProps)
 }
 
 const useStyles = createStyles((colors) => ({
-  option: { flexGrow: 1, minWidth: 56 },
+  option: { flexGrow: 1 },
   tile: {
+    minWidth: 66,
     paddingVertical: 10,
-    paddingHorizontal: 3,
     borderWidth: 1.5,
     borderColor: colors.border,
     borderRadius: RADIUS.card,

@@ -39,10 +39,8 @@ export function ReminderRow({ reminder, showsCustomer }: ReminderRowProps): Reac
     <Row gap="md" align="flex-start" style={styles.row} testID="reminder-row">
       <IconTile icon={CHANNEL_ICONS[reminder.channel]} tone="neutral" />
       <Column isFlexible gap="xs">
-        <Row gap="sm" align="flex-start">
-          <Column isFlexible>
-            <Text weight="semibold">{showsCustomer ? reminder.customerName : channelName}</Text>
-          </Column>
+        <Row gap="xs" canWrap justify="space-between">
+          <Text weight="semibold">{showsCustomer ? reminder.customerName : channelName}</Text>
           <ReminderBadge status={reminder.status} />
         </Row>
         <Text variant="secondary" color="textSecondary">

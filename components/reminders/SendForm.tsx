@@ -64,6 +64,9 @@ export function SendForm({ target, invoices, contacts, setup, onClose }: SendFor
   return (
     <>
       <ChannelPicker channels={channels} value={channel} onChange={setChosenChannel} />
+      {recipient.isUndeliverable && (
+        <Notice tone="warning" icon="alert-triangle" message={t('reminders.undeliverableWarning')} />
+      )}
       {invoices.length === MAX_REMINDABLE_INVOICE_COUNT && (
         <Notice message={t('reminders.partialPreview', { count: invoices.length })} />
       )}

@@ -2,6 +2,7 @@ import { parseRequest } from '@chukta/core';
 import { z } from 'zod';
 
 import { createFunctions } from '@/functions/src/create-functions';
+import type { Database } from '@/functions/src/runtime/database';
 import { fixClock, type Dependencies } from '@/functions/src/runtime/dependencies';
 import { serveJson, type JsonHandler } from '@/functions/src/runtime/transport';
 import { runScheduledJobs } from '@/functions/src/scheduler/run-scheduled-jobs';
@@ -19,11 +20,22 @@ const dependencies: Dependencies = {
   },
 };
 
-const jobRequestSchema = z.object({ now: z.coerce.date().default(() => new Date()) });
+const jobRequestSchema = z.object({ now: z.coerce.date().default(() => new Date()), companyId: z.string().optional() });
+
+/** Keeps a test's future `now` from expiring the delivery claims of the tests that run beside it. */
+function limitGroupQueries(database: Database, companyId: string): Database {
+  return {
+    ...database,
+    listGroupDocuments: async (query) =>
+      (await database.listGroupDocuments(query)).filter((entry) => entry.companyId === companyId),
+  };
+}
 
 /** The emulator never fires a schedule, so this runs the jobs on request, as of `now`. */
 const runJobsOnRequest: JsonHandler = async ({ body }) => {
-  await runScheduledJobs(fixClock(dependencies, parseRequest(jobRequestSchema, body).now));
+  const { now, companyId } = parseRequest(jobRequestSchema, body);
+  const database = companyId ? limitGroupQueries(dependencies.database, companyId) : dependencies.database;
+  await runScheduledJobs(fixClock({ ...dependencies, database }, now));
   return {};
 };
 

@@ -29,6 +29,8 @@ export const reminders = {
   addBankDetails: 'Add them',
   fullNumberNote: 'Your customer gets the full account number.',
   unallocatedWarning: '{{amount}} from this customer isn’t assigned to an invoice. Check that they still owe this.',
+  reconcilingWarning: 'We’re still matching this customer’s payments, so the amount may change.',
+  undeliverableWarning: 'The last message to this contact didn’t arrive. Check that it is right.',
   booksWarning: 'This customer’s balance differs from your books. Check it before you send.',
   send: { Email: 'Send e-mail', SMS: 'Send SMS', WhatsApp: 'Send on WhatsApp', Call: 'Place voice call' },
   outboxTitle: 'Reminder for {{number}}',

@@ -17,6 +17,9 @@ import { buildSyncCustomer, buildSyncInvoice } from '../support/sync-builders';
 
 const TIME_ZONES = ['Asia/Tokyo', 'Asia/Kolkata', 'Europe/London', 'America/New_York', 'Pacific/Honolulu'];
 
+// A call of the scheduler starts every due company's run, so these tests take turns.
+test.describe.configure({ mode: 'default' });
+
 function createCommand({ companyId }: Owner) {
   return { companyId, requestId: randomUUID() };
 }
@@ -43,7 +46,9 @@ async function prepareRun(owner: Owner) {
     invoices: [buildSyncInvoice({ date: dueDate, dueDate })],
   });
   const runJobs = async () =>
-    expect((await owner.client.postRequest('runScheduledJobs', { now: runAt })).status).toBe(200);
+    expect(
+      (await owner.client.postRequest('runScheduledJobs', { now: runAt, companyId: owner.companyId })).status,
+    ).toBe(200);
   return { address, runJobs };
 }
 
@@ -83,8 +88,10 @@ test('a fourth reminder in a week is recorded as Skipped', async ({ page, owner 
   } as const;
   await owner.client.callFunction('saveFollowupSteps', { ...createCommand(owner), steps: [step] });
 
+  await page.goto('/reminders');
+  await expect(page.getByTestId('reminder-row').filter({ hasText: 'Sent' })).toHaveCount(3);
+
   await runJobs();
 
-  await page.goto('/reminders');
   await expect(getAutomaticRows(page)).toContainText('Skipped');
 });

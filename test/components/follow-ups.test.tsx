@@ -124,6 +124,16 @@ describe('the schedule', () => {
     expect(backend.listRequests('saveFollowupSteps')).toEqual([]);
   });
 
+  it('plans the next run only after the enabled step is saved', async () => {
+    await openScreen('/follow-ups');
+    backend.handlers.saveFollowupSteps = () => new Promise(() => {});
+    await pressControl('3 days late, E-mail', 'switch');
+
+    await pressControl('Turn on follow-ups');
+
+    expect(backend.listRequests('previewFollowups')).toMatchObject([{ trialStepId: 'suggested-2' }]);
+  });
+
   it('asks for credit days first when invoices have no due date', async () => {
     await openScreen('/follow-ups/preview?stepId=suggested-2', { preview: { ...PREVIEW, hasDefaultDueDates: true } });
 

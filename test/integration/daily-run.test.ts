@@ -1,4 +1,4 @@
-import { getCompanyPath, getSingletonPath } from '@chukta/core';
+import { getCompanyPath, getDocumentPath, getSingletonPath } from '@chukta/core';
 import { range } from 'es-toolkit';
 import { beforeEach, describe, expect, it } from 'vitest';
 
@@ -95,6 +95,17 @@ describe('a run', () => {
     expect(await company.listDocuments('reminders')).toMatchObject([{ createdAt: '2027-01-10T03:30:00.000Z' }]);
   });
 
+  it('holds the customers past the daily limit until the next run', async () => {
+    company.server.dependencies.config.dailyMessageLimit = 1;
+    await sendAndDeliver(company);
+    await runFollowups();
+
+    await runJobsAt(company, FIRST_RUN_AT);
+
+    const reminders = await company.listDocuments('reminders');
+    expect(reminders.filter(({ kind }) => kind === 'Auto')).toMatchObject([{ createdAt: '2027-01-09T03:30:00.000Z' }]);
+  });
+
   it('does not fire again after a sync changes the invoice', async () => {
     await runFollowups();
     await company.ingestBatch({ invoices: [buildSyncInvoice({ amount: 6000 })] });
@@ -148,6 +159,16 @@ describe('the scheduler', () => {
     await runJobsAt(company, '2027-01-09T11:30+05:30');
 
     expect(await company.getSingleton('connector')).toMatchObject({ status: 'Stale' });
+  });
+
+  it('finishes an interrupted reconciliation', async () => {
+    await company.server.dependencies.database.runTransaction(async (transaction) =>
+      transaction.updateDocument(getDocumentPath(company.id, 'customers', CUSTOMER_ID), { isReconciling: true }),
+    );
+
+    await runScheduledJobs(company.server.dependencies);
+
+    expect(await company.listDocuments('customers')).toMatchObject([{ isReconciling: false }]);
   });
 
   it('rescores a customer whose invoice has passed 90 days', async () => {

@@ -84,6 +84,17 @@ it.each([
   expect(await listReminders()).toMatchObject([{ status: 'Failed', error, retryId: null }]);
 });
 
+it.each([
+  ['a permanent refusal', TEST_NUMBERS.refused, true],
+  ['a temporary refusal', TEST_NUMBERS.throttled, undefined],
+])('after %s to %s leaves isUndeliverable %s', async (_description, mobile, expectedFlag) => {
+  await sendSms(mobile);
+
+  expect((await company.listDocuments('contacts')).map(({ isUndeliverable }) => isUndeliverable)).toEqual([
+    expectedFlag,
+  ]);
+});
+
 it('refuses a user’s second retry', async () => {
   const reminderId = await sendSms(TEST_NUMBERS.refused);
   await company.callFunction('retryReminder', { reminderId });

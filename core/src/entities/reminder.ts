@@ -22,6 +22,8 @@ export const reminderSchema = z.object({
   invoiceIds: z.array(idSchema),
   channel: channelSchema,
   templateId: idSchema,
+  /** The contact that delivery chose. */
+  contactId: idSchema.nullable(),
   kind: z.enum(['Auto', 'Manual']),
   status: z.enum(['Queued', 'Sent', 'Delivered', 'Failed', 'Skipped']),
   providerId: z.string().nullable(),

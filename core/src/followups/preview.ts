@@ -29,6 +29,7 @@ export const followupPreviewSchema = z.object({
     entrySchema.extend({
       channel: channelSchema,
       templateId: idSchema,
+      invoiceCount: z.int(),
       invoiceText: z.string(),
       amountText: z.string(),
       isOverCap: z.boolean(),
@@ -71,6 +72,7 @@ function describeMessages({ customer, messages }: CustomerPlan): FollowupPreview
     customerName: customer.name,
     channel,
     templateId,
+    invoiceCount: invoices.length,
     invoiceText: formatInvoiceNumbers(invoices),
     amountText: formatTotalBalance(invoices),
     isOverCap,

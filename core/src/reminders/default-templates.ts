@@ -16,7 +16,7 @@ const REQUESTS: Record<TemplateTone, string> = {
 const BODY_BUILDERS: Record<Channel, (request: string) => string> = {
   Email: (request) =>
     `Dear {customer},\n\n${request}\nPlease pay to {bank}.\n\nIf you have already paid, thank you, and please ignore this message.`,
-  WhatsApp: (request) => `Dear {customer},\n${request}\nPlease pay to {bank}.\nIf you have already paid, thank you.`,
+  WhatsApp: (request) => `Hello {customer}.\n${request}\nPlease pay to {bank}.\nIf you have already paid, thank you.`,
   SMS: (request) => `${request}\nPay to {bank}.`,
   Call: (request) => `Hello, this is a message for {customer}.\n${request}\nIf you have already paid, thank you.`,
 };

@@ -12,7 +12,7 @@ const RETRY_DELAY_MINUTES = 15;
 const STATUS_ORDER: Reminder['status'][] = ['Queued', 'Sent', 'Failed', 'Delivered', 'Skipped'];
 
 export type DeliveryOutcome = Pick<Reminder, 'status'> &
-  Partial<Pick<Reminder, 'providerId' | 'error' | 'errorDetail'>>;
+  Partial<Pick<Reminder, 'contactId' | 'providerId' | 'error' | 'errorDetail'>>;
 
 interface NewReminder extends Pick<Reminder, 'id' | 'channel' | 'templateId' | 'sentBy'> {
   customer: Pick<Customer, 'id' | 'companyId' | 'name'>;
@@ -33,6 +33,7 @@ export function createReminder({ customer, invoices, now, ...fields }: NewRemind
     invoiceIds: invoices.map(({ id }) => id),
     kind: fields.sentBy === null ? 'Auto' : 'Manual',
     status: 'Queued',
+    contactId: null,
     providerId: null,
     error: null,
     errorDetail: null,
@@ -54,10 +55,11 @@ export function getStatusRank(status: Reminder['status']): number {
 }
 
 export function applyOutcome(reminder: Reminder, outcome: DeliveryOutcome, now: Date): Reminder {
-  const providerId = reminder.providerId ?? outcome.providerId ?? null;
-  if (getStatusRank(outcome.status) <= getStatusRank(reminder.status)) return { ...reminder, providerId };
+  // A report can arrive before the attempt's own outcome, which alone carries these.
+  const { contactId, providerId } = { ...reminder, ...outcome };
+  if (getStatusRank(outcome.status) <= getStatusRank(reminder.status)) return { ...reminder, contactId, providerId };
 
-  const updated = { ...reminder, error: null, errorDetail: null, ...outcome, providerId, updatedAt: now.toISOString() };
+  const updated = { ...reminder, error: null, errorDetail: null, ...outcome, updatedAt: now.toISOString() };
   const isRetryAutomatic = updated.error === 'refused-temporarily' && canRetryReminder(updated);
   return { ...updated, checkAt: isRetryAutomatic ? addMinutes(now, RETRY_DELAY_MINUTES).toISOString() : null };
 }
@@ -65,4 +67,9 @@ export function applyOutcome(reminder: Reminder, outcome: DeliveryOutcome, now: 
 /** A Failed reminder allows one retry, and a retry allows none. */
 export function canRetryReminder({ status, retryOfId, retryId }: Reminder): boolean {
   return status === 'Failed' && retryOfId === null && retryId === null;
+}
+
+/** An unanswered call says nothing about the number. */
+export function hasContactFault({ error, channel }: Reminder): boolean {
+  return error === 'refused-permanently' || (error === 'undelivered' && channel !== 'Call');
 }

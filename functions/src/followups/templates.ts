@@ -53,11 +53,15 @@ export const saveTemplate = defineCompanyCallable('saveTemplate', 'administer', 
 export const deleteTemplate = defineCompanyCallable('deleteTemplate', 'administer', (request, context) =>
   runCommand(context, request, async (transaction) => {
     const { companyId, templateId } = request;
+    const path = getDocumentPath(companyId, 'templates', templateId);
+    if (!(await transaction.getDocument(path))) {
+      throw new DomainError('template-not-found', `template ${templateId} does not exist`);
+    }
     const steps = await transaction.listDocuments({ path: getCollectionPath(companyId, 'followupSteps') });
     if (isDefaultTemplate(templateId) || steps.some((step) => step.templateId === templateId)) {
       throw new DomainError('template-in-use', `template ${templateId} is a default or belongs to a step`);
     }
-    transaction.deleteDocument(getDocumentPath(companyId, 'templates', templateId));
+    transaction.deleteDocument(path);
     return {};
   }),
 );

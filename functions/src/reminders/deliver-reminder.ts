@@ -33,10 +33,11 @@ async function sendMessage(dependencies: Dependencies, reminder: Reminder): Prom
     return { status: 'Failed', error: 'channel-fault', errorDetail: `channel ${reminder.channel} is not configured` };
   }
 
+  const contactId = message.recipient.id;
   try {
-    return { status: 'Sent', providerId: await sendToProvider(message) };
+    return { status: 'Sent', contactId, providerId: await sendToProvider(message) };
   } catch (error) {
     if (!(error instanceof DeliveryError)) throw error;
-    return { status: 'Failed', error: error.reason, errorDetail: error.message };
+    return { status: 'Failed', contactId, error: error.reason, errorDetail: error.message };
   }
 }

@@ -1,4 +1,11 @@
-import { applyOutcome, getDocumentPath, type DeliveryOutcome, type Invoice, type Reminder } from '@chukta/core';
+import {
+  applyOutcome,
+  getDocumentPath,
+  hasContactFault,
+  type DeliveryOutcome,
+  type Invoice,
+  type Reminder,
+} from '@chukta/core';
 import { isEqual, pick } from 'es-toolkit';
 
 import type { Reader, Transaction } from '../runtime/database';
@@ -33,11 +40,22 @@ export async function writeOutcome(
   const updated = applyOutcome(stored, outcome, now);
   if (isEqual(updated, stored)) return;
   const invoices = await loadCoveredInvoices(transaction, stored);
+  await updateContactFlag(transaction, updated);
   writeReminder(
     transaction,
     updated,
     invoices.filter(({ lastReminder }) => lastReminder?.id === stored.id),
   );
+}
+
+/** Flags the contact after a failure that points to it, and clears the flag once a message goes through. */
+async function updateContactFlag(transaction: Transaction, reminder: Reminder): Promise<void> {
+  const isUndeliverable = hasContactFault(reminder);
+  if (!reminder.contactId || (reminder.status === 'Failed' && !isUndeliverable)) return;
+  const path = getDocumentPath(reminder.companyId, 'contacts', reminder.contactId);
+  const contact = await transaction.getDocument(path);
+  if (contact && Boolean(contact.isUndeliverable) !== isUndeliverable)
+    transaction.updateDocument(path, { isUndeliverable });
 }
 
 function writeReminder(transaction: Transaction, reminder: Reminder, invoices: Invoice[]): void {
