@@ -10,6 +10,12 @@ import { useUserScope } from './user-scope';
 
 export type PairingCode = CallableResponse<'pairConnector'>;
 
+export function useUnpairConnector(): () => Promise<unknown> {
+  const { server } = useUserScope();
+  const { companyId } = useCompany();
+  return () => callOnline(server, 'unpairConnector', { companyId });
+}
+
 /** Requests a code on mount, or on the first connection. The code is a secret, so it stays out of the cache. */
 export function usePairingCode(): { code: PairingCode | null; regenerate: Action } {
   const { server } = useUserScope();

@@ -22,14 +22,17 @@ export function ConnectorRow({ title, onPress }: { title: string; onPress?: () =
   if (!connector) return <ListRow icon="monitor" tone="neutral" title={title} onPress={onPress} />;
 
   const tone = CONNECTOR_STATUS_TONES[connector.status];
+  const lastSyncText = elapsed ? t('connector.lastSync', { elapsed }) : t('connector.waiting');
   const statusText = t(`connector.status.${connector.status}`);
+  // Beside a chevron, the longest badge leaves the title no room on a narrow phone.
+  const hasBadge = !onPress || connector.status !== 'Never';
   return (
     <ListRow
       icon="monitor"
       tone={tone}
       title={title}
-      subtitle={elapsed ? t('connector.lastSync', { elapsed }) : t('connector.waiting')}
-      trailing={<Badge tone={tone} label={statusText} />}
+      subtitle={connector.isSyncing && connector.status === 'Online' ? t('connector.syncing') : lastSyncText}
+      trailing={hasBadge && <Badge tone={tone} label={statusText} />}
       trailingLabel={statusText}
       onPress={onPress}
     />

@@ -12,6 +12,7 @@ import { RADIUS } from '@/constants/theme';
 import { createStyles } from '@/hooks/use-theme';
 
 import { PairingCard } from './PairingCard';
+import { UnpairButton } from './UnpairButton';
 
 const STEP_NAMES = ['open', 'start', 'enter'] as const;
 
@@ -30,6 +31,7 @@ export function PairingSection({ connector: { deviceName, pairedAt } }: { connec
           message={t('connector.pairedMessage')}
         >
           <Button variant="soft" label={t('connector.pairAnother')} onPress={() => setReplacedPairedAt(pairedAt)} />
+          <UnpairButton deviceName={deviceName} />
         </StatusView>
       </RowCard>
     );

@@ -1,3 +1,5 @@
+import type { ConnectorProblem } from '@chukta/core';
+
 /** An expected failure. `message` is one line for the user, with the cause and the remedy. */
 export class ConnectorError extends Error {
   override readonly name = 'ConnectorError';
@@ -10,6 +12,19 @@ export class ConnectorError extends Error {
     super(message);
   }
 }
+
+/** The books cannot be read. The app shows `problem` too. */
+export class SourceError extends ConnectorError {
+  constructor(
+    readonly problem: ConnectorProblem,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+/** The server no longer accepts the device token. */
+export class UnpairedError extends ConnectorError {}
 
 /** Returns the code of a system error, such as `ENOENT`. */
 export function getErrorCode(error: unknown): string | undefined {

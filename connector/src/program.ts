@@ -1,14 +1,15 @@
 import { ImportError } from '@chukta/importers';
-import { Command, CommanderError } from 'commander';
+import { Command, CommanderError, InvalidArgumentError } from 'commander';
 
+import { addFileOptions, type FileOptions } from './commands/file-options';
 import { pairDevice, type PairOptions } from './commands/pair';
-import { previewFiles, type PreviewOptions } from './commands/preview';
+import { previewFiles } from './commands/preview';
 import { sendFiles, type SendOptions } from './commands/send';
+import { startConnector, type StartOptions } from './commands/start';
 import { ConnectorError } from './connector-error';
 import type { ConnectorDependencies } from './dependencies';
 
-const FILES_ARGUMENT = ['<files...>', 'Tally XML files, or directories that hold them'] as const;
-const TALLY_COMPANY_OPTION = ['--tally-company <name>', 'the Tally company, when the files fit several'] as const;
+const DEFAULT_WINDOW_PORT = 9041;
 
 /** Runs one command and returns the exit code. */
 export async function runConnector(commandArguments: string[], dependencies: ConnectorDependencies): Promise<number> {
@@ -27,7 +28,7 @@ export async function runConnector(commandArguments: string[], dependencies: Con
 
 function createProgram(dependencies: ConnectorDependencies): Command {
   const program = new Command('chukta-connector')
-    .description('Sends your Tally books to Chukta.')
+    .description('Sends your books to Chukta.')
     .exitOverride()
     .configureOutput({
       writeOut: (text) => dependencies.writeOutput(text.trimEnd()),
@@ -35,29 +36,38 @@ function createProgram(dependencies: ConnectorDependencies): Command {
     });
 
   program
+    .command('start', { isDefault: true })
+    .description('keep every paired company in sync, and open the window')
+    .option('--port <number>', 'the port of the window', parsePort, DEFAULT_WINDOW_PORT)
+    .option('--no-open', 'do not open the window in the browser')
+    .action((options: StartOptions) => startConnector(options, dependencies));
+
+  program
     .command('pair')
     .description('link this computer to a company in the app')
     // The app shows the code in two groups, which the shell passes as two arguments.
     .argument('<code...>', 'the pairing code from Connect accounting in the app')
     .option('--server <url>', 'the address of the Chukta server (default: CHUKTA_SERVER_URL)')
-    .action((codeGroups: string[], options: PairOptions) => pairDevice(codeGroups.join(''), options, dependencies));
+    .action(async (codeGroups: string[], options: PairOptions) => {
+      const { companyName } = await pairDevice(codeGroups.join(''), options, dependencies);
+      dependencies.writeOutput(`Paired with ${companyName}.`);
+    });
 
-  program
-    .command('preview')
+  addFileOptions(program.command('preview'))
     .description('print the records in the files as JSON, and send nothing')
-    .argument(...FILES_ARGUMENT)
-    .option(...TALLY_COMPANY_OPTION)
-    .action((paths: string[], options: PreviewOptions) => previewFiles(paths, options, dependencies));
+    .action((paths: string[], options: FileOptions) => previewFiles(paths, options, dependencies));
 
-  program
-    .command('send')
+  addFileOptions(program.command('send'))
     .description('send the records in the files to a paired company')
-    .argument(...FILES_ARGUMENT)
     .option('--company <name>', 'the name or ID of the paired company (default: the one paired last)')
     .option('--server <url>', 'consider only the companies paired on this server')
-    .option(...TALLY_COMPANY_OPTION)
     .option('--complete', 'the files are the complete books: remove earlier vouchers and bills that they lack')
     .action((paths: string[], options: SendOptions) => sendFiles(paths, options, dependencies));
 
   return program;
+}
+
+function parsePort(text: string): number {
+  if (/^\d+$/.test(text) && Number(text) <= 65535) return Number(text);
+  throw new InvalidArgumentError('A port is a whole number up to 65535.');
 }

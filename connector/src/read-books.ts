@@ -1,39 +1,60 @@
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
-import { getDateInTimeZone } from '@chukta/core';
-import { readTallyFiles, type InputFile, type TallyImportResult, type TallyReadOptions } from '@chukta/importers';
-import { partition, uniq } from 'es-toolkit';
+import { assertNoQuestion, IMPORT_FILE_EXTENSIONS, readFiles, type InputFile } from '@chukta/importers';
+import { partition, sortBy, uniq } from 'es-toolkit';
 
 import { ConnectorError, getErrorCode } from './connector-error';
-import type { ConnectorDependencies } from './dependencies';
+import { getLocalDate, type ConnectorDependencies } from './dependencies';
 
-/** Reads the files and the directories at `inputPaths`. */
-export function readBooks(
-  inputPaths: string[],
-  options: Omit<TallyReadOptions, 'today'>,
-  dependencies: ConnectorDependencies,
-): TallyImportResult {
-  const filePaths = inputPaths
-    .map((inputPath) => path.resolve(dependencies.workingDirectory, inputPath))
-    .flatMap((inputPath) => accessPath(inputPath, () => listFilePaths(inputPath, dependencies)));
-  // The computer that holds the books is taken to be in the company's time zone.
-  const today = getDateInTimeZone(dependencies.getNow(), Intl.DateTimeFormat().resolvedOptions().timeZone);
+export type BooksOptions = Omit<Parameters<typeof readFiles>[1], 'today'>;
+export type Books = ReturnType<typeof readFiles>;
 
-  return readTallyFiles(loadFiles(uniq(filePaths)), { ...options, today });
+export interface DirectoryFile {
+  filePath: string;
+  size: number;
+  mtimeMs: number;
 }
 
-function listFilePaths(inputPath: string, { writeError }: ConnectorDependencies): string[] {
-  if (!statSync(inputPath).isDirectory()) return [inputPath];
-  const filePaths = readdirSync(inputPath)
-    .filter((name) => !name.startsWith('.'))
-    .map((name) => path.join(inputPath, name))
-    .filter((filePath) => statSync(filePath).isFile());
+/** Hidden files, and the lock files of open Excel workbooks. */
+const IGNORED_NAME_PATTERN = /^(\.|~\$)/;
 
-  const [xmlPaths, otherPaths] = partition(filePaths, (filePath) => path.extname(filePath).toLowerCase() === '.xml');
-  if (xmlPaths.length === 0) throw new ConnectorError(`${inputPath} holds no XML file. Export from Tally into it.`);
-  for (const otherPath of otherPaths) writeError(`Left out ${otherPath}, which is not an XML file.`);
-  return xmlPaths;
+/** Where two of `filePaths` disagree, the later one stands. */
+export function readBooks(filePaths: string[], options: BooksOptions, now: Date): Books {
+  const books = readFiles(loadFiles(filePaths), { ...options, today: getLocalDate(now) });
+  assertNoQuestion(books);
+  return books;
+}
+
+/** Returns the files at `inputPaths`, with each directory replaced by the exports in it. */
+export function resolveFilePaths(inputPaths: string[], dependencies: ConnectorDependencies): string[] {
+  const absolutePaths = inputPaths.map((inputPath) => path.resolve(dependencies.workingDirectory, inputPath));
+  return uniq(absolutePaths.flatMap((inputPath) => expandPath(inputPath, dependencies)));
+}
+
+/** Lists the files directly in `directory`, oldest first. */
+export function listDirectoryFiles(directory: string): DirectoryFile[] {
+  return accessPath(directory, () => {
+    const names = readdirSync(directory).filter((name) => !IGNORED_NAME_PATTERN.test(name));
+    const files = names.flatMap((name) => {
+      const filePath = path.join(directory, name);
+      const stats = statSync(filePath, { throwIfNoEntry: false });
+      return stats?.isFile() ? { filePath, size: stats.size, mtimeMs: stats.mtimeMs } : [];
+    });
+    return sortBy(files, ['mtimeMs', 'filePath']);
+  });
+}
+
+export function isExport({ filePath }: DirectoryFile): boolean {
+  return IMPORT_FILE_EXTENSIONS.includes(path.extname(filePath).toLowerCase());
+}
+
+function expandPath(inputPath: string, { writeError }: ConnectorDependencies): string[] {
+  if (!accessPath(inputPath, () => statSync(inputPath)).isDirectory()) return [inputPath];
+  const [exports, otherFiles] = partition(listDirectoryFiles(inputPath), isExport);
+  if (exports.length === 0) throw new ConnectorError(`${inputPath} holds no XML, CSV or XLSX file. Export into it.`);
+  for (const { filePath } of otherFiles) writeError(`Left out ${filePath}, which is not an XML, CSV or XLSX file.`);
+  return exports.map(({ filePath }) => filePath);
 }
 
 /** Loads on demand, so that only one file's bytes are in memory at a time. */
@@ -48,6 +69,7 @@ function accessPath<T>(inputPath: string, operation: () => T): T {
     const code = getErrorCode(error);
     if (code === undefined) throw error;
     if (code === 'ENOENT') throw new ConnectorError(`${inputPath} does not exist. Check the path.`);
+    if (code === 'ENOTDIR') throw new ConnectorError(`${inputPath} is not a folder. Check the path.`);
     throw new ConnectorError(`${inputPath} cannot be read (${code}). Check that you are allowed to open it.`);
   }
 }

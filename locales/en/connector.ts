@@ -1,4 +1,14 @@
-import type { ConnectorErrorReason } from '@chukta/core';
+import type { ConnectorErrorReason, ConnectorProblem } from '@chukta/core';
+
+const problems: Record<ConnectorProblem, string> = {
+  'tally-unreachable': 'Tally isn’t running on {{deviceName}}. Start it, and syncing continues by itself.',
+  'tally-busy': 'Tally isn’t answering on {{deviceName}}. Close any message that is open in Tally.',
+  'company-not-open': 'Company not open. Open it in Tally on {{deviceName}}.',
+  'company-split': 'Tally has newer books for this company. Choose which to sync in the connector on {{deviceName}}.',
+  'books-unreadable': 'Something in the books can’t be read. The connector on {{deviceName}} shows what to correct.',
+  'directory-unreadable': 'The export folder on {{deviceName}} can’t be opened. Choose it again in the connector.',
+  'file-unreadable': 'An exported file can’t be read. The connector on {{deviceName}} shows which one, and why.',
+};
 
 export const connector = {
   title: 'Connect accounting',
@@ -16,12 +26,20 @@ export const connector = {
   steps: {
     open: 'Open your company in Tally',
     start: 'Start Chukta Connector on that PC',
-    enter: 'Type or scan this code there',
+    enter: 'Type this code there',
   },
   pairedTitle: 'Paired with {{deviceName}}',
   pairedMessage: 'Your figures update here whenever that computer syncs.',
   pairAnother: 'Pair another computer',
   pairAnotherHint: '{{deviceName}} keeps syncing until this code is used.',
+  unpair: 'Unpair',
+  unpairTitle: 'Unpair {{deviceName}}?',
+  unpairMessage: 'That computer stops syncing. Your figures stay here, but no longer follow your books.',
+  unpaired: '{{deviceName}} is unpaired.',
+  problems,
+  syncing: 'Syncing now…',
+  otherSoftware: 'Use other software?',
+  otherSoftwareHint: 'Import a CSV or Excel export',
   rowTitle: 'Connector',
   waiting: 'Waiting for the first sync',
   lastSync: 'Last sync {{elapsed}}',

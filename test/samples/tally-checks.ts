@@ -6,6 +6,10 @@ import { getNetBalance, sumValues, type Invoice } from '@chukta/core';
 import { concatRecords, parseTallyDocument, readTallyFiles, selectTallyCompany } from '@chukta/importers';
 import { groupBy, sumBy } from 'es-toolkit';
 
+import { createTallySource, findCompany } from '@/connector/src/tally/find-company';
+import { TallyClient } from '@/connector/src/tally/tally-client';
+
+import { TallyFake } from '../fakes/tally';
 import { buildContext } from '../support/builders';
 import { reconcileRecords, type SampleCheck } from './sample-check';
 
@@ -25,6 +29,14 @@ function describeBill({ customerName, number, balance, dueDate }: Invoice) {
 
 function verifyOutstandingTotals({ totals }: ReturnType<typeof readSample>) {
   assert.deepEqual([sumValues(totals.balanceByDueDate), totals.unallocated], [1_03_033_00, 6_000_00]);
+}
+
+/** Lists the companies as the live sync does, from a Tally that answers with the file's bytes. */
+async function listCompaniesOverHttp(filePath: string) {
+  const tally = new TallyFake([]);
+  tally.onRequest = () => readFileSync(filePath);
+  const { port, stopServer } = await tally.startServer();
+  return new TallyClient(port, 10_000).listCompanies().finally(stopServer);
 }
 
 const REPORT_FILE_NAME = 'expected/bills-receivable.xml';
@@ -146,6 +158,27 @@ export const TALLY_CHECKS: SampleCheck[] = [
     verifySample(directory) {
       assert.throws(() => readSample(directory, ['company-not-open.xml']), { reason: 'company-not-open' });
       assert.throws(() => readSample(directory, ['empty-collection.xml']), { reason: 'file-empty' });
+    },
+  },
+  {
+    sample: 'split',
+    description: 'the live sync follows whichever company was chosen',
+    async verifySample(directory) {
+      const companies = await listCompaniesOverHttp(path.join(directory, 'companies.xml'));
+      const found = companies.map((company) => findCompany(companies, createTallySource(company, companies, 0)));
+      assert.ok(companies.length > 1);
+      assert.deepEqual(found, companies);
+    },
+  },
+  {
+    sample: 'errors',
+    description: 'each reply stops the live sync with "Company not open"',
+    async verifySample(directory) {
+      const source = { kind: 'Tally', port: 0, name: 'Lab', guid: 'lab', number: '1', latestBooksFrom: '' } as const;
+      for (const name of ['company-not-open.xml', 'empty-collection.xml']) {
+        const poll = async () => findCompany(await listCompaniesOverHttp(path.join(directory, name)), source);
+        await assert.rejects(poll, { problem: 'company-not-open' });
+      }
     },
   },
 ];

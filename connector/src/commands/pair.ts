@@ -4,7 +4,7 @@ import { ConnectorError } from '../connector-error';
 import type { ConnectorDependencies } from '../dependencies';
 import { redeemPairingCode } from '../server/client';
 import { parseServerUrl } from '../server/server-url';
-import { loadPairings, savePairings } from '../state/pairings';
+import { loadPairings, replacePairing, savePairings, type Pairing } from '../state/pairings';
 
 export interface PairOptions {
   server?: string;
@@ -14,7 +14,7 @@ export async function pairDevice(
   code: string,
   options: PairOptions,
   dependencies: ConnectorDependencies,
-): Promise<void> {
+): Promise<Pairing> {
   const address = options.server ?? dependencies.defaultServerUrl;
   if (!address) throw new ConnectorError('The server address is not set. Pass --server or set CHUKTA_SERVER_URL.');
   const serverUrl = parseServerUrl(address);
@@ -29,8 +29,9 @@ export async function pairDevice(
   const pairings = await loadPairings(dependencies.configDirectory);
   await savePairings(dependencies.configDirectory, pairings);
 
-  const pairing = { ...(await redeemPairingCode(serverUrl, pairingCode, dependencies)), serverUrl };
-  const otherPairings = pairings.filter(({ companyId }) => companyId !== pairing.companyId);
-  await savePairings(dependencies.configDirectory, [...otherPairings, pairing]);
-  dependencies.writeOutput(`Paired with ${pairing.companyName}.`);
+  const response = await redeemPairingCode(serverUrl, pairingCode, dependencies);
+  const source = pairings.find(({ companyId }) => companyId === response.companyId)?.source;
+  const pairing = { ...response, serverUrl, source };
+  await replacePairing(dependencies.configDirectory, pairing.companyId, pairing);
+  return pairing;
 }

@@ -20,6 +20,21 @@ describe('preview', () => {
     expect(errorLines).toContainEqual(expect.stringMatching(/left out.*"Sales"/));
   });
 
+  it.each([
+    ['day', '2026-04-03'],
+    ['month', '2026-03-04'],
+  ])('reads a CSV file with --date-order %s', async (dateOrder, expected) => {
+    const { runCommand, writeFile } = await setUpConnector();
+    const filePath = writeFile(
+      'sales.csv',
+      'Customer Name,Invoice Number,Invoice Date,Total\nNila Stores,7,03/04/2026,90',
+    );
+
+    const { outputLines } = await runCommand(['preview', filePath, '--date-order', dateOrder]);
+
+    expect(JSON.parse(outputLines.join('\n')).invoices).toMatchObject([{ date: expected, amount: 90 }]);
+  });
+
   it('sends nothing', async () => {
     const { runCommand, writeFile, requests } = await setUpPairedConnector();
 
@@ -28,7 +43,7 @@ describe('preview', () => {
     expect(requests).toEqual([]);
   });
 
-  it('reads only the XML files directly in a directory', async () => {
+  it('reads only the exports directly in a directory', async () => {
     const { runCommand, writeFile } = await setUpConnector();
     writeFile('books/Sales.XML', salesXml);
     writeFile('books/desktop.ini', '[ViewState]');
@@ -41,7 +56,7 @@ describe('preview', () => {
 
   it.each([
     ['missing.xml', 'missing.xml does not exist'],
-    ['.', 'holds no XML file'],
+    ['.', 'holds no XML, CSV or XLSX file'],
   ])('explains the path "%s"', async (inputPath, expected) => {
     const { runCommand } = await setUpConnector();
 

@@ -1,14 +1,12 @@
-import { concatRecords } from '@chukta/importers';
+import { addBalancingAdjustments, concatRecords } from '@chukta/importers';
 
 import type { ConnectorDependencies } from '../dependencies';
-import { readBooks } from '../read-books';
+import { readBooks, resolveFilePaths } from '../read-books';
+import { toBooksOptions, type FileOptions } from './file-options';
 
-export interface PreviewOptions {
-  tallyCompany?: string;
-}
-
-export function previewFiles(paths: string[], options: PreviewOptions, dependencies: ConnectorDependencies): void {
-  const { recordsBySource, notes } = readBooks(paths, { company: options.tallyCompany }, dependencies);
-  dependencies.writeOutput(JSON.stringify(concatRecords([...recordsBySource.values()]), null, 2));
-  for (const note of notes) dependencies.writeError(note);
+export function previewFiles(paths: string[], options: FileOptions, dependencies: ConnectorDependencies): void {
+  const books = readBooks(resolveFilePaths(paths, dependencies), toBooksOptions(options), dependencies.getNow());
+  const records = addBalancingAdjustments(concatRecords([...books.recordsBySource.values()]));
+  dependencies.writeOutput(JSON.stringify(records, null, 2));
+  for (const note of books.notes) dependencies.writeError(note);
 }

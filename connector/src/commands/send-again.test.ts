@@ -94,7 +94,7 @@ describe('a second send', () => {
 
     await sendRows([CANCELLED_SALE]);
 
-    expect(requests[4].body.invoices).toEqual([SALE_DELETION]);
+    expect(requests.at(-1).body.invoices).toEqual([SALE_DELETION]);
   });
 
   it('repeats a deletion that was not confirmed', async () => {

@@ -1,19 +1,17 @@
-import { randomUUID } from 'node:crypto';
-
-import { splitIntoBatches, type RejectedRecord, type SyncDeletion, type SyncRecords } from '@chukta/core';
+import { countSyncRecords, type RejectedRecord } from '@chukta/core';
 import { keepTallyMasters } from '@chukta/importers';
 
 import { ConnectorError } from '../connector-error';
 import type { ConnectorDependencies } from '../dependencies';
-import { planSync } from '../plan-sync';
-import { readBooks } from '../read-books';
-import { ingestBatch } from '../server/client';
-import { loadPairings, selectPairing, type Pairing, type PairingFilter } from '../state/pairings';
-import { loadSentState, saveSentState } from '../state/sent-state';
-import type { PreviewOptions } from './preview';
-import { describeAccepted, describeRejections } from './send-report';
+import { readBooks, resolveFilePaths } from '../read-books';
+import { loadPairings, selectPairing, type PairingFilter } from '../state/pairings';
+import { getStateForSource } from '../state/sent-state';
+import { describeAccepted, describeRejections } from '../sync/describe-records';
+import { Outbox } from '../sync/outbox';
+import { planFileUpdate } from '../sync/plan-file-update';
+import { toBooksOptions, type FileOptions } from './file-options';
 
-export interface SendOptions extends PreviewOptions, PairingFilter {
+export interface SendOptions extends FileOptions, PairingFilter {
   complete?: boolean;
 }
 
@@ -22,52 +20,36 @@ export async function sendFiles(
   options: SendOptions,
   dependencies: ConnectorDependencies,
 ): Promise<void> {
-  const { configDirectory } = dependencies;
   const isComplete = options.complete ?? false;
-  const pairing = selectPairing(await loadPairings(configDirectory), options);
-  const state = await loadSentState(configDirectory, pairing.companyId);
+  const pairing = selectPairing(await loadPairings(dependencies.configDirectory), options);
+  if (pairing.source) {
+    throw new ConnectorError(`${pairing.companyName} already syncs by itself. To send files instead, unpair it first.`);
+  }
+  const outbox = await Outbox.open(pairing, dependencies);
+  const state = getStateForSource(outbox.state, null);
 
-  const history = isComplete ? keepTallyMasters(state.history) : state.history;
-  const books = readBooks(paths, { company: options.tallyCompany, history }, dependencies);
-  const plan = planSync(books.recordsBySource, state.refsBySource, isComplete);
-  const batches = splitIntoBatches(plan.records);
-  if (batches.length === 0) {
+  const history = isComplete ? { ...state.history, tally: keepTallyMasters(state.history.tally) } : state.history;
+  const booksOptions = { ...toBooksOptions(options), history, shouldSettleUnlisted: isComplete };
+  const books = readBooks(resolveFilePaths(paths, dependencies), booksOptions, dependencies.getNow());
+  const update = planFileUpdate(books, state, isComplete);
+  if (countSyncRecords(update.records) === 0) {
     throw new ConnectorError('The files hold no customers and no sales. Export the masters and the Day Book too.');
   }
+  await outbox.enqueueUpdate(update);
+  const rejected = await deliverBatches(outbox, dependencies);
 
-  // An interrupted send may have stored any of its records, so their refs are saved before the first batch.
-  await saveSentState(configDirectory, pairing.companyId, { ...state, refsBySource: plan.refsWhileSending });
-  const rejected = await sendBatches(batches, pairing, dependencies);
-  await saveSentState(configDirectory, pairing.companyId, {
-    history: books.history,
-    refsBySource: plan.refsAfterSending,
-  });
-
-  dependencies.writeOutput(describeAccepted(plan.records, rejected, pairing.companyName));
+  dependencies.writeOutput(describeAccepted(update.records, rejected, pairing.companyName));
   for (const note of books.notes) dependencies.writeError(note);
   if (rejected.length > 0) {
-    throw new ConnectorError(`Records not accepted: ${rejected.length}. Correct them in Tally, export and send again.`);
+    throw new ConnectorError(`Records not accepted: ${rejected.length}. Correct them, export and send again.`);
   }
 }
 
-/** Sends one batch at a time, and prints its rejections at once, so that a later failure does not hide them. */
-async function sendBatches(
-  batches: SyncRecords<SyncDeletion>[],
-  pairing: Pairing,
-  dependencies: ConnectorDependencies,
-): Promise<RejectedRecord[]> {
+/** Prints each batch's rejections at once, so that a later failure does not hide them. */
+async function deliverBatches(outbox: Outbox, { writeOutput }: ConnectorDependencies): Promise<RejectedRecord[]> {
   const allRejected: RejectedRecord[] = [];
-  for (const [index, batch] of batches.entries()) {
-    const message = {
-      companyId: pairing.companyId,
-      batchId: randomUUID(),
-      sentAt: dependencies.getNow().toISOString(),
-      origin: 'File' as const,
-      hasMore: index < batches.length - 1,
-      ...batch,
-    };
-    const { rejected } = await ingestBatch(pairing, message, dependencies);
-    for (const line of describeRejections(batch, rejected)) dependencies.writeOutput(line);
+  for await (const { batch, rejected } of outbox.deliverBatches()) {
+    for (const line of describeRejections(batch, rejected)) writeOutput(line);
     allRejected.push(...rejected);
   }
   return allRejected;

@@ -1,6 +1,8 @@
 import {
+  emptyResponseSchema,
   pairingResponseSchema,
   syncResultSchema,
+  type ConnectorProblem,
   type PairingResponse,
   type SyncMessage,
   type SyncResult,
@@ -36,17 +38,40 @@ export function redeemPairingCode(
 
 /** Retries a temporary failure with the same `message.batchId`, which the server applies once. */
 export function ingestBatch(
-  { serverUrl, deviceToken }: Pairing,
+  pairing: Pairing,
   message: SyncMessage,
-  { retryDelayMs, requestTimeoutMs: timeoutMs }: ConnectorDependencies,
+  dependencies: ConnectorDependencies,
 ): Promise<SyncResult> {
-  const headers = { Authorization: `Bearer ${deviceToken}` };
-  const request = { serverUrl, endpoint: 'ingestBatch', body: message, headers, timeoutMs };
+  const request = createDeviceRequest(pairing, 'ingestBatch', message, dependencies);
   return retry(() => postJson(request, syncResultSchema), {
     retries: MAX_RETRY_COUNT,
-    delay: (retryIndex) => retryDelayMs * 2 ** retryIndex,
+    delay: (retryIndex) => dependencies.retryDelayMs * 2 ** retryIndex,
     shouldRetry: (error) => error instanceof ConnectorError && error.isTemporary,
   });
+}
+
+export async function reportProblem(
+  pairing: Pairing,
+  problem: ConnectorProblem,
+  dependencies: ConnectorDependencies,
+): Promise<void> {
+  await postJson(
+    createDeviceRequest(pairing, 'reportConnectorProblem', { problem }, dependencies),
+    emptyResponseSchema,
+  );
+}
+
+export async function unpairDevice(pairing: Pairing, dependencies: ConnectorDependencies): Promise<void> {
+  await postJson(createDeviceRequest(pairing, 'unpairDevice', {}, dependencies), emptyResponseSchema);
+}
+
+function createDeviceRequest(
+  { serverUrl, deviceToken }: Pairing,
+  endpoint: string,
+  body: unknown,
+  { requestTimeoutMs: timeoutMs }: ConnectorDependencies,
+): JsonRequest {
+  return { serverUrl, endpoint, body, headers: { Authorization: `Bearer ${deviceToken}` }, timeoutMs };
 }
 
 async function postJson<T>(request: JsonRequest, resultSchema: z.ZodType<T>): Promise<T> {
@@ -72,7 +97,7 @@ async function fetchText(request: JsonRequest): Promise<{ status: number; text: 
     return { status: response.status, text: await response.text() };
   } catch {
     const cause = signal.aborted ? 'did not answer in time' : 'cannot be reached';
-    const message = `The server at ${serverUrl} ${cause}. Check the connection and run the same command again.`;
+    const message = `The server at ${serverUrl} ${cause}. Check the internet connection and try again.`;
     throw new ConnectorError(message, true);
   }
 }

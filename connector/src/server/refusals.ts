@@ -1,6 +1,6 @@
 import { httpErrorSchema, type ErrorReason } from '@chukta/core';
 
-import { ConnectorError } from '../connector-error';
+import { ConnectorError, UnpairedError } from '../connector-error';
 
 const NEW_CODE_REMEDY = 'Get a new code from Connect accounting in the app, and pair again.';
 
@@ -17,18 +17,18 @@ const REFUSAL_MESSAGES: Record<string, string> = {
 /** Returns the error for a response that is not the expected result. */
 export function createRefusalError(status: number, body: unknown): ConnectorError {
   if (status >= 500) {
-    return new ConnectorError(`The server failed (HTTP ${status}). Run the same command again in a few minutes.`, true);
+    return new ConnectorError(`The server failed (HTTP ${status}). Try again in a few minutes.`, true);
   }
   const refusal = httpErrorSchema.safeParse(body).data?.error;
   // The hosting platform answers 429, without the contract's body, while it has no free instance.
   if (!refusal && status === 429) {
-    return new ConnectorError('The server is busy. Run the same command again in a few minutes.', true);
+    return new ConnectorError('The server is busy. Try again in a few minutes.', true);
   }
   if (!refusal) {
     return new ConnectorError(`The answer (HTTP ${status}) is not from a Chukta server. Check the server address.`);
   }
-  return new ConnectorError(
+  const message =
     REFUSAL_MESSAGES[refusal.reason] ??
-      `The server refused the request as invalid (${refusal.message}). Update the connector and try again.`,
-  );
+    `The server refused the request as invalid (${refusal.message}). Update the connector and try again.`;
+  return refusal.reason === 'unauthenticated' ? new UnpairedError(message) : new ConnectorError(message);
 }

@@ -9,8 +9,34 @@ import { readStateFile, writeStateFile } from './state-file';
 
 const FILE_NAME = 'pairings.json';
 
+const tallySourceSchema = z.object({
+  kind: z.literal('Tally'),
+  port: z.int(),
+  name: z.string(),
+  guid: z.string(),
+  number: z.string(),
+  /** The start of the latest books with this GUID that were open when the user chose. */
+  latestBooksFrom: z.string(),
+});
+export type TallySource = z.infer<typeof tallySourceSchema>;
+
+export const directorySourceSchema = z.object({
+  kind: z.literal('Directory'),
+  path: z.string(),
+  /** For files whose values fit both readings. */
+  dateOrder: z.enum(['DayFirst', 'MonthFirst']).optional(),
+  decimalMark: z.enum(['Point', 'Comma']).optional(),
+});
+export type DirectorySource = z.infer<typeof directorySourceSchema>;
+
+export type Source = TallySource | DirectorySource;
+
 /** `deviceToken` is sent only to `serverUrl`, which issued it. */
-const pairingSchema = pairingResponseSchema.extend({ serverUrl: z.string() });
+const pairingSchema = pairingResponseSchema.extend({
+  serverUrl: z.string(),
+  source: z.discriminatedUnion('kind', [tallySourceSchema, directorySourceSchema]).optional(),
+  isPaused: z.boolean().optional(),
+});
 export type Pairing = z.infer<typeof pairingSchema>;
 
 const pairingsFileSchema = z.object({ pairings: z.array(pairingSchema) });
@@ -29,6 +55,16 @@ export async function loadPairings(configDirectory: string): Promise<Pairing[]> 
 
 export function savePairings(configDirectory: string, pairings: Pairing[]): Promise<void> {
   return writeStateFile(path.join(configDirectory, FILE_NAME), { pairings });
+}
+
+/** Stores `pairing` as the company's only one, or with null removes the company's. */
+export async function replacePairing(
+  configDirectory: string,
+  companyId: string,
+  pairing: Pairing | null,
+): Promise<void> {
+  const otherPairings = (await loadPairings(configDirectory)).filter((stored) => stored.companyId !== companyId);
+  await savePairings(configDirectory, pairing ? [...otherPairings, pairing] : otherPairings);
 }
 
 /** Returns the pairing that `company` names, or else the most recent one. */

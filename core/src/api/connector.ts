@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
 import { instantSchema } from '../dates/time-zone';
+import { connectorProblemSchema } from '../entities/connector';
 import { createRequiredTextSchema, idSchema } from '../entities/fields';
-import { companyRequestSchema } from './endpoint';
+import { companyRequestSchema, emptyResponseSchema } from './endpoint';
 
 export const PAIRING_CODE_LENGTH = 8;
 
@@ -24,7 +25,9 @@ export const pairingResponseSchema = z.object({
 });
 export type PairingResponse = z.infer<typeof pairingResponseSchema>;
 
-/** The body of every refusal by `redeemPairingCode` and `ingestBatch`. */
+export const problemReportSchema = z.object({ problem: connectorProblemSchema });
+
+/** The body of every refusal by the endpoints that the connector calls. */
 export const httpErrorSchema = z.object({ error: z.object({ reason: z.string(), message: z.string() }) });
 
 export const connectorApi = {
@@ -32,6 +35,7 @@ export const connectorApi = {
     request: companyRequestSchema,
     response: z.object({ pairingCode: z.string(), codeExpiresAt: instantSchema }),
   },
+  unpairConnector: { request: companyRequestSchema, response: emptyResponseSchema },
 };
 
 export type ConnectorErrorReason =

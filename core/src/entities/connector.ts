@@ -5,6 +5,18 @@ import { rejectedRecordSchema } from '../sync/message';
 
 export const MAX_LISTED_REJECTION_COUNT = 50;
 
+/** Why the connector cannot read the books. */
+export const connectorProblemSchema = z.enum([
+  'tally-unreachable',
+  'tally-busy',
+  'company-not-open',
+  'company-split',
+  'books-unreadable',
+  'directory-unreadable',
+  'file-unreadable',
+]);
+export type ConnectorProblem = z.infer<typeof connectorProblemSchema>;
+
 export const connectorSchema = z.object({
   status: z.enum(['Never', 'Online', 'Stale', 'Error']),
   /** Null until a device has paired. */
@@ -13,7 +25,7 @@ export const connectorSchema = z.object({
   /** The expiry of the pairing code that is waiting to be used. The code itself is stored only as a hash. */
   codeExpiresAt: instantSchema.nullable(),
   lastSyncAt: instantSchema.nullable(),
-  lastError: z.string().nullable(),
+  lastError: connectorProblemSchema.nullable(),
   /** True between a batch with `hasMore` and the sync's last batch. */
   isSyncing: z.boolean(),
   /** Each stays listed until a later batch carries a valid record with its `externalRef`. */

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import { z } from 'zod';
 
 import { idSchema } from '../entities/fields';
@@ -13,16 +14,25 @@ export const syncMessageSchema = z.object({
   companyId: idSchema,
   batchId: z.string().min(1).max(200),
   sentAt: z.iso.datetime({ offset: true }),
+  /** When the books were read, by the clock of `sentAt`, for a batch that waited before it could be sent. */
+  readAt: z.iso.datetime({ offset: true }).optional(),
   /** True until a sync's last batch. */
   hasMore: z.boolean().default(false),
   /** File when the records were read from an export and not from the running accounting software. */
   origin: z.enum(['Live', 'File']).default('Live'),
+  /** True deletes each stored invoice, payment and ledger entry of the batch's `customers` that the batch lacks. */
+  replacesAccounts: z.boolean().optional(),
   customers: unvalidatedRecordsSchema,
   invoices: unvalidatedRecordsSchema,
   payments: unvalidatedRecordsSchema,
   ledger: unvalidatedRecordsSchema,
 });
 export type SyncMessage = z.infer<typeof syncMessageSchema>;
+
+/** Returns when the books were read, by the clock of `now`. Only the sender's delay is used, so its clock may be wrong. */
+export function getReadTime({ sentAt, readAt = sentAt }: SyncMessage, now: Date): Date {
+  return new Date(now.getTime() - clamp(Date.parse(sentAt) - Date.parse(readAt), 0, now.getTime()));
+}
 
 export const rejectedRecordSchema = z.object({
   collection: z.enum(SYNC_COLLECTIONS),

@@ -40,6 +40,8 @@ export const syncRecordSchemas = {
     dueDate: calendarDateSchema.nullish(),
     ...moneyFields,
     kind: invoiceKindSchema.nullish(),
+    /** What was unpaid on `date`, for books that do not send every payment. */
+    statedBalance: z.object({ amount: decimalSchema, date: calendarDateSchema }).nullish(),
     /** Only Void has an effect; the other statuses follow from the payments. */
     status: z.enum(['Open', 'PartPaid', 'Paid', 'Void']).nullish(),
   }),
@@ -49,6 +51,8 @@ export const syncRecordSchemas = {
     date: calendarDateSchema,
     ...moneyFields,
     kind: paymentKindSchema.nullish(),
+    /** The part that the books have applied to no invoice. It matters only beside a `statedBalance`. */
+    unusedAmount: decimalSchema.nullish(),
     reference: paymentReferenceSchema.nullish(),
     invoiceRefs: z
       .array(z.object({ number: invoiceNumberSchema, amount: decimalSchema.nullish() }))

@@ -58,13 +58,17 @@ function toCustomer(source: SyncCustomer, id: string, context: SyncContext): Cus
   };
 }
 
+export function getContactRef(customerId: string, value: string): string {
+  return `${customerId}/${value}`;
+}
+
 function toContacts(source: SyncCustomer, { createId }: SyncContext): Contact[] | undefined {
   const customerId = createId(source.externalRef);
   return source.contacts
     ?.flatMap((value) => contactAddressSchema.safeParse(value).data ?? [])
     .slice(0, MAX_SYNCED_CONTACT_COUNT)
     .map((address) =>
-      createContact({ ...address, id: createId(`${customerId}/${address.value}`), customerId, source: 'Sync' }),
+      createContact({ ...address, id: createId(getContactRef(customerId, address.value)), customerId, source: 'Sync' }),
     );
 }
 
@@ -88,6 +92,13 @@ function toInvoice(source: SyncInvoice, id: string, context: SyncContext): Invoi
     dueDate: source.dueDate ?? source.date,
     isDueDateDefault: !source.dueDate,
     isVoid: source.status === 'Void',
+    ...(source.statedBalance && {
+      statedBalance: {
+        amount: toHundredths(source.statedBalance.amount),
+        date: source.statedBalance.date,
+        sameDayPaymentIds: [],
+      },
+    }),
   };
 }
 
@@ -96,6 +107,7 @@ function toPayment(source: SyncPayment, id: string, context: SyncContext): Payme
     ...toMoneyRecordFields(source, id, context),
     kind: source.kind ?? 'Receipt',
     reference: source.reference || null,
+    ...(typeof source.unusedAmount === 'number' && { unusedAmount: toHundredths(source.unusedAmount) }),
     invoiceRefs: (source.invoiceRefs ?? []).map(({ number, amount }) => ({
       number,
       amount: toOptionalHundredths(amount),

@@ -4,6 +4,7 @@ import {
   MAX_BATCH_RECORD_COUNT,
   MAX_IN_VALUE_COUNT,
   packGroups,
+  planSuccessions,
   toAccountChanges,
   type AccountChange,
   type DocumentPath,
@@ -11,10 +12,13 @@ import {
   type RejectedRecord,
   type SyncContext,
   type SyncDeletion,
+  type SyncMessage,
   type SyncRecords,
 } from '@chukta/core';
+import { remove } from 'es-toolkit';
 
 import { readCompanyState } from '../companies/company-state';
+import { findSuccessions, moveHistory } from '../connector/successions';
 import type { Reader } from '../runtime/database';
 import type { Dependencies } from '../runtime/dependencies';
 import { createHashedId } from '../runtime/hashing';
@@ -26,7 +30,7 @@ const MAX_GROUP_CUSTOMER_COUNT = 2 * MAX_IN_VALUE_COUNT;
 /** Applies validated records, a group of customers at a time, and returns those that were rejected. */
 export async function applySyncRecords(
   dependencies: Dependencies,
-  target: Pick<SyncContext, 'companyId' | 'source' | 'origin'>,
+  target: Pick<SyncContext, 'companyId' | 'source' | 'origin'> & Pick<SyncMessage, 'replacesAccounts'>,
   records: SyncRecords<SyncDeletion>,
 ): Promise<RejectedRecord[]> {
   const { database, getNow } = dependencies;
@@ -37,9 +41,25 @@ export async function applySyncRecords(
     createId: createHashedId,
   });
 
+  const pendingSuccessions = await findSuccessions(database, target, allChanges);
+  await moveHistory(database, company.id, pendingSuccessions);
+
   const rejected: RejectedChange[] = [];
   for (const changes of await groupByCustomer(database, company.id, allChanges)) {
-    const update: AccountUpdate = { customerIds: [], planEdit: () => ({ changes, shouldMatch: true }) };
+    const customerIds = new Set(changes.map(getChangeCustomerId));
+    const successions = remove(pendingSuccessions, ({ customerId }) => customerIds.has(customerId));
+    const update: AccountUpdate = {
+      customerIds: successions.map(({ formerId }) => formerId),
+      planEdit: (accounts) => ({
+        changes: planSuccessions(changes, {
+          successions,
+          accounts,
+          batchChanges: allChanges,
+          createId: createHashedId,
+        }),
+        shouldMatch: true,
+      }),
+    };
     rejected.push(...(await applyAccountChanges(dependencies, { companyId: company.id }, update)));
   }
   return rejected.flatMap(toRejectedRecord);

@@ -1,1 +1,2 @@
 export { pairConnector } from './pair-connector';
+export { unpairConnector } from './unpair';

@@ -2,6 +2,7 @@ import {
   countSyncRecords,
   DomainError,
   getCompanyPath,
+  getReadTime,
   getSingletonPath,
   MAX_BATCH_BYTE_COUNT,
   MAX_BATCH_RECORD_COUNT,
@@ -23,6 +24,7 @@ import { getExpiry, type Expiring } from '../runtime/expiry';
 import { createHashedId } from '../runtime/hashing';
 import type { JsonRequest } from '../runtime/transport';
 import { authenticateDevice } from './credentials';
+import { extendDeadline } from './mark-stale-connectors';
 
 export async function ingestBatch(request: JsonRequest, dependencies: Dependencies): Promise<SyncResult> {
   const companyId = await authenticateDevice(dependencies.database, request.bearerToken);
@@ -34,7 +36,7 @@ export async function ingestBatch(request: JsonRequest, dependencies: Dependenci
   const { records, rejected: invalid } = validateSyncRecords(message);
   const unapplied = await applySyncRecords(
     dependencies,
-    { companyId, source: 'Sync', origin: message.origin },
+    { companyId, source: 'Sync', origin: message.origin, replacesAccounts: message.replacesAccounts },
     records,
   );
   const rejected = [...invalid, ...unapplied];
@@ -71,6 +73,7 @@ async function recordBatch(
   outcome: ValidatedRecords,
 ): Promise<void> {
   const now = getNow();
+  const readTime = getReadTime(message, now);
   const connectorPath = getSingletonPath(message.companyId, 'connector');
 
   await database.runTransaction(async (transaction) => {
@@ -78,9 +81,10 @@ async function recordBatch(
     const connector = await transaction.getDocument(connectorPath);
 
     transaction.setDocument(getBatchReceiptPath(message), getExpiry(now, RECEIPT_RETENTION_DAYS));
+    extendDeadline(transaction, message.companyId, readTime);
     transaction.updateDocument(connectorPath, {
       status: 'Online',
-      lastSyncAt: now.toISOString(),
+      lastSyncAt: readTime.toISOString(),
       lastError: null,
       isSyncing: message.hasMore,
       rejectedRecords: mergeRejections(connector?.rejectedRecords ?? [], outcome),

@@ -1,4 +1,10 @@
+export { createChart, type Chart } from './chart/chart';
+export { createKnownLedger, type KnownLedger } from './chart/known-ledgers';
 export { createEmptyTallyHistory, keepTallyMasters, tallyHistorySchema } from './history';
-export { parseTallyDocument } from './parsing/document';
+export { mapCustomer, mapOpening, mapOpeningDifference } from './mapping/map-ledger';
+export { mapVoucher } from './mapping/map-voucher';
+export { parseTallyDocument, type TallyDocument } from './parsing/document';
+export type { TallyCompany, TallyLedger } from './parsing/masters';
+export type { TallyVoucher } from './parsing/vouchers';
 export * from './read-files';
 export { selectTallyCompany } from './select-company';

@@ -1,6 +1,7 @@
 import {
   createEmptySyncRecords,
   toDecimal,
+  type Amount,
   type CalendarDate,
   type SyncCustomer,
   type SyncRecords,
@@ -44,5 +45,31 @@ export function mapOpening(ledger: KnownLedger, openingDate: CalendarDate): Sync
       balances.push({ externalRef: `${customerRef}/opening`, billName: '', date: openingDate, creditPeriod, amount });
     }
     return concatRecords(balances.map((balance) => mapBalance({ ...balance, customerRef })));
+  });
+}
+
+/**
+ * For books that continue an earlier year, whose records already hold `carriedBalance` (positive for a debt):
+ * returns only the amount by which the ledger's opening balance differs from it.
+ */
+export function mapOpeningDifference(
+  ledger: KnownLedger,
+  openingDate: CalendarDate,
+  carriedBalance: Amount,
+): SyncRecords {
+  const { externalRef: customerRef, creditPeriod = '' } = ledger;
+  return locateErrors(ledger.name, () => {
+    const opening = parseAmount(ledger.opening?.balance ?? '');
+    // The difference of a foreign-currency ledger is a revaluation, which the customer does not owe.
+    if (opening.symbol !== null || isForeignSymbol(ledger.currencySymbol ?? '')) return createEmptySyncRecords();
+    const value = opening.baseValue + carriedBalance;
+    return mapBalance({
+      externalRef: `${customerRef}/opening/${openingDate}`,
+      customerRef,
+      billName: '',
+      date: openingDate,
+      creditPeriod,
+      amount: { value, symbol: null, baseValue: value },
+    });
   });
 }

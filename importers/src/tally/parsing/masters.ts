@@ -2,7 +2,7 @@ import { contactAddressSchema, type CalendarDate } from '@chukta/core';
 import { z } from 'zod';
 
 import { parseBillDate } from './bills';
-import { CONTACT_FIELDS, parseContacts } from './contacts';
+import { CONTACT_FIELDS, hasInvalidMobile, parseContacts } from './contacts';
 import { parseDate } from './dates';
 import { findChild, getAttribute, getText, listElements, type ElementName, type XmlElement } from './elements';
 
@@ -14,6 +14,10 @@ export interface TallyCompany {
   guid: string;
   number: string;
   booksFrom: CalendarDate | null;
+  /** Each save or deletion of a voucher raises it. A saved voucher takes it as its `alterId`. */
+  voucherCounter: number;
+  /** The same for masters. */
+  masterCounter: number;
 }
 
 /** A group or a voucher type. */
@@ -42,6 +46,7 @@ export const ledgerSchema = z.object({
   currencySymbol: z.string().optional(),
   creditPeriod: z.string().optional(),
   contacts: z.array(contactAddressSchema).optional(),
+  hasInvalidMobile: z.boolean().optional(),
   opening: z.object({ balance: z.string().optional(), bills: z.array(openingBillSchema) }).optional(),
   closingBalance: z.string().optional(),
 });
@@ -68,6 +73,8 @@ export function parseCompany(element: XmlElement): TallyCompany {
     guid: getText(element, 'GUID'),
     number: getText(element, 'COMPANYNUMBER'),
     booksFrom: booksFrom ? parseDate(booksFrom) : null,
+    voucherCounter: Number(getText(element, 'ALTVCHID')),
+    masterCounter: Number(getText(element, 'ALTMSTID')),
   };
 }
 
@@ -95,6 +102,7 @@ export function parseLedgers(elements: XmlElement[], isFileExport: boolean): Tal
     currencySymbol: findChild(element, 'CURRENCYNAME')?.text,
     creditPeriod: isExported('BILLCREDITPERIOD') ? getText(element, 'BILLCREDITPERIOD') : undefined,
     contacts: CONTACT_FIELDS.some(isExported) ? parseContacts(element) : undefined,
+    hasInvalidMobile: hasInvalidMobile(element),
     opening: OPENING_FIELDS.some(isExported) ? parseOpening(element) : undefined,
     closingBalance: findChild(element, 'CLOSINGBALANCE')?.text,
   }));

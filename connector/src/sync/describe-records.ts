@@ -9,6 +9,8 @@ import {
 } from '@chukta/core';
 import { lowerCase, partition, sumBy } from 'es-toolkit';
 
+import { formatCount } from '../format-count';
+
 type SentRecords = SyncRecords<SyncDeletion>;
 
 const RECORD_NOUNS: Record<SyncCollection, [singular: string, plural: string]> = {
@@ -40,20 +42,26 @@ export function describeAccepted(records: SentRecords, rejected: RejectedRecord[
   const counts = SYNC_COLLECTIONS.map((collection) => {
     const accepted = records[collection].filter(({ externalRef }) => !rejectedKeys.has(`${collection}/${externalRef}`));
     const [deletions, upserts] = partition(accepted, (record) => 'deleted' in record);
-    return { text: formatCount(upserts.length, RECORD_NOUNS[collection]), deletionCount: deletions.length };
+    return { text: formatCount(upserts.length, ...RECORD_NOUNS[collection]), deletionCount: deletions.length };
   });
   const summary = `${companyName} accepted ${new Intl.ListFormat('en-IN').format(counts.map(({ text }) => text))}.`;
   const deletionCount = sumBy(counts, (count) => count.deletionCount);
   if (deletionCount === 0) return summary;
-  return `${summary} Removed ${formatCount(deletionCount, ['record', 'records'])} that the books no longer hold.`;
+  return `${summary} Removed ${formatCount(deletionCount, 'record')} that the books no longer hold.`;
 }
 
 export function describeRejections(batch: SentRecords, rejected: RejectedRecord[]): string[] {
   return rejected.map((rejection) => `Rejected ${describeRecord(batch, rejection)}: ${describeReason(rejection)}.`);
 }
 
-function formatCount(count: number, [singular, plural]: [string, string]): string {
-  return `${count.toLocaleString('en-IN')} ${count === 1 ? singular : plural}`;
+/** Names the invoices and payments, or else the other records: `2 invoices and 1 payment updated`. */
+export function describeChanges(records: SentRecords): string {
+  const hasMoneyRecords = records.invoices.length + records.payments.length > 0;
+  const collections: SyncCollection[] = hasMoneyRecords ? ['invoices', 'payments'] : ['customers', 'ledger'];
+  const counts = collections
+    .filter((collection) => records[collection].length > 0)
+    .map((collection) => formatCount(records[collection].length, ...RECORD_NOUNS[collection]));
+  return `${counts.join(' and ')} updated`;
 }
 
 function describeRecord(batch: SentRecords, { collection, externalRef }: RejectedRecord): string {

@@ -1,0 +1,5 @@
+/** The build embeds a font file as its bytes. */
+declare module '*.ttf' {
+  const bytes: Uint8Array<ArrayBuffer>;
+  export default bytes;
+}

@@ -1,0 +1,90 @@
+import { pick } from 'es-toolkit';
+
+import type { Account } from '../accounts/account';
+import type { AccountChange } from '../accounts/account-changes';
+import type { Contact } from '../entities/contact';
+import { getContactRef, type SyncContext } from './to-account-changes';
+
+/** An incoming customer whose records replace those of a stored one. The two IDs may be equal. */
+export interface Succession {
+  customerId: string;
+  formerId: string;
+  formerLedgerEntryIds: string[];
+}
+
+interface SuccessionContext extends Pick<SyncContext, 'createId'> {
+  successions: Succession[];
+  /** The stored account of each `formerId`. */
+  accounts: Account[];
+  /** The changes of the whole batch. A stored record that they state again stays, with its manual allocations. */
+  batchChanges: AccountChange[];
+}
+
+/** Returns `changes` with those that end the former records and move the contacts and the pause to the successors. */
+export function planSuccessions(changes: AccountChange[], context: SuccessionContext): AccountChange[] {
+  const statedKeys = new Set(context.batchChanges.map(({ collection, id }) => `${collection}/${id}`));
+  const customerChanges = changes.filter((change) => change.collection === 'customers');
+  const result = [...changes];
+
+  for (const { customerId, formerId, formerLedgerEntryIds } of context.successions) {
+    const former = context.accounts.find(({ customer }) => customer.id === formerId);
+    const successor = customerChanges.find(({ id }) => id === customerId);
+    if (!former || !successor?.record) continue;
+
+    result.push(...carryReminderState(former, customerId, changes));
+    if (formerId === customerId) {
+      const deletions = listDeletions(former, formerLedgerEntryIds);
+      result.push(...deletions.filter(({ collection, id }) => !statedKeys.has(`${collection}/${id}`)));
+      continue;
+    }
+    const record = {
+      ...successor.record,
+      ...pick(former.customer, ['lastChannel']),
+      ...(former.customer.automationPaused && { automationPaused: true }),
+    };
+    result.push(
+      { collection: 'customers', id: formerId, record: null },
+      { collection: 'customers', id: customerId, record },
+      ...former.contacts.map((contact) => moveContact(contact, customerId, successor.syncedContacts ?? [], context)),
+    );
+  }
+  return result;
+}
+
+/** An invoice takes the reminder state of the former one with its number, so that no step fires a second time. */
+function carryReminderState({ invoices }: Account, customerId: string, changes: AccountChange[]): AccountChange[] {
+  const formerIds = new Set(invoices.map(({ id }) => id));
+  const openInvoices = new Map(invoices.filter(({ isOpen }) => isOpen).map((invoice) => [invoice.number, invoice]));
+  return changes.flatMap((change) => {
+    if (change.collection !== 'invoices' || change.record?.customerId !== customerId || formerIds.has(change.id))
+      return [];
+    const former = openInvoices.get(change.record.number);
+    return former ? { ...change, record: { ...change.record, ...pick(former, ['firedSteps', 'lastReminder']) } } : [];
+  });
+}
+
+function listDeletions({ invoices, payments }: Account, ledgerEntryIds: string[]): AccountChange[] {
+  return [
+    ...invoices.map(({ id }): AccountChange => ({ collection: 'invoices', id, record: null })),
+    ...payments.map(({ id }): AccountChange => ({ collection: 'payments', id, record: null })),
+    ...ledgerEntryIds.map((id): AccountChange => ({ collection: 'ledgerEntries', id, record: null })),
+  ];
+}
+
+/**
+ * The contact takes the place of the synced one with its present or its original value, so that an edit, a removal
+ * or an unsubscription stays. One that the books lack becomes Manual, so that the next sync does not drop it.
+ */
+function moveContact(
+  contact: Contact,
+  customerId: string,
+  syncedContacts: Contact[],
+  { createId }: SuccessionContext,
+): AccountChange {
+  const synced = syncedContacts.find(
+    ({ value }) => value === contact.value || createId(getContactRef(contact.customerId, value)) === contact.id,
+  );
+  const id = synced?.id ?? contact.id;
+  const source = synced ? contact.source : 'Manual';
+  return { collection: 'contacts', id, record: { ...contact, id, customerId, source } };
+}

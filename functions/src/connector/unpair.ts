@@ -1,0 +1,43 @@
+import { getSingletonPath } from '@chukta/core';
+
+import { lockCompany } from '../companies/company-state';
+import { defineCompanyCallable } from '../runtime/callable';
+import type { Database } from '../runtime/database';
+import type { Dependencies } from '../runtime/dependencies';
+import type { JsonRequest } from '../runtime/transport';
+import { authenticateDevice, getCredentialsPath, getDeviceTokenPath } from './credentials';
+
+/** The Owner ends the pairing in the app. */
+export const unpairConnector = defineCompanyCallable(
+  'unpairConnector',
+  'administer',
+  async ({ companyId }, context) => {
+    await endPairing(context.database, companyId);
+    return {};
+  },
+);
+
+/** The device ends its own pairing. */
+export async function unpairDevice({ bearerToken }: JsonRequest, { database }: Dependencies): Promise<object> {
+  await endPairing(database, await authenticateDevice(database, bearerToken));
+  return {};
+}
+
+function endPairing(database: Database, companyId: string): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    await lockCompany(transaction, companyId);
+    const credentials = await transaction.getDocument(getCredentialsPath(companyId));
+    const connector = await transaction.getDocument(getSingletonPath(companyId, 'connector'));
+    if (!credentials?.deviceTokenHash) return;
+
+    transaction.deleteDocument(getDeviceTokenPath(credentials.deviceTokenHash));
+    transaction.updateDocument(getCredentialsPath(companyId), { deviceTokenHash: null });
+    transaction.updateDocument(getSingletonPath(companyId, 'connector'), {
+      status: connector?.lastSyncAt ? 'Stale' : 'Never',
+      deviceName: null,
+      pairedAt: null,
+      lastError: null,
+      isSyncing: false,
+    });
+  });
+}
