@@ -11,11 +11,13 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
+import { useContentColumn } from '@/hooks/use-layout';
 import { createStyles } from '@/hooks/use-theme';
 
 export default function WelcomeRoute(): ReactNode {
   const { t } = useTranslation();
   const openDemo = useOpenDemo();
+  const contentColumn = useContentColumn();
   const styles = useStyles();
   return (
     <SafeAreaView style={styles.screen}>
@@ -31,17 +33,18 @@ export default function WelcomeRoute(): ReactNode {
           </Text>
           <Text color="textSecondary">{t('welcome.pitch')}</Text>
         </Column>
-        <Column gap="sm">
-          <Button label={t('auth.signUp.action')} onPress={() => router.push('/sign-up')} />
-          <Button variant="soft" label={t('auth.signIn.action')} onPress={() => router.push('/sign-in')} />
-          <Button variant="plain" label={t('demo.explore')} onPress={openDemo.start} isLoading={openDemo.isRunning} />
-        </Column>
       </ScrollBody>
+      <Column gap="sm" style={[contentColumn, styles.actions]}>
+        <Button label={t('auth.signUp.action')} onPress={() => router.push('/sign-up')} />
+        <Button variant="soft" label={t('auth.signIn.action')} onPress={() => router.push('/sign-in')} />
+        <Button variant="plain" label={t('demo.explore')} onPress={openDemo.start} isLoading={openDemo.isRunning} />
+      </Column>
     </SafeAreaView>
   );
 }
 
 const useStyles = createStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.surface },
-  pitch: { marginVertical: SPACING.sm },
+  pitch: { marginTop: SPACING.sm },
+  actions: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
 }));

@@ -17,7 +17,8 @@ import { pick } from 'es-toolkit';
 import { createIntegerGenerator } from './random';
 import { EXPORT_INVOICE_NUMBER } from './sample-special-cases';
 
-const HISTORY_DAYS = 120;
+const HISTORY_DAYS = 180;
+const FAILURE_PERCENTAGE = 3;
 /** 09:00 in India, when the daily run starts. */
 const RUN_TIME_UTC = 'T03:30:00.000Z';
 
@@ -47,9 +48,8 @@ function simulateInvoiceFollowups(
 ): { invoice: Invoice; reminders: Reminder[] } {
   const firedSteps = steps.filter(({ offsetDays, channel }) => {
     const date = addDays(invoice.dueDate, offsetDays);
-    return (
-      date < (invoice.paidDate ?? today) && date >= addDays(today, -HISTORY_DAYS) && findRecipient(contacts, channel)
-    );
+    const isInHistory = date < today && date >= addDays(today, -HISTORY_DAYS);
+    return isInHistory && date <= (invoice.paidDate ?? today) && findRecipient(contacts, channel);
   });
   const subject = { customer, invoices: [invoice] };
 
@@ -63,7 +63,7 @@ function simulateInvoiceFollowups(
       sentBy: null,
       now: sentAt,
     });
-    return applyOutcome(reminder, getOutcome(channel, invoice.amount + offsetDays), sentAt);
+    return applyOutcome(reminder, getOutcome(invoice, channel, offsetDays), sentAt);
   });
   // One reminder has just been sent by hand, so it is still Queued.
   if (invoice.number === EXPORT_INVOICE_NUMBER) {
@@ -78,10 +78,10 @@ function simulateInvoiceFollowups(
   return { invoice: { ...invoice, firedSteps, lastReminder }, reminders };
 }
 
-/** Most messages arrive. An e-mail gets no delivery report. */
-function getOutcome(channel: Channel, seed: number): DeliveryOutcome {
-  const percentile = createIntegerGenerator(seed)(1, 100);
-  if (percentile <= 3) return { status: 'Failed', error: 'refused-permanently' };
-  if (percentile <= 6) return { status: 'Skipped', error: 'weekly-cap-reached' };
+/** An e-mail gets no delivery report. */
+function getOutcome(invoice: Invoice, channel: Channel, offsetDays: number): DeliveryOutcome {
+  if (invoice.paidDate === addDays(invoice.dueDate, offsetDays)) return { status: 'Skipped', error: 'nothing-owed' };
+  const drawInteger = createIntegerGenerator(invoice.amount + offsetDays);
+  if (drawInteger(1, 100) <= FAILURE_PERCENTAGE) return { status: 'Failed', error: 'refused-permanently' };
   return { status: channel === 'Email' ? 'Sent' : 'Delivered' };
 }

@@ -4,6 +4,7 @@ import { dismissScreens } from '@/components/shell/DismissRedirect';
 import { useUserScope } from '@/db/user-scope';
 import { useAction, type Action } from '@/hooks/use-action';
 import { useServices } from '@/services/services';
+import { deleteSharedFiles } from '@/services/share-file';
 import { requestConfirmation } from '@/store/confirmation';
 import { usePreferences } from '@/store/preferences';
 import { hideToast, showToast } from '@/store/toast';
@@ -15,6 +16,7 @@ function useEndSession(): () => Promise<void> {
 
   return async () => {
     await clearDeviceData();
+    deleteSharedFiles();
     hideToast();
     usePreferences.setState({ isAppLockEnabled: false });
     dismissScreens();

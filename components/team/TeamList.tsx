@@ -58,7 +58,7 @@ function MemberRow({ membership, onPress }: { membership: Membership; onPress: (
   const role = t(`companies.roles.${membership.role}`);
   const title = membership.invitedEmail;
   const isInvited = membership.status === 'Invited';
-  if (title === null) return <OwnerRow />;
+  if (!title) return <OwnerRow />;
 
   return (
     <ListRow

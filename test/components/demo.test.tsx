@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router, type Href } from 'expo-router';
 
 import type { FakeBackend } from '../fakes/app-backend';
 import { advanceTime, createBackend, enterText, pressControl, readStorage, renderApp } from '../support/render-app';
@@ -25,6 +26,30 @@ describe('from Welcome', () => {
     await openDemo();
 
     expect(await screen.findByText('Total receivable')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['/overdue', /days late/],
+    ['/customers', /Deccan Builders/],
+    ['/customers/tamarind-co-working-spaces', /Not enough history/],
+    ['/invoices/exp-12', /2,400/],
+    ['/payments', /Tamarind/],
+    ['/payments/rct-upi-418820', /UPI 418820/],
+    ['/reminders', /Coral Coast/],
+    ['/follow-ups', /WhatsApp/],
+    ['/follow-ups/preview', /^Sending \([1-9]/],
+    ['/settings/bank', /6789/],
+    ...['ageing', 'collections', 'forecast', 'health', 'ledger', 'projection', 'reminders', 'sales'].map(
+      (name): [string, RegExp] => [`/reports/${name}`, /₹[1-9]/],
+    ),
+  ])('fills %s', async (path, expectedText) => {
+    await openDemo();
+
+    act(() => router.navigate(path as Href));
+    await advanceTime(500);
+
+    expect(screen.queryByText('Sample data')).not.toBeOnTheScreen();
+    expect(await screen.findAllByText(expectedText)).not.toHaveLength(0);
   });
 
   it('stores nothing', async () => {
