@@ -30,8 +30,8 @@ interface ColumnsStepProps extends StepProps {
 export function ColumnsStep({ layout, reviseDraft, onChooseFiles, onCancel }: ColumnsStepProps): ReactNode {
   const { t } = useTranslation();
   const [mapping, setMapping] = useState(layout.mapping);
-  const isColumnMissing = layout.question?.topic === 'column';
-  usePreventRemove(!isColumnMissing, onCancel);
+  const missingField = layout.question?.topic === 'column' ? layout.question.field : null;
+  usePreventRemove(missingField === null, onCancel);
 
   const columnOptions = [
     { value: NO_COLUMN, label: t('imports.noColumn') },
@@ -57,7 +57,7 @@ export function ColumnsStep({ layout, reviseDraft, onChooseFiles, onCancel }: Co
             onPress={() => reviseDraft.start({ mapping })}
             isLoading={reviseDraft.isRunning}
           />
-          {isColumnMissing && (
+          {missingField !== null && (
             <Button
               variant="plain"
               label={t('imports.chooseAnother')}
@@ -102,6 +102,7 @@ export function ColumnsStep({ layout, reviseDraft, onChooseFiles, onCancel }: Co
               key={field}
               label={t(`imports.fields.${field}`)}
               hint={example ? t('imports.example', { example }) : undefined}
+              error={field === missingField && !example ? t('imports.columnNeeded') : undefined}
               options={columnOptions}
               value={columnIndex}
               onChange={(index) => assignColumn(field, index)}

@@ -67,7 +67,7 @@ function NewBadge({ count }: { count: number }): ReactNode {
 }
 
 export function ImportNotices({
-  preview: { effects, notes, unreadSheetNames },
+  preview: { effects, notes, unreadSheetNames, rejectedRowCount },
 }: {
   preview: ImportPreview;
 }): ReactNode {
@@ -75,6 +75,7 @@ export function ImportNotices({
   const { baseCurrency } = useCompany().company;
   const warnings = compact([
     effects.editCount + effects.customerCount === 0 && t('imports.nothingUsable'),
+    rejectedRowCount > 0 && t('imports.rejected', { count: rejectedRowCount }),
     effects.raisedInvoiceCount > 0 && t('imports.raised', { count: effects.raisedInvoiceCount }),
     effects.mismatchedCustomerCount > 0 && t('imports.mismatched', { count: effects.mismatchedCustomerCount }),
   ]);

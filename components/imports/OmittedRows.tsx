@@ -6,7 +6,6 @@ import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { RowCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
-import { Notice } from '@/components/ui/Notice';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useAction } from '@/hooks/use-action';
 
@@ -35,8 +34,7 @@ export function OmittedRows({
     <>
       {rejectedRowCount > 0 && (
         <>
-          <SectionHeading title={t('imports.rejectedTitle', { count: rejectedRowCount })} />
-          <Notice tone="warning" icon="alert-triangle" message={t('imports.rejectedHint')} />
+          <SectionHeading title={t('imports.rejectedTitle')} />
           <GrowingList
             items={omittedRows.filter(isRejectedRow)}
             renderItem={(row, index) => (

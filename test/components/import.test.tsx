@@ -42,12 +42,10 @@ function buildPreview(fields: Partial<ImportPreview> = {}, question: SheetQuesti
 async function chooseFile(previewImport: () => ImportPreview, size = 1) {
   const backend = createBackend();
   backend.handlers.previewImport = () => previewImport();
-  jest
-    .mocked(getDocumentAsync)
-    .mockResolvedValue({
-      canceled: false,
-      assets: [{ name: 'sales.csv', uri: 'file:///sales.csv', size, lastModified: 0 }],
-    });
+  jest.mocked(getDocumentAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ name: 'sales.csv', uri: 'file:///sales.csv', size, lastModified: 0 }],
+  });
   await renderApp(backend, '/import');
   await pressControl('Choose a file');
   return backend;

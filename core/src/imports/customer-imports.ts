@@ -8,7 +8,7 @@ import type { InvoiceInput } from '../entities/invoice';
 import type { PaymentInput } from '../entities/payment';
 
 /** A record that an earlier file gave and this one withdraws. */
-export interface WithdrawnRecord {
+interface WithdrawnRecord {
   customerName: string;
   externalRef: string;
 }

@@ -1,7 +1,7 @@
 import { getCompanyPath, type DocumentPath } from '../storage/paths';
 
 /** How far the company's latest import has come, counted in customers and their records. */
-export interface ImportProgress {
+interface ImportProgress {
   importId: string;
   doneCount: number;
   totalCount: number;

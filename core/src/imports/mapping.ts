@@ -6,37 +6,8 @@ export const MAX_IMPORT_ROW_COUNT = 100_000;
 export const SHEET_KINDS = ['Invoices', 'Outstanding', 'Payments', 'Vouchers', 'Contacts'] as const;
 export type SheetKind = (typeof SHEET_KINDS)[number];
 
-export const sheetFieldSchema = z.enum([
-  'customer',
-  'number',
-  'date',
-  'dueDate',
-  'amount',
-  'lineAmount',
-  'item',
-  'balance',
-  'paidAmount',
-  'paidDate',
-  'type',
-  'status',
-  'currency',
-  'exchangeRate',
-  'reference',
-  'invoiceNumber',
-  'appliedAmount',
-  'withheldAmount',
-  'unusedAmount',
-  'debit',
-  'credit',
-  'account',
-  'email',
-  'mobile',
-  'phone',
-]);
-export type SheetField = z.infer<typeof sheetFieldSchema>;
-
 /** The fields that each kind of sheet can have, in the order in which the app lists them. */
-export const FIELDS_BY_SHEET_KIND: Record<SheetKind, SheetField[]> = {
+export const FIELDS_BY_SHEET_KIND = {
   Invoices: [
     'customer',
     'number',
@@ -86,7 +57,10 @@ export const FIELDS_BY_SHEET_KIND: Record<SheetKind, SheetField[]> = {
   ],
   Vouchers: ['customer', 'date', 'type', 'number', 'debit', 'credit', 'account', 'dueDate'],
   Contacts: ['customer', 'email', 'mobile', 'phone'],
-};
+} as const;
+
+export const sheetFieldSchema = z.enum(SHEET_KINDS.flatMap((kind) => FIELDS_BY_SHEET_KIND[kind]));
+export type SheetField = z.infer<typeof sheetFieldSchema>;
 
 export const DATE_ORDERS = ['DayFirst', 'MonthFirst'] as const;
 export const DECIMAL_MARKS = ['Point', 'Comma'] as const;

@@ -40,7 +40,7 @@ describe('an omitted row', () => {
     ['value-missing', ',INV-2,26/11/2026,500,500'],
     ['value-missing', 'Lotus Interiors,,26/11/2026,500,500'],
     ['value-missing', 'Lotus Interiors,INV-2,,500,500'],
-    ['value-missing', 'Lotus Interiors,INV-2,26/11/2026,,'],
+    ['value-missing', 'Lotus Interiors,INV-2,26/11/2026,,500'],
     ['date-invalid', 'Lotus Interiors,INV-2,31/11/2026,500,500'],
     ['amount-invalid', 'Lotus Interiors,INV-2,26/11/2026,#REF!,500'],
     ['balance-exceeds-amount', 'Lotus Interiors,INV-2,26/11/2026,500,501'],
@@ -68,6 +68,17 @@ describe('an omitted row', () => {
     );
 
     expect(readSheets(file).omissions).toEqual(['2 line-rejected', '3 amount-invalid']);
+  });
+
+  it('gives no items to the invoice before it when its cells are shifted', () => {
+    const file = buildCsv(
+      'Customer,Invoice No,Date,Item,Amount',
+      'Kaveri Hardware,6,25/11/2026,Taps,10',
+      'Lotus, Pune,7,25/11/2026,Paint,40',
+      ',,,Labour,50',
+    );
+
+    expect(readSheets(file).balances).toEqual({ 6: 10_00 });
   });
 
   it('is each of two that give one invoice different totals', () => {

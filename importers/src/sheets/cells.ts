@@ -7,17 +7,20 @@ export type Cell = string | number;
 export interface SheetRow {
   rowNumber: number;
   cells: Cell[];
+  /** True when an unquoted delimiter inside a value has moved the later cells into other columns. */
+  isShifted?: boolean;
 }
 
 /** The rows in which the header is looked for. */
 export const MAX_TITLE_ROW_COUNT = 50;
 
-/** Also drops the apostrophe and the `="…"` with which exports keep a value from being read as a number. */
+/** Also drops a whole number's `.0`, and the apostrophe or `="…"` with which exports mark a value as text. */
 export function cleanText(text: string): string {
   return text
     .replace(/[\u200B\u200E\u200F]/g, '')
-    .replace(/\s+/g, ' ')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()
+    .replace(/^(\d+)\.0$/, '$1')
     .replace(/^'(?=[\d=+@-])|^="(.*)"$/, '$1');
 }
 

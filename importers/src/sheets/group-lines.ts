@@ -1,4 +1,4 @@
-import { normalizeName, type OmissionCause, type SheetKind, type SheetMapping } from '@chukta/core';
+import { normalizeName, type OmissionCause, type SheetMapping } from '@chukta/core';
 
 import type { LineGroup } from './entry';
 import type { Line } from './line';
@@ -17,28 +17,35 @@ export function groupLines(
   const isReceivable = createReceivableFilter(lines, mapping, knownNames);
   const hasItemRows = (mapping.columns.item ?? mapping.columns.lineAmount) !== undefined || mapping.kind === 'Vouchers';
   const groups = new Map<unknown, LineGroup>();
-  const seenRows = new Set<string>();
+  const checkRepeated = createRepeatCheck();
 
   for (const line of lines) {
-    // Two items, or two receipts without a number, can be alike.
-    const rowText =
-      hasItemRows || line.getText('number') === '' ? null : [line.values.customer, ...line.row.cells].join('\t');
-    const cause = findSkipCause(line, isReceivable) ?? (rowText && seenRows.has(rowText) ? 'duplicate' : null);
-    if (cause) {
-      log.addRow(line.row, cause);
-      continue;
-    }
-    if (rowText) seenRows.add(rowText);
-
-    const key = getGroupKey(line, mapping.kind);
+    const cause = findSkipCause(line, isReceivable);
+    const key = getGroupKey(line);
     const group = groups.get(key);
-    if (group) group.push(line);
-    else groups.set(key, [line]);
+    if (cause) log.addRow(line.row, cause);
+    else if (!group) groups.set(key, [line]);
+    // Two items of one invoice can be alike.
+    else if (!hasItemRows && checkRepeated(line, group[0])) log.addRow(line.row, 'duplicate');
+    else group.push(line);
   }
-  return [...groups.values()];
+  // The instalments of a bill share its number and date, but each has its own due date.
+  return mapping.kind === 'Outstanding' ? [...groups.values()].flat().map((line) => [line]) : [...groups.values()];
+}
+
+/** The returned function remembers each line, and tells whether its group already had an equal one. */
+function createRepeatCheck(): (line: Line, firstLine: Line) => boolean {
+  const seenTexts = new Set<string>();
+  const getRowText = ({ values, row }: Line): string => [values.customer, ...row.cells].join('\t');
+  return (line, firstLine) => {
+    const isRepeated = seenTexts.add(getRowText(firstLine)).has(getRowText(line));
+    seenTexts.add(getRowText(line));
+    return isRepeated;
+  };
 }
 
 function findSkipCause(line: Line, isReceivable: (line: Line) => boolean): OmissionCause | null {
+  if (line.row.isShifted) return null;
   const name = line.getText('customer');
   // Tally writes this in place of the party of a cancelled voucher.
   if (/^\(cancelled ?\)$/i.test(name)) return 'cancelled';
@@ -66,10 +73,10 @@ function createReceivableFilter(
     names.has(getName(line)) && (getType(line) !== 'Other' || /^purchases?$/i.test(line.getText('type')));
 }
 
-/** A line that stands alone is its own key. */
-function getGroupKey(line: Line, kind: SheetKind): unknown {
+/** Two receipts without a number can be alike, so such a line is its own key. */
+function getGroupKey(line: Line): unknown {
   const key = normalizeName(KEY_FIELDS.map((field) => line.getText(field)).join('|'));
-  if (line.getText('number') !== '') return kind === 'Outstanding' ? line : key;
+  if (line.getText('number') !== '') return key;
   return line.values.appliedAmount === undefined
     ? line
     : `${key}|${line.getText('reference')}|${line.getText('amount')}`;

@@ -8,7 +8,7 @@ import {
   type SheetMapping,
   type SheetQuestion,
 } from '@chukta/core';
-import { maxBy, pick } from 'es-toolkit';
+import { maxBy, memoize, pick } from 'es-toolkit';
 
 import { ImportError } from '../import-error';
 import { parseNumber } from './amounts';
@@ -75,7 +75,10 @@ export function resolveLayout(
   if (ambiguousNumber && !decimalMark) question ??= { topic: 'decimalMark', example: ambiguousNumber };
   return {
     layout: { columns: describeColumns(table), mapping: { kind, columns, dateOrder, decimalMark }, question },
-    format: { dateOrder: dateOrder ?? dates.reading, decimalMark: decimalMark ?? numbers.reading },
+    format: {
+      parseDate: memoize((text: string) => parseDate(text, dateOrder ?? dates.reading)),
+      decimalMark: decimalMark ?? numbers.reading,
+    },
   };
 }
 

@@ -25,9 +25,15 @@ export function addLedgerEntries(sources: SyncRecords[]): void {
 
 export function toLedgerEntry(record: SyncInvoice | SyncPayment): SyncLedgerEntry {
   const { externalRef, customerRef, date } = record;
-  const entry = { externalRef, customerRef, date, voucherType: getVoucherType(record.kind ?? '') };
   const amount = record.amountBase ?? record.amount;
-  return 'number' in record
-    ? { ...entry, debit: amount, credit: 0, narration: record.number }
-    : { ...entry, debit: 0, credit: amount, narration: record.reference ?? '' };
+  const isInvoice = 'number' in record;
+  return {
+    externalRef,
+    customerRef,
+    date,
+    voucherType: getVoucherType(record.kind ?? ''),
+    debit: isInvoice ? amount : 0,
+    credit: isInvoice ? 0 : amount,
+    narration: isInvoice ? record.number : (record.reference ?? ''),
+  };
 }

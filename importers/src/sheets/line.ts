@@ -3,7 +3,6 @@ import {
   toHundredths,
   type Amount,
   type CalendarDate,
-  type DateOrder,
   type DecimalMark,
   type OmissionCause,
   type SheetField,
@@ -11,12 +10,13 @@ import {
 
 import { parseNumber } from './amounts';
 import type { Cell, SheetRow } from './cells';
-import { parseDate } from './dates';
 
+const ZERO_PATTERN = /^(?:[-–—]|nil)$/i;
 const PLACEHOLDER_PATTERN = /^(?:[-–—]*|n\/?a|nil|null|none)$/i;
 
 export interface ValueFormat {
-  dateOrder: DateOrder;
+  /** Returns null when `text` is not a real date. */
+  parseDate: (text: string) => CalendarDate | null;
   decimalMark: DecimalMark;
 }
 
@@ -53,7 +53,7 @@ export class Line {
   getDate(field: SheetField): CalendarDate | null {
     const text = this.getText(field);
     if (text === '') return null;
-    return parseDate(text, this.format.dateOrder) ?? this.rejectValue(field, 'date-invalid');
+    return this.format.parseDate(text) ?? this.rejectValue(field, 'date-invalid');
   }
 
   getNumber(field: SheetField): number | null {
@@ -63,7 +63,7 @@ export class Line {
 
   /** Negative for a credit. Accounting formats write zero as a dash or `Nil`. */
   getAmount(field: SheetField): Amount | null {
-    if (/^(?:[-–—]|nil)$/i.test(String(this.values[field]))) return 0;
+    if (ZERO_PATTERN.test(String(this.values[field]))) return 0;
     const number = this.getNumber(field);
     if (number === null) return null;
     const amount = toHundredths(number);

@@ -51,8 +51,9 @@ export function listLines(table: Table, mapping: SheetMapping, format: ValueForm
     const values = getLineValues(row, mapping.columns);
     const role = classifyRow(row, values, position);
     if (role === 'first-line') {
-      position.firstLineValues = { customer: position.partyName, ...values };
-      lines.push(new Line(row, position.firstLineValues, format));
+      values.customer ??= position.partyName;
+      position.firstLineValues = values;
+      lines.push(new Line(row, values, format));
     } else if (role === 'continuation') {
       lines.push(new Line(row, { ...pick(position.firstLineValues ?? {}, INHERITED_FIELDS), ...values }, format, true));
     } else if (role === 'party') {
@@ -77,7 +78,7 @@ function classifyRow(row: SheetRow, values: LineValues, position: Position): Row
 
   // A bill whose date is missing or unreadable stays a line, so that it is rejected with that cause.
   const billSigns = [hasAmount, values.number, values.dueDate, !isGrouped && values.customer];
-  if (billSigns.filter(Boolean).length > 1) return 'first-line';
+  if (row.isShifted || billSigns.filter(Boolean).length > 1) return 'first-line';
   if (isGrouped && findPartyName(row, mapping) !== undefined) return 'party';
   return hasAmount ? 'total' : 'heading';
 }

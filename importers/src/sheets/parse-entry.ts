@@ -1,4 +1,4 @@
-import type { Amount, SheetKind } from '@chukta/core';
+import type { Amount, SheetField, SheetKind, SheetMapping } from '@chukta/core';
 import { sum, sumBy } from 'es-toolkit';
 
 import type { Entry, EntryKind, LineGroup } from './entry';
@@ -13,12 +13,14 @@ export function isCancelledLine(line: Line): boolean {
 }
 
 /** `paymentSign` is the sign with which the sheet writes money received. */
-export function parseEntry(lines: LineGroup, sheetKind: SheetKind, paymentSign: number): Entry {
+export function parseEntry(lines: LineGroup, mapping: SheetMapping, paymentSign: number): Entry {
+  const sheetKind = mapping.kind;
   const [line] = lines;
+  if (lines.some(({ row }) => row.isShifted)) throw new LineError(line, 'cells-shifted');
   const customerName = line.getText('customer', MAX_NAME_LENGTH) || line.rejectValue('customer');
   const date = line.getDate('date') ?? line.rejectValue('date');
   const writtenAmount =
-    sumLines(lines, sheetKind) ?? (isCancelledLine(line) ? 0 : rejectMissingAmount(line, sheetKind));
+    sumLines(lines, mapping) ?? (isCancelledLine(line) ? 0 : line.rejectValue(getAmountField(mapping)));
   const debit = sheetKind === 'Payments' ? -paymentSign * writtenAmount : writtenAmount;
 
   const number = line.getText('number', MAX_NUMBER_LENGTH);
@@ -29,24 +31,26 @@ export function parseEntry(lines: LineGroup, sheetKind: SheetKind, paymentSign: 
   return { ...entryKind, lines, customerName, number, date, amount: Math.abs(writtenAmount) };
 }
 
-function rejectMissingAmount(line: Line, sheetKind: SheetKind): never {
-  if (sheetKind === 'Vouchers') return line.rejectValue('debit');
-  return line.rejectValue(sheetKind === 'Outstanding' ? 'balance' : 'amount');
+function getAmountField({ kind, columns }: SheetMapping): SheetField {
+  if (kind === 'Outstanding') return 'balance';
+  return (['amount', 'lineAmount', 'debit'] as const).find((field) => columns[field] !== undefined) ?? 'balance';
 }
 
 /** Returns debit minus credit. The columns decide the side, whatever Dr or Cr their cells carry. */
-export function getPostedAmount(line: Line): Amount {
+function getPostedAmount(line: Line): Amount {
   return Math.abs(line.getAmount('debit') ?? 0) - Math.abs(line.getAmount('credit') ?? 0);
 }
 
-function sumLines(lines: LineGroup, sheetKind: SheetKind): Amount | null {
+function sumLines(lines: LineGroup, { kind: sheetKind, columns }: SheetMapping): Amount | null {
   const [line] = lines;
   if (sheetKind === 'Vouchers')
     return (line.values.debit ?? line.values.credit) === undefined ? null : sumBy(lines, getPostedAmount);
   if (sheetKind === 'Outstanding') return getBillAmount(line);
 
+  if ((columns.amount ?? columns.lineAmount) === undefined) return line.getAmount('balance');
+
   const totals = lines.flatMap((each) => each.getAmount('amount') ?? []);
-  if (totals.length === 0) return sumItems(lines) ?? line.getAmount('balance');
+  if (totals.length === 0) return sumItems(lines);
   // A payment's rows either repeat its amount beside the part applied to each invoice, or give only the parts.
   if (line.values.invoiceNumber !== undefined && line.values.appliedAmount === undefined) return sum(totals);
   if (new Set(totals).size > 1) throw new LineError(line, 'row-conflict');

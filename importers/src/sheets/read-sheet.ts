@@ -7,7 +7,6 @@ import {
   type SheetLayout,
   type SyncRecords,
 } from '@chukta/core';
-import { partition } from 'es-toolkit';
 
 import { parseNumber } from './amounts';
 import type { CustomerDirectory } from './customer-directory';
@@ -58,9 +57,8 @@ export function readSheet({ table, delimiter }: OpenedTable, options: SheetOptio
   const { kind, columns } = layout.mapping;
 
   if (!layout.question) {
-    const alignedTable = delimiter === null ? table : removeShiftedRows(table, log);
-    if (kind === 'Contacts') readContacts(alignedTable, context);
-    else readEntries(alignedTable, context, result);
+    if (kind === 'Contacts') readContacts(table, context);
+    else readEntries(table, context, result);
   }
   const facts = {
     fileDate: options.fileDate,
@@ -71,18 +69,12 @@ export function readSheet({ table, delimiter }: OpenedTable, options: SheetOptio
   return { ...result, layout, facts, omittedRows: log.listRows() };
 }
 
-/** An unquoted delimiter inside a value moves the later cells into other columns. */
-function removeShiftedRows(table: Table, log: OmissionLog): Table {
-  const [shiftedRows, rows] = partition(table.rows, ({ cells }) => cells.slice(table.headers.length).some(Boolean));
-  for (const row of shiftedRows) log.addRow(row, 'cells-shifted');
-  return { ...table, rows };
-}
-
 function readContacts(table: Table, { layout, format, log, customers }: ReadContext): void {
   const knownNames = new Set(customers.listNames());
   for (const row of table.rows) {
     const line = new Line(row, getLineValues(row, layout.mapping.columns), format);
     log.tryLines([line], () => {
+      if (row.isShifted) throw new LineError(line, 'cells-shifted');
       if (isHeaderRow(row, table)) throw new LineError(line, 'heading');
       const filledFields = (['email', 'mobile', 'phone'] as const).filter((field) => line.getText(field) !== '');
       if (filledFields.length === 0) throw new LineError(line, 'no-contact');
@@ -113,7 +105,7 @@ function readEntries(table: Table, context: ReadContext, result: SheetRecords): 
 
   for (const group of groupLines(lines, mapping, customers.listNames(), log)) {
     log.tryLines(group, () => {
-      const entry = parseEntry(group, mapping.kind, paymentSign);
+      const entry = parseEntry(group, mapping, paymentSign);
       const key = getEntryKey(entry, mapping.kind);
       if (isCancelledLine(group[0])) cancelEntry(entry, key, result);
       else addEntry(entry, createKey(key), context, result);

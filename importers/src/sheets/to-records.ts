@@ -1,5 +1,4 @@
 import {
-  createEmptySyncRecords,
   currencySchema,
   toDecimal,
   type Amount,
@@ -28,8 +27,9 @@ export function listEntryRefs(key: string): [own: string, settlement: string, wi
 
 /** `fileDate` is the day on which the file's balances were true. */
 export function toEntryRecords(entry: Entry, key: string, fileDate: CalendarDate): SyncRecords {
-  const records = entry.side === 'Debit' ? toDebitRecords(entry, key, fileDate) : toCreditRecords(entry, key);
-  return { ...createEmptySyncRecords(), ...records };
+  const { invoices, payments } =
+    entry.side === 'Debit' ? toDebitRecords(entry, key, fileDate) : toCreditRecords(entry, key);
+  return { customers: [], invoices, payments, ledger: [] };
 }
 
 function toDebitRecords(entry: Entry & { side: 'Debit' }, key: string, fileDate: CalendarDate): EntryRecords {

@@ -30,6 +30,7 @@ it.each([
   ['CRLF', TEXT.replaceAll('\n', '\r\n')],
   ['other letter case', TEXT.replace(/^.*|Paid/g, (text) => text.toUpperCase())],
   ['padded cells', joinRows(' ,\u00A0 ')],
+  ['cells padded with NUL', joinRows('\0,')],
   ['empty rows', `\n${TEXT.replaceAll('\n', '\n\n,,,,,,\n')}\n`],
   ['a title above the header', `Meridian Traders, Pune\nSales; all\n\n${joinRows('\t')}`],
   ['a header repeated on each page', joinRows(',', [...ROWS.slice(0, 2), ROWS[0]!, ROWS[2]!])],

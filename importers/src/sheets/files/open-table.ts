@@ -37,7 +37,10 @@ function openText(bytes: Uint8Array, maxRowCount: number): OpenedTable | null {
   const { rows, delimiter } = parseCsv(decodeText(bytes), maxRowCount);
   if (rows.length === 0) throw new ImportError('file-empty', 'The file is empty. Export it again.');
   const table = findTable(rows);
-  return table && holdsData(table) ? { table, delimiter, unreadSheetNames: [] } : null;
+  if (!table || !holdsData(table)) return null;
+
+  for (const row of table.rows) if (row.cells.slice(table.headers.length).some(Boolean)) row.isShifted = true;
+  return { table, delimiter, unreadSheetNames: [] };
 }
 
 function openWorkbook(bytes: Uint8Array, maxRowCount: number): OpenedTable | null {
