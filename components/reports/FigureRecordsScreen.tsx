@@ -13,6 +13,7 @@ import { useFigureRecords, useReportRequester } from '@/db/reports';
 
 import { tabulateRecords } from './csv-tables';
 import { describeFigureScope } from './describe-figure';
+import { isEstimate, roundEstimate } from './estimates';
 import { Explanation } from './Explanation';
 import { ExportButton, type ExportTable } from './ExportButton';
 import { RecordRow } from './RecordRow';
@@ -67,11 +68,9 @@ function TotalCard({ figureType, total }: TotalCardProps): ReactNode {
   return (
     <Card>
       <Explanation>{countText}</Explanation>
-      <DisplayAmount>{formatAmount(amount)}</DisplayAmount>
+      <DisplayAmount>{formatAmount(isEstimate(figureType) ? roundEstimate(amount) : amount)}</DisplayAmount>
       <UnconvertedNote amountsByCurrency={unconverted} />
-      {(figureType === 'projected' || figureType === 'forecast') && (
-        <Explanation>{t('reports.records.weighted')}</Explanation>
-      )}
+      {isEstimate(figureType) && <Explanation>{t('reports.records.weighted')}</Explanation>}
     </Card>
   );
 }

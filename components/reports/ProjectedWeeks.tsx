@@ -7,6 +7,7 @@ import { RowCard } from '@/components/ui/Card';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useCompany } from '@/db/company-scope';
 
+import { roundEstimate } from './estimates';
 import { formatPeriod, formatShortDate } from './labels';
 import { openFigureRecords } from './navigation';
 import { useMoneyFormats } from './use-money-formats';
@@ -32,7 +33,7 @@ export function ProjectedWeeks({ weeks }: { weeks: ProjectedWeek[] }): ReactNode
                 ? t('reports.projection.late', { amount: formatCompactAmount(lateAmount) })
                 : t('reports.projection.week', { number: weekIndex + 1 })
             }
-            amountText={formatAmount(amount)}
+            amountText={formatAmount(roundEstimate(amount))}
             onPress={() => openFigureRecords({ type: 'projected', weekIndex })}
           />
         ))}

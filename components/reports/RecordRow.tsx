@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { AmountRow } from '@/components/records/AmountRow';
 import { useCompany } from '@/db/company-scope';
 
+import { isEstimate, roundEstimate } from './estimates';
 import { describeRecordKind } from './labels';
 
 /** A reminder has no screen of its own; its customer's screen lists it. */
@@ -24,7 +25,8 @@ export function RecordRow({
   figureType: ReportFigure['type'];
 }): ReactNode {
   const { t } = useTranslation();
-  const { kind, reference, amount, currency, daysToPay } = record;
+  const { kind, reference, currency, daysToPay } = record;
+  const amount = record.amount !== null && isEstimate(figureType) ? roundEstimate(record.amount) : record.amount;
   const isUnconverted = currency !== useCompany().company.baseCurrency;
   const daysText = daysToPay === null ? undefined : t('common.days', { count: daysToPay });
   const details = [

@@ -77,6 +77,15 @@ it('opens the invoices behind an ageing bucket', async () => {
   expect(await screen.findByText('INV-1 · Due 1 Dec 2026')).toBeOnTheScreen();
 });
 
+it('shows a projected amount in whole rupees', async () => {
+  const accounts = [buildAccount({ invoices: [buildInvoice({ amount: 1250_60 })] })];
+  await renderApp(createReportBackend({ accounts }), '/reports/projection');
+
+  await pressControl(/^8 Jan – 14 Jan, ₹1,251,/);
+
+  expect(await screen.findByRole('button', { name: /^Kaveri Hardware, ₹1,251,/ })).toBeOnTheScreen();
+});
+
 it('opens the customers behind a grade', async () => {
   await renderApp(createReportBackend(), '/reports/health');
 
