@@ -1,6 +1,7 @@
 import {
   getChangeCustomerId,
   getDocumentPath,
+  listBalancingLedgerChanges,
   mergeAccountChanges,
   reconcileAccount,
   type Account,
@@ -55,10 +56,11 @@ export async function planWrites(reader: Reader, context: AccountContext, update
     changes,
     rejected.map(({ change }) => change),
   );
-  const deletedCustomerIds = difference(listCustomerIds(before), listCustomerIds(after));
+  const customerIds = { before: listCustomerIds(before), after: listCustomerIds(after) };
+  const ledgerChanges = [...acceptedChanges, ...listBalancingLedgerChanges(before, after)];
   const records = [
     ...diffRecords(companyId, before, after),
-    ...(await diffLedgerEntries(reader, companyId, acceptedChanges, deletedCustomerIds)),
+    ...(await diffLedgerEntries(reader, companyId, ledgerChanges, customerIds)),
   ];
   const statedPaths = new Set<string>(changes.map(({ collection, id }) => getDocumentPath(companyId, collection, id)));
   return {
