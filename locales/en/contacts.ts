@@ -11,6 +11,7 @@ export const contacts = {
   whatsappTitle: 'Agreed to WhatsApp',
   whatsappHint: 'Turn on only if they said yes to reminders there',
   unsubscribed: 'Unsubscribed',
+  undeliverable: 'Last message didn’t arrive',
   unsubscribedNotice: 'They asked for no more reminders here, so none is sent.',
   save: 'Save contact',
   saved: 'Contact saved.',

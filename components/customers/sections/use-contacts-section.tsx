@@ -56,12 +56,13 @@ function ContactRow({ contact }: { contact: WithPending<Contact> }): ReactNode {
     contact.primary && t('contacts.primary'),
     contact.whatsappOptIn && t('contacts.whatsapp'),
     contact.isUnsubscribed && t('contacts.unsubscribed'),
+    contact.isUndeliverable && t('contacts.undeliverable'),
   ];
 
   return (
     <ListRow
       icon={contact.kind === 'Email' ? 'mail' : 'phone'}
-      tone={contact.isUnsubscribed ? 'warning' : 'primary'}
+      tone={contact.isUnsubscribed || contact.isUndeliverable ? 'warning' : 'primary'}
       title={formatAddress(contact)}
       subtitle={compact(attributes).join(' · ')}
       trailing={badge && <Badge {...badge} />}

@@ -1,7 +1,7 @@
-import { mapValues, orderBy, sumBy } from 'es-toolkit';
+import { orderBy, sumBy } from 'es-toolkit';
 
 import type { AccountContext } from '../accounts/account';
-import { getNetBalance, sumValues } from '../accounts/overview';
+import { getCurrentBalances } from '../accounts/overview';
 import { addToSums } from '../accounts/totals';
 import type { Allocation } from '../entities/allocation';
 import type { Customer } from '../entities/customer';
@@ -27,7 +27,7 @@ export function attachRunningBalances(
   { customer, entries, allocations }: { customer: Customer; entries: LedgerEntry[]; allocations: Allocation[] },
   context: ConversionContext,
 ): BalancedEntry[] {
-  const balances = getClosingBalances(customer, context.baseCurrency);
+  const balances = getCurrentBalances(customer, context.baseCurrency);
   // Within a day a credit counts as later than a debit, so that a sale paid at once shows no negative balance.
   return orderBy(entries, ['date', 'credit'], ['desc', 'desc']).map((entry) => {
     const line = { ...entry, balances: { ...balances }, isUnconverted: convertEntry(entry, context) === null };
@@ -36,15 +36,6 @@ export function attachRunningBalances(
     }
     return line;
   });
-}
-
-function getClosingBalances(customer: Customer, baseCurrency: string): Sums {
-  if (customer.source === 'Sync') return { [baseCurrency]: customer.closingBalance ?? getNetBalance(customer) };
-
-  const { unconvertedBalances, unconvertedCreditByCurrency } = customer.totals;
-  const balances = { [baseCurrency]: getNetBalance(customer), ...mapValues(unconvertedBalances, sumValues) };
-  for (const [currency, credit] of Object.entries(unconvertedCreditByCurrency)) addToSums(balances, currency, -credit);
-  return balances;
 }
 
 function convertEntry(entry: LedgerEntry, { baseCurrency, rates }: ConversionContext): Amount | null {

@@ -27,8 +27,8 @@ export function planSaveCustomer(
   };
 }
 
-export function planRemoveCustomer({ customerId }: { customerId: string }, account: Account | null): AccountEdit {
-  if (account) assertManualCustomer(account);
+export function planRemoveCustomer({ customerId }: { customerId: string }, account: Account): AccountEdit {
+  assertManualCustomer(account);
   return { changes: [{ collection: 'customers', id: customerId, record: null }], shouldMatch: false };
 }
 

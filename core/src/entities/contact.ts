@@ -22,6 +22,8 @@ export const contactSchema = z.object({
   /** A removed contact stays stored so that a sync does not restore it. */
   isRemoved: z.boolean(),
   isUnsubscribed: z.boolean(),
+  /** True when the provider refused the latest message to it, or could not deliver it. */
+  isUndeliverable: z.boolean().optional(),
 });
 export type Contact = z.infer<typeof contactSchema>;
 

@@ -16,7 +16,7 @@ export const saveCustomer = defineCompanyCallable('saveCustomer', 'collect', (re
 );
 
 export const removeCustomer = defineCompanyCallable('removeCustomer', 'collect', (request, context) =>
-  applyAccountCommand(context, request, (account) => planRemoveCustomer(request, account)),
+  editAccount(context, request, planRemoveCustomer),
 );
 
 export const setAutomationPaused = defineCompanyCallable('setAutomationPaused', 'collect', (request, context) =>
