@@ -32,7 +32,7 @@ interface Firing {
   step: FollowupStep;
 }
 
-export interface PlannedMessage {
+interface PlannedMessage {
   channel: Channel;
   templateId: string;
   invoices: Invoice[];

@@ -8,7 +8,7 @@ import type { GatewayProfile } from './channel-config';
 import { DeliveryError } from './delivery-error';
 import { callProvider, classifyHttpStatus, type ProviderResponse } from './provider-request';
 
-export interface GatewayMessage {
+interface GatewayMessage {
   to?: string;
   text: string;
   /** The registered template's ID, its sender's entity ID and its values, where the regulator requires them. */

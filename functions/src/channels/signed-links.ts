@@ -7,7 +7,7 @@ import { hashToken, signText } from '../runtime/hashing';
 type LinkPurpose = 'reportDelivery' | 'answerCall' | 'unsubscribe';
 
 /** A reminder, or for `unsubscribe` a contact. */
-export interface LinkTarget {
+interface LinkTarget {
   companyId: string;
   id: string;
 }
