@@ -1,10 +1,14 @@
 import { mapValues, once } from 'es-toolkit';
 
 import { callables } from './callables';
+import { createChannelsEndpoints } from './channels/endpoints';
+import { createCompaniesEndpoints } from './companies/endpoints';
 import { createConnectorEndpoints } from './connector/endpoints';
+import { createFollowupsEndpoints } from './followups/endpoints';
 import { createRemindersEndpoints } from './reminders/endpoints';
 import type { Dependencies } from './runtime/dependencies';
 import { serveCallable } from './runtime/transport';
+import { createSchedulerEndpoints } from './scheduler/endpoints';
 
 /** Defines every function. `createDependencies` runs on the first call, because secrets are not readable before. */
 export function createFunctions(createDependencies: () => Dependencies): Record<string, unknown> {
@@ -12,7 +16,11 @@ export function createFunctions(createDependencies: () => Dependencies): Record<
 
   return {
     ...mapValues(callables, (callable) => serveCallable(callable, getDependencies)),
+    ...createChannelsEndpoints(getDependencies),
+    ...createCompaniesEndpoints(getDependencies),
     ...createConnectorEndpoints(getDependencies),
+    ...createFollowupsEndpoints(getDependencies),
     ...createRemindersEndpoints(getDependencies),
+    ...createSchedulerEndpoints(getDependencies),
   };
 }

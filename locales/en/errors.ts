@@ -1,15 +1,29 @@
 import type { ErrorReason } from '@chukta/core';
 
 import { authErrors } from './auth';
+import { bookkeepingErrors } from './bookkeeping';
 import { commonErrors } from './common';
+import { companiesErrors } from './companies';
 import { connectorErrors } from './connector';
 import { customersErrors } from './customers';
+import { followupsErrors } from './followups';
+import { importsErrors } from './imports';
+import { profileErrors } from './profile';
 import { remindersErrors } from './reminders';
+import { reportsErrors } from './reports';
+import { teamErrors } from './team';
 
 export const errors: Record<ErrorReason, string> = {
   ...authErrors,
+  ...bookkeepingErrors,
   ...commonErrors,
+  ...companiesErrors,
   ...connectorErrors,
   ...customersErrors,
+  ...followupsErrors,
+  ...importsErrors,
+  ...profileErrors,
   ...remindersErrors,
+  ...reportsErrors,
+  ...teamErrors,
 };

@@ -1,28 +1,57 @@
 import type { z } from 'zod';
 
 import { authApi, type AuthErrorReason } from './auth';
-import { companiesApi } from './companies';
+import { bookkeepingApi, type BookkeepingErrorReason } from './bookkeeping';
+import { companiesApi, type CompaniesErrorReason } from './companies';
 import { connectorApi, type ConnectorErrorReason } from './connector';
 import { customersApi, type CustomersErrorReason } from './customers';
+import { followupsApi, type FollowupsErrorReason } from './followups';
+import { importsApi, type ImportsErrorReason } from './imports';
+import { profileApi, type ProfileErrorReason } from './profile';
 import { remindersApi, type RemindersErrorReason } from './reminders';
+import { reportsApi, type ReportsErrorReason } from './reports';
+import { teamApi, type TeamErrorReason } from './team';
 
 export * from './auth';
+export * from './bookkeeping';
 export * from './companies';
 export * from './connector';
 export * from './customers';
 export * from './endpoint';
+export * from './followups';
+export * from './imports';
+export * from './profile';
 export * from './reminders';
+export * from './reports';
+export * from './team';
 
 /** The request and response schemas of every callable function, by its name. */
 export const api = {
   ...authApi,
+  ...bookkeepingApi,
   ...companiesApi,
   ...connectorApi,
   ...customersApi,
+  ...followupsApi,
+  ...importsApi,
+  ...profileApi,
   ...remindersApi,
+  ...reportsApi,
+  ...teamApi,
 };
 
-export type ApiErrorReason = AuthErrorReason | ConnectorErrorReason | CustomersErrorReason | RemindersErrorReason;
+export type ApiErrorReason =
+  | AuthErrorReason
+  | BookkeepingErrorReason
+  | CompaniesErrorReason
+  | ConnectorErrorReason
+  | CustomersErrorReason
+  | FollowupsErrorReason
+  | ImportsErrorReason
+  | ProfileErrorReason
+  | RemindersErrorReason
+  | ReportsErrorReason
+  | TeamErrorReason;
 
 export type CallableName = keyof typeof api;
 export type CallableRequest<Name extends CallableName> = z.input<(typeof api)[Name]['request']>;

@@ -1,3 +1,4 @@
+export * from './membership-queries';
 export * from './paths';
 export * from './queries';
 export * from './query';
