@@ -2,22 +2,19 @@ import { readFile } from 'node:fs/promises';
 
 import { expect, type Page } from '@playwright/test';
 
-import { getButton, getRelativeDate, getText, test } from '../support/browser-fixtures';
+import { createOwner, getButton, getRelativeDate, getText, signIn, test } from '../support/browser-fixtures';
 
-async function importCsv(page: Page, buttonName: string, text: string) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), getButton(page, buttonName).click()]);
+async function importCsv(page: Page, text: string) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), getButton(page, 'Choose a file').click()]);
   await chooser.setFiles({ name: 'export.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
   await getButton(page, /^Import$/).click();
 }
 
-test('an imported invoice list fills the overdue list', async ({ page, owner: _owner }) => {
+test('an imported invoice list fills the overdue list', async ({ page }) => {
+  await signIn(page, (await createOwner()).email);
   await page.goto('/import');
 
-  await importCsv(
-    page,
-    'Choose a file',
-    `Party,Bill No,Date,Amount,Balance\nLotus Interiors,INV-9,${getRelativeDate(-12)},9000,7250`,
-  );
+  await importCsv(page, `Party,Bill No,Date,Amount,Balance\nLotus Interiors,INV-9,${getRelativeDate(-12)},9000,7250`);
   await getButton(page, 'See who’s overdue').click();
 
   await expect(page.getByTestId('overdue-row')).toContainText(/Lotus Interiors.*₹7,250/);
@@ -32,7 +29,7 @@ test('the downloaded list of customers without a contact can be filled in and im
   ]);
   const list = await readFile(await download.path(), 'utf8');
 
-  await importCsv(page, 'Choose a file', list.replace(',,,', ',lotus@example.com,,'));
+  await importCsv(page, list.replace(',,,', ',lotus@example.com,,'));
 
   await expect(getText(page, '1 contact was added.')).toBeVisible();
 });
