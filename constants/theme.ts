@@ -6,6 +6,8 @@ export const MIN_TOUCH_SIZE = 44;
 
 /** Forms and lists stop growing here on a tablet or a desktop. */
 export const MAX_CONTENT_WIDTH = 720;
+export const MAX_TABLE_WIDTH = 1200;
+export const WIDE_LAYOUT_WIDTH = 900;
 
 export const FONTS = {
   regular: 'Inter_400Regular',

@@ -21,7 +21,7 @@ interface PagedQueryOptions<T> {
   getNextPageParam: (lastPage: T[]) => Cursor | null;
 }
 
-function useLoadable<T>(
+export function useLoadable<T>(
   result: Pick<UseQueryResult, 'isError' | 'dataUpdatedAt' | 'refetch'>,
   data: T | undefined,
 ): Loadable<T> {

@@ -2,6 +2,7 @@ import { getFunctionsUrl, LOOPBACK_HOST, PORTS } from './addresses';
 import { startBackend } from './backend';
 import { runProcess, runScript } from './processes';
 import { seedBackend, TEST_LOGINS } from './seed';
+import { startSampleTally } from './tally';
 
 const host = process.env.DEV_HOST ?? LOOPBACK_HOST;
 
@@ -10,10 +11,12 @@ runScript(async () => {
   await startBackend(host);
   console.log('Sending the sample books…');
   await seedBackend(host);
+  const tally = await startSampleTally();
 
   const rows = {
     App: `http://${host}:${PORTS.app}`,
     Inbox: `http://${LOOPBACK_HOST}:${PORTS.inbox} (sign-in codes and reminders)`,
+    Tally: `http://${LOOPBACK_HOST}:${tally.port} (a stand-in; post a sale or a receipt there)`,
     Functions: getFunctionsUrl(host),
     ...TEST_LOGINS,
   };

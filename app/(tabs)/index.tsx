@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AddMenu } from '@/components/home/AddMenu';
 import { CompanyTitle } from '@/components/home/CompanyTitle';
 import { Dashboard, DashboardSkeleton } from '@/components/home/Dashboard';
 import { IconButton } from '@/components/ui/IconButton';
@@ -19,10 +20,11 @@ export default function HomeRoute(): ReactNode {
   return (
     <Screen
       titleView={<CompanyTitle />}
+      pageTitle={t('shell.tabs.index')}
       source={overview}
       actions={
         <>
-          {canCollect && <IconButton icon="plus" label={t('home.add')} onPress={() => router.push('/customers/new')} />}
+          {canCollect && <AddMenu />}
           <IconButton icon="settings" label={t('settings.title')} onPress={() => router.push('/settings')} />
         </>
       }

@@ -12,6 +12,7 @@ import { TONE_COLORS } from '@/components/ui/tone';
 import { Touchable } from '@/components/ui/Touchable';
 import { useSingleton } from '@/db/company';
 import { useCompany } from '@/db/company-scope';
+import { useUserScope } from '@/db/user-scope';
 import { useElapsedText } from '@/hooks/use-elapsed-text';
 import { useColors } from '@/hooks/use-theme';
 
@@ -24,6 +25,7 @@ const STATUS_TEXT_KEYS = {
 
 export function CompanyTitle(): ReactNode {
   const { t } = useTranslation();
+  const { isDemo } = useUserScope();
   const { company } = useCompany();
   const connector = useSingleton('connector').data;
   const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
@@ -37,7 +39,13 @@ export function CompanyTitle(): ReactNode {
           </Text>
           <Icon name="chevron-down" />
         </Row>
-        {connector && <SyncStatus connector={connector} />}
+        {isDemo ? (
+          <Text variant="secondary" color="textSecondary">
+            {t('demo.sampleData')}
+          </Text>
+        ) : (
+          connector && <SyncStatus connector={connector} />
+        )}
       </Touchable>
       {isSwitcherOpen && <CompanySwitcher onClose={() => setIsSwitcherOpen(false)} />}
     </>

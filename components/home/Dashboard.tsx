@@ -5,40 +5,58 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { RowCard } from '@/components/ui/Card';
+import { CardGrid } from '@/components/ui/CardGrid';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
-import { Row } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Stack';
 import { StatCard } from '@/components/ui/StatCard';
 import { StatusView } from '@/components/ui/StatusView';
 import { useCompany } from '@/db/company-scope';
 import type { CompanyOverview } from '@/db/summary';
+import { useIsWideLayout } from '@/hooks/use-layout';
 
 import { OverdueCard } from './OverdueCard';
 import { ProjectionCard } from './ProjectionCard';
 import { ReceivableCard } from './ReceivableCard';
 
 export function Dashboard({ overview }: { overview: CompanyOverview }): ReactNode {
-  const { t } = useTranslation();
-  const { baseCurrency } = useCompany().company;
   const hasCustomers = overview.totals.customerCount > 0;
-
   return (
     <>
-      <ReceivableCard overview={overview} />
-      {hasCustomers && <OverdueCard overview={overview} />}
-      <Row gap="md" align="stretch" canWrap>
-        <StatCard
-          icon="arrow-down-left"
-          label={t('home.collectedThisMonth')}
-          value={formatMoney(overview.collectedThisMonth, baseCurrency)}
-        />
-        <StatCard
-          icon="calendar"
-          label={t('home.averageDaysToPay')}
-          value={t('common.days', { count: Math.round(overview.avgDaysToPay ?? 0) })}
-        />
-      </Row>
+      <CardGrid weights={hasCustomers ? [3, 4.4, 2.4] : [2, 1]}>
+        <ReceivableCard overview={overview} />
+        {hasCustomers && <OverdueCard overview={overview} />}
+        <MonthStats overview={overview} />
+      </CardGrid>
       {hasCustomers ? <ProjectionCard projectedByDate={overview.totals.projectedByDate} /> : <FirstStepCard />}
     </>
+  );
+}
+
+function MonthStats({ overview }: { overview: CompanyOverview }): ReactNode {
+  const { t } = useTranslation();
+  const { baseCurrency } = useCompany().company;
+  const cards = (
+    <>
+      <StatCard
+        icon="arrow-down-left"
+        label={t('home.collectedThisMonth')}
+        value={formatMoney(overview.collectedThisMonth, baseCurrency)}
+      />
+      <StatCard
+        icon="calendar"
+        label={t('home.averageDaysToPay')}
+        value={t('common.days', { count: Math.round(overview.avgDaysToPay ?? 0) })}
+      />
+    </>
+  );
+  return useIsWideLayout() ? (
+    <Column gap="md" isFlexible>
+      {cards}
+    </Column>
+  ) : (
+    <Row gap="md" align="stretch" canWrap>
+      {cards}
+    </Row>
   );
 }
 

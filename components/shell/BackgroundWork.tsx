@@ -2,6 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 
 import { useMembershipEviction, usePrefetch, useRefreshOnChange } from '@/db/cache-maintenance';
 import { useActiveMembership } from '@/db/membership';
+import { useMessageSetup } from '@/db/message-setup';
 import { useUserScope } from '@/db/user-scope';
 
 /** Renders nothing. It runs, once for the whole app, the work that no single screen owns. */
@@ -18,5 +19,6 @@ export function BackgroundWork(): ReactNode {
 function CompanyWork({ companyId }: { companyId: string }): null {
   useRefreshOnChange(companyId);
   usePrefetch(companyId);
+  useMessageSetup(companyId);
   return null;
 }

@@ -4,25 +4,23 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
-import { layoutStyles } from '@/components/ui/ScrollBody';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING } from '@/constants/theme';
+import { useIsWideLayout } from '@/hooks/use-layout';
 import { createStyles } from '@/hooks/use-theme';
 
-const TABS = [
-  { name: 'index', icon: 'home' },
-  { name: 'overdue', icon: 'clock' },
-] as const;
+import { TABS } from './tabs';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  if (useIsWideLayout()) return null;
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <Row role="tablist" style={layoutStyles.contentColumn}>
+      <Row role="tablist">
         {TABS.map(({ name, icon }) => {
           const isSelected = state.routes[state.index]?.name === name;
           const color = isSelected ? 'primary' : 'textSecondary';

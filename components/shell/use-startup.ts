@@ -9,6 +9,7 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { useServices } from '@/services/services';
+import { useDemo } from '@/store/demo';
 import { usePreferences } from '@/store/preferences';
 import { setSessionUser, useSession } from '@/store/session';
 
@@ -18,6 +19,7 @@ const FONT_SOURCES = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Int
 export function useStartup(): boolean {
   const { authenticator, watchConnection } = useServices();
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
+  const isDemo = useDemo((demo) => demo.isOpen);
   const [isRestored, setIsRestored] = useState(false);
 
   useEffect(() => {
@@ -26,7 +28,10 @@ export function useStartup(): boolean {
     );
   }, []);
   useEffect(() => (isRestored ? authenticator.watchUserId(setSessionUser) : undefined), [authenticator, isRestored]);
-  useEffect(() => watchConnection((isOnline) => onlineManager.setOnline(isOnline)), [watchConnection]);
+  useEffect(
+    () => watchConnection((isOnline) => onlineManager.setOnline(isOnline || isDemo)),
+    [watchConnection, isDemo],
+  );
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
     return () => subscription.remove();

@@ -4,11 +4,12 @@ import { View } from 'react-native';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { createStyles } from '@/hooks/use-theme';
 
+import { useGridCellStyle } from './CardGrid';
 import { Column } from './Stack';
 
 export function Card({ style, ...props }: ComponentProps<typeof Column>): ReactNode {
   const styles = useStyles();
-  return <Column style={[styles.card, styles.padded, style]} {...props} />;
+  return <Column style={[styles.card, styles.padded, useGridCellStyle(), style]} {...props} />;
 }
 
 export function Divider(): ReactNode {

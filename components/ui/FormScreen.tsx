@@ -10,18 +10,19 @@ import { requestConfirmation } from '@/store/confirmation';
 import { Button } from './Button';
 import { ErrorText } from './ErrorText';
 import { Screen, type ScreenProps } from './Screen';
-import { layoutStyles } from './ScrollBody';
+import { useScrollContentStyle } from './ScrollBody';
 
 /** Keeps the focused field and its error above the footer, which rides on the keyboard. */
 const FOCUSED_FIELD_OFFSET = 120;
 
 interface FormScreenProps extends Omit<ScreenProps, 'footer'> {
   submitLabel: string;
+  isDestructive?: boolean;
   /** From `useSchemaForm`. A failed submission shows above the button, and leaving with unsaved changes asks first. */
   form: { submit: Action; hasUnsavedChanges?: boolean };
 }
 
-export function FormScreen({ submitLabel, form, children, ...screenProps }: FormScreenProps): ReactNode {
+export function FormScreen({ submitLabel, isDestructive, form, children, ...screenProps }: FormScreenProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { submit, hasUnsavedChanges = false } = form;
@@ -42,14 +43,19 @@ export function FormScreen({ submitLabel, form, children, ...screenProps }: Form
       footer={
         <>
           <ErrorText message={submit.errorMessage} />
-          <Button label={submitLabel} onPress={submit.start} isLoading={submit.isRunning} />
+          <Button
+            variant={isDestructive ? 'danger' : 'solid'}
+            label={submitLabel}
+            onPress={submit.start}
+            isLoading={submit.isRunning}
+          />
         </>
       }
     >
       <KeyboardAwareScrollView
         bottomOffset={FOCUSED_FIELD_OFFSET}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[layoutStyles.contentColumn, layoutStyles.scrollContent]}
+        contentContainerStyle={useScrollContentStyle()}
       >
         {children}
       </KeyboardAwareScrollView>

@@ -1,15 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/theme';
 import type { PagedLoadable } from '@/db/loadable';
+import { useContentColumn } from '@/hooks/use-layout';
 import { createStyles } from '@/hooks/use-theme';
 
-import { Button } from './Button';
 import { LoadableView } from './LoadableView';
-import { layoutStyles, ScrollBody } from './ScrollBody';
+import { ScrollBody } from './ScrollBody';
+import { ShowMoreButton } from './ShowMoreButton';
 import { Column } from './Stack';
 import { useRefreshControl } from './use-refresh-control';
 
@@ -34,7 +34,7 @@ export function PagedList<T extends { id: string }>({
   header,
   bottomSpace = 0,
 }: PagedListProps<T>): ReactNode {
-  const { t } = useTranslation();
+  const contentColumn = useContentColumn();
   const styles = useStyles();
   const refreshControl = useRefreshControl(source.refresh);
   const items = source.data ?? [];
@@ -51,7 +51,7 @@ export function PagedList<T extends { id: string }>({
   }
 
   return (
-    <Column isFlexible style={layoutStyles.contentColumn}>
+    <Column isFlexible style={contentColumn}>
       <FlashList
         data={items}
         keyExtractor={({ id }) => id}
@@ -69,14 +69,7 @@ export function PagedList<T extends { id: string }>({
         }
         ListFooterComponent={
           <View style={{ paddingBottom: bottomSpace }}>
-            {source.hasNextPage && (
-              <Button
-                variant="plain"
-                label={t('common.showMore')}
-                onPress={source.loadNextPage}
-                isLoading={source.isLoadingNextPage}
-              />
-            )}
+            <ShowMoreButton source={source} />
           </View>
         }
         onEndReached={source.loadNextPage}

@@ -1,16 +1,17 @@
-import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
-import { useContext, type PropsWithChildren, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScreenBanners } from '@/components/shell/ScreenBanners';
+import { Sidebar } from '@/components/shell/Sidebar';
 import { SPACING } from '@/constants/theme';
 import type { Loadable } from '@/db/loadable';
+import { useContentColumn, useIsTabScreen } from '@/hooks/use-layout';
+import { usePageTitle } from '@/hooks/use-page-title';
 import { createStyles } from '@/hooks/use-theme';
 
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
-import { layoutStyles } from './ScrollBody';
 import { Column } from './Stack';
 
 export interface ScreenProps extends PropsWithChildren<ScreenHeaderProps> {
@@ -20,35 +21,42 @@ export interface ScreenProps extends PropsWithChildren<ScreenHeaderProps> {
   footer?: ReactNode;
   /** Gives the body the header's color, for a screen without cards. */
   isPlain?: boolean;
+  /** Names the browser's tab when the header has no `title`. */
+  pageTitle?: string;
 }
 
 /** The frame of every screen. Its child is a `ScrollBody` or a `PagedList`. */
-export function Screen({ source, footer, isPlain, children, ...headerProps }: ScreenProps): ReactNode {
+export function Screen({ source, footer, isPlain, pageTitle, children, ...headerProps }: ScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const contentColumn = useContentColumn();
+  const isTab = useIsTabScreen();
   const bottomInset = isTab ? 0 : insets.bottom;
+  usePageTitle(pageTitle ?? headerProps.title);
 
   return (
     <View style={[styles.screen, isPlain && styles.plain, { paddingLeft: insets.left, paddingRight: insets.right }]}>
-      <ScreenHeader hasBackButton={!isTab} {...headerProps} />
-      <ScreenBanners source={source} />
-      <Column isFlexible style={!footer && { paddingBottom: bottomInset }}>
-        {children}
+      <Sidebar />
+      <Column role="main" isFlexible>
+        <ScreenHeader hasBackButton={!isTab} {...headerProps} />
+        <ScreenBanners source={source} />
+        <Column isFlexible style={!footer && { paddingBottom: bottomInset }}>
+          {children}
+        </Column>
+        {Boolean(footer) && (
+          <KeyboardStickyView offset={{ opened: bottomInset }} style={[styles.footer, { paddingBottom: bottomInset }]}>
+            <Column gap="sm" style={[contentColumn, styles.footerContent]}>
+              {footer}
+            </Column>
+          </KeyboardStickyView>
+        )}
       </Column>
-      {Boolean(footer) && (
-        <KeyboardStickyView offset={{ opened: bottomInset }} style={[styles.footer, { paddingBottom: bottomInset }]}>
-          <Column gap="sm" style={[layoutStyles.contentColumn, styles.footerContent]}>
-            {footer}
-          </Column>
-        </KeyboardStickyView>
-      )}
     </View>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  screen: { flex: 1, backgroundColor: colors.background },
+  screen: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
   plain: { backgroundColor: colors.surface },
   footer: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
   footerContent: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },

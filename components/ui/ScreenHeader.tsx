@@ -4,11 +4,11 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/theme';
+import { useContentColumn } from '@/hooks/use-layout';
 import { createStyles } from '@/hooks/use-theme';
 
 import { IconButton } from './IconButton';
 import { navigateBack } from './navigation';
-import { layoutStyles } from './ScrollBody';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
@@ -37,7 +37,7 @@ export function ScreenHeader({
 
   return (
     <View style={[styles.header, Boolean(title ?? titleView) && styles.ruled, { paddingTop: useSafeAreaInsets().top }]}>
-      <Column gap="sm" style={[layoutStyles.contentColumn, styles.content]}>
+      <Column gap="sm" style={[useContentColumn(), styles.content]}>
         <Row gap="xs" style={[styles.titleRow, hasBackButton && styles.titleRowWithBack]}>
           {hasBackButton && <IconButton icon="arrow-left" label={t('common.back')} onPress={navigateBack} isPlain />}
           <Column isFlexible>

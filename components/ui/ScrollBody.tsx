@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, type ViewStyle } from 'react-native';
 
-import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
+import { useContentColumn } from '@/hooks/use-layout';
 
 import { useRefreshControl } from './use-refresh-control';
 
@@ -14,14 +15,13 @@ export function ScrollBody({
     <ScrollView
       refreshControl={useRefreshControl(onRefresh)}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[layoutStyles.contentColumn, layoutStyles.scrollContent]}
+      contentContainerStyle={useScrollContentStyle()}
     >
       {children}
     </ScrollView>
   );
 }
 
-export const layoutStyles = StyleSheet.create({
-  contentColumn: { alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH },
-  scrollContent: { flexGrow: 1, gap: SPACING.md, padding: SPACING.lg },
-});
+export function useScrollContentStyle(): ViewStyle {
+  return { ...useContentColumn(), flexGrow: 1, gap: SPACING.md, padding: SPACING.lg };
+}

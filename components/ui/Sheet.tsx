@@ -5,8 +5,10 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/theme';
+import { useIsWideLayout } from '@/hooks/use-layout';
 import { hideToast } from '@/store/toast';
 
+import { Dialog } from './Dialog';
 import { IconButton } from './IconButton';
 import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetParts';
 import { Column, Row } from './Stack';
@@ -20,9 +22,40 @@ interface SheetProps extends PropsWithChildren {
   onClose: () => void;
 }
 
-/** A bottom sheet that is open for as long as it is mounted. */
+/** A bottom sheet, or a dialog in a wide window. It is open for as long as it is mounted. */
 export function Sheet({ title, subtitle, onClose, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
+  const content = (
+    <>
+      <Row gap="sm">
+        <Column isFlexible>
+          <Text variant="title" role="heading">
+            {title}
+          </Text>
+          {Boolean(subtitle) && (
+            <Text variant="secondary" color="textSecondary">
+              {subtitle}
+            </Text>
+          )}
+        </Column>
+        <IconButton icon="x" label={t('common.close')} onPress={onClose} />
+      </Row>
+      {children}
+    </>
+  );
+
+  return useIsWideLayout() ? (
+    <Dialog label={title} maxWidth={520} onClose={onClose}>
+      {content}
+    </Dialog>
+  ) : (
+    <SlidingSheet title={title} onClose={onClose}>
+      {content}
+    </SlidingSheet>
+  );
+}
+
+function SlidingSheet({ title, onClose, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
 
@@ -62,19 +95,6 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
           gap="lg"
           style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
         >
-          <Row gap="sm">
-            <Column isFlexible>
-              <Text variant="title" role="heading">
-                {title}
-              </Text>
-              {Boolean(subtitle) && (
-                <Text variant="secondary" color="textSecondary">
-                  {subtitle}
-                </Text>
-              )}
-            </Column>
-            <IconButton icon="x" label={t('common.close')} onPress={onClose} />
-          </Row>
           {children}
         </Column>
       </BottomSheetScrollView>

@@ -6,6 +6,7 @@ export const home = {
   syncStale: 'Last synced {{elapsed}}',
   syncError: 'Sync has a problem',
   add: 'Add',
+  addMenu: { invoice: 'New invoice', payment: 'New payment', customer: 'New customer', import: 'Import a file' },
   totalReceivable: 'Total receivable',
   openInvoices_one: '{{count}} open invoice',
   openInvoices_other: '{{count}} open invoices',

@@ -1,5 +1,5 @@
 export const shell = {
-  tabs: { index: 'Home', overdue: 'Overdue' },
+  tabs: { index: 'Home', overdue: 'Overdue', customers: 'Customers', payments: 'Payments', reports: 'Reports' },
   companyLoadFailed: 'Couldn’t open your company',
   crashTitle: 'Something went wrong',
   crashMessage: 'Your data and anything waiting to be sent are safe.',

@@ -3,6 +3,7 @@ import {
   getCompanyPath,
   getMembershipPath,
   getSingletonPath,
+  getUserPath,
   UNPAIRED_CONNECTOR,
   type ReconciledAccount,
   type Role,
@@ -44,6 +45,10 @@ export function createBackend({
 }: { role?: Role; accounts?: ReconciledAccount[] } = {}) {
   const backend = new FakeBackend();
   backend.documents.setDocuments([
+    [
+      getUserPath('user'),
+      { id: 'user', formatVersion: 1, email: 'user@example.com', phone: null, name: '', createdAt: NOW },
+    ],
     [
       getMembershipPath(COMPANY_ID, 'user'),
       { id: 'company_user', companyId: COMPANY_ID, userId: 'user', role, status: 'Active', createdAt: NOW },

@@ -1,0 +1,19 @@
+import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
+import { useContext } from 'react';
+import { useWindowDimensions, type ViewStyle } from 'react-native';
+
+import { MAX_CONTENT_WIDTH, MAX_TABLE_WIDTH, WIDE_LAYOUT_WIDTH } from '@/constants/theme';
+
+/** A wide window has a sidebar in place of the tab bar, tables in place of cards, and dialogs in place of sheets. */
+export function useIsWideLayout(): boolean {
+  return useWindowDimensions().width >= WIDE_LAYOUT_WIDTH;
+}
+
+export function useIsTabScreen(): boolean {
+  return useContext(BottomTabBarHeightContext) !== undefined;
+}
+
+/** Returns the style that centers a screen's header, body and footer in one column. */
+export function useContentColumn(): ViewStyle {
+  return { alignSelf: 'center', width: '100%', maxWidth: useIsTabScreen() ? MAX_TABLE_WIDTH : MAX_CONTENT_WIDTH };
+}
