@@ -15,7 +15,7 @@ export function createFunctions(createDependencies: () => Dependencies): Record<
   const getDependencies = once(createDependencies);
 
   return {
-    ...mapValues(callables, (callable) => serveCallable(callable, getDependencies)),
+    ...mapValues(callables, (callable, name) => serveCallable(name, callable, getDependencies)),
     ...createChannelsEndpoints(getDependencies),
     ...createCompaniesEndpoints(getDependencies),
     ...createConnectorEndpoints(getDependencies),

@@ -20,6 +20,19 @@ export const FUNCTION_OPTIONS = {
   concurrency: 20,
 } as const;
 
+/** These hold a whole file or a whole company in memory, about 600 MB at the limits, so few share an instance. */
+const BULK_CALLABLE_NAMES: CallableName[] = [
+  'previewImport',
+  'importFiles',
+  'getCashForecast',
+  'getCollectionsReport',
+  'getAgeingReport',
+  'getLedgerTotals',
+  'listFigureRecords',
+  'exportLedger',
+];
+const BULK_FUNCTION_OPTIONS = { ...FUNCTION_OPTIONS, memory: '2GiB', concurrency: 2 } as const;
+
 const ERROR_CODES_BY_REASON: Partial<Record<ErrorReason, FunctionsErrorCode>> = {
   'invalid-request': 'invalid-argument',
   'server-error': 'internal',
@@ -41,8 +54,13 @@ export interface JsonRequest {
 
 export type JsonHandler = (request: JsonRequest, context: RequestContext) => Promise<object>;
 
-export function serveCallable(callable: Callable<CallableName>, getDependencies: () => Dependencies): HttpsFunction {
-  return onCall(FUNCTION_OPTIONS, async ({ data, auth, rawRequest }) => {
+export function serveCallable(
+  name: CallableName,
+  callable: Callable<CallableName>,
+  getDependencies: () => Dependencies,
+): HttpsFunction {
+  const options = BULK_CALLABLE_NAMES.includes(name) ? BULK_FUNCTION_OPTIONS : FUNCTION_OPTIONS;
+  return onCall(options, async ({ data, auth, rawRequest }) => {
     try {
       return await callable(data, {
         ...getDependencies(),
