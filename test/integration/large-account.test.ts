@@ -1,38 +1,47 @@
 import { sumValues } from '@chukta/core';
-import { range } from 'es-toolkit';
-import { beforeEach, expect, it } from 'vitest';
+import { countBy, range } from 'es-toolkit';
+import { beforeEach, describe, expect, it } from 'vitest';
 
+import { createHashedId } from '@/functions/src/runtime/hashing';
+import { runScheduledJobs } from '@/functions/src/scheduler/run-scheduled-jobs';
+
+import { scanDatabase } from '../support/scan-database';
 import { buildSyncCustomer, buildSyncInvoice, buildSyncPayment } from '../support/sync-builders';
 import { createTestCompany, type TestCompany } from '../support/test-company';
 
-// Settling them all writes an invoice and an allocation for each, which exceeds one transaction.
-const INVOICE_COUNT = 1600;
-const settlingBatch = { batchId: 'settling', payments: [buildSyncPayment({ amount: INVOICE_COUNT })] };
+// With this limit, a change to every one of the invoices takes several transactions.
+const MAX_TRANSACTION_BYTE_COUNT = 15_000;
+const numbers = range(10, 50).map((index) => `INV-${index}`);
+const settlingBatch = { batchId: 'settling', payments: [buildSyncPayment({ amount: 40 })] };
 let company: TestCompany;
 
 beforeEach(async () => {
   company = await createTestCompany();
-  const invoices = range(INVOICE_COUNT).map((index) => buildSyncInvoice({ number: `INV-${index}`, amount: 1 }));
-  await company.ingestBatch({ customers: [buildSyncCustomer()], invoices });
+  await company.ingestBatch({
+    customers: [buildSyncCustomer({ contacts: [{ kind: 'Email', value: 'accounts@example.com' }] })],
+    invoices: numbers.map((number) => buildSyncInvoice({ number, amount: 1 })),
+  });
+  company.server.dependencies.database.maxTransactionByteCount = MAX_TRANSACTION_BYTE_COUNT;
 });
 
 function runAfterNextTransaction(interrupt: () => Promise<unknown>) {
-  const { dependencies } = company.server;
-  const { database } = dependencies;
-  dependencies.database = {
-    ...database,
-    async runTransaction(run) {
-      dependencies.database = database;
-      const result = await database.runTransaction(run);
-      await interrupt();
-      return result;
-    },
+  const { database } = company.server.dependencies;
+  const { runTransaction } = database;
+  database.runTransaction = async (run) => {
+    database.runTransaction = runTransaction;
+    const result = await runTransaction(run);
+    await interrupt();
+    return result;
   };
 }
 
-async function crashDuringSettlement() {
+async function crashDuring(sendRequest: () => Promise<unknown>) {
   runAfterNextTransaction(() => Promise.reject(new Error('simulated crash')));
-  await expect(company.ingestBatch(settlingBatch)).rejects.toThrow('simulated crash');
+  await expect(sendRequest()).rejects.toThrow('simulated crash');
+}
+
+function runScheduler() {
+  return runScheduledJobs(company.server.dependencies);
 }
 
 async function readAccountState() {
@@ -46,18 +55,35 @@ async function readAccountState() {
   };
 }
 
-it('marks a partly written account and leaves the summary as it was', async () => {
-  await crashDuringSettlement();
+async function countAllocations() {
+  const allocations = await company.listDocuments('allocations');
+  return countBy(allocations, ({ method, isLocked }) => (isLocked ? 'locked' : method));
+}
 
-  expect(await readAccountState()).toMatchObject({ isReconciling: true, receivable: 1600_00 });
-});
+describe('a batch that crashed after its first transaction', () => {
+  beforeEach(() => crashDuring(() => company.ingestBatch(settlingBatch)));
 
-it('finishes a partly written batch on its retry', async () => {
-  await crashDuringSettlement();
+  it('marks the account and leaves the summary as it was', async () => {
+    expect(await readAccountState()).toMatchObject({ isReconciling: true, receivable: 40_00 });
+  });
 
-  await company.ingestBatch(settlingBatch);
+  it('is finished by its retry', async () => {
+    await company.ingestBatch(settlingBatch);
 
-  expect(await readAccountState()).toEqual({ isReconciling: false, receivable: 0, openCount: 0 });
+    expect(await readAccountState()).toEqual({ isReconciling: false, receivable: 0, openCount: 0 });
+  });
+
+  it('is finished by the scheduler', async () => {
+    await runScheduler();
+
+    expect(await readAccountState()).toEqual({ isReconciling: false, receivable: 0, openCount: 0 });
+  });
+
+  it('leaves no write log once it is finished', async () => {
+    await runScheduler();
+
+    expect(Object.keys(await scanDatabase(company.server)).join()).not.toContain('writeLog');
+  });
 });
 
 it('keeps a change that arrives between two transactions', async () => {
@@ -67,4 +93,56 @@ it('keeps a change that arrives between two transactions', async () => {
   await company.ingestBatch(settlingBatch);
 
   expect(await readAccountState()).toEqual({ isReconciling: false, receivable: 7_00, openCount: 1 });
+});
+
+it('replaces the whole account although the deletions exceed the first transaction', async () => {
+  const records = { customers: [buildSyncCustomer()], invoices: [buildSyncInvoice({ amount: 7 })] };
+  await crashDuring(() => company.ingestBatch({ ...records, replacesAccounts: true }));
+
+  await runScheduler();
+
+  expect(await readAccountState()).toEqual({ isReconciling: false, receivable: 7_00, openCount: 1 });
+});
+
+it('finishes the deletion of a customer', async () => {
+  await crashDuring(() => company.ingestBatch({ customers: [{ externalRef: 'c1', deleted: true }] }));
+
+  await runScheduler();
+
+  expect(await readAccountState()).toEqual({ isReconciling: undefined, receivable: 0, openCount: 0 });
+});
+
+describe('an undo that locks more allocations than one transaction holds', () => {
+  const lastMatch = { paymentId: createHashedId('INV-49'), invoiceId: createHashedId('INV-49') };
+  const undoLastMatch = () => company.callFunction('undoAllocation', lastMatch);
+
+  beforeEach(async () => {
+    await company.ingestBatch({ payments: numbers.map((externalRef) => buildSyncPayment({ externalRef, amount: 1 })) });
+  });
+
+  it('survives a crash', async () => {
+    await crashDuring(undoLastMatch);
+
+    await runScheduler();
+
+    expect(await countAllocations()).toEqual({ locked: 39 });
+  });
+
+  it('survives a sync between its transactions', async () => {
+    const olderInvoice = buildSyncInvoice({ number: 'OLDER', date: '2026-10-01', amount: 1 });
+    runAfterNextTransaction(() => company.ingestBatch({ invoices: [olderInvoice] }));
+
+    await undoLastMatch();
+
+    expect(await countAllocations()).toEqual({ locked: 39 });
+  });
+
+  it('is wholly taken back by "Match automatically" despite a crash', async () => {
+    await undoLastMatch();
+    await crashDuring(() => company.callFunction('rematchPayment', lastMatch));
+
+    await runScheduler();
+
+    expect(await countAllocations()).toEqual({ Auto: 40 });
+  });
 });

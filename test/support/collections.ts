@@ -21,6 +21,7 @@ export const SERVER_COMPANY_COLLECTIONS = [
   'reportCache',
   'requestReceipts',
   'secrets',
+  'writeLog',
 ];
 
 /** Every top-level collection that no client can read. */

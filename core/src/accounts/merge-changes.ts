@@ -26,7 +26,7 @@ export interface MergeResult {
 
 /** Applies `changes` to `accounts`, which must hold every stored customer that a change names or takes a record from. */
 export function mergeAccountChanges(accounts: Account[], changes: AccountChange[]): MergeResult {
-  const tables = createTables(accounts.filter(({ customer }) => !customer.isDeleting));
+  const tables = createTables(accounts);
   const rejected: RejectedChange[] = [];
 
   for (const change of changes) {

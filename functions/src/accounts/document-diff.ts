@@ -12,6 +12,8 @@ export interface DocumentDiff<T extends Fields = Fields> {
   after: T | null;
 }
 
+export type DocumentWrite = { type: 'set' | 'update'; path: string; fields: Fields } | { type: 'delete'; path: string };
+
 /** Returns the documents of one collection that are added, changed or deleted between `before` and `after`. */
 export function diffDocuments<Name extends keyof CompanyCollections>(
   companyId: string,
@@ -31,12 +33,14 @@ export function diffDocuments<Name extends keyof CompanyCollections>(
 }
 
 /** An update writes only the fields that differ, so that another writer's fields survive. */
-export function writeDiff(transaction: Transaction, { path, before, after }: DocumentDiff): void {
-  if (!after) transaction.deleteDocument(path);
-  else if (!before) transaction.setDocument(path, after);
-  else
-    transaction.updateDocument(
-      path,
-      pickBy(after, (value, field) => !isEqual(value, before[field])),
-    );
+export function toWrite({ path, before, after }: DocumentDiff): DocumentWrite {
+  if (!after) return { type: 'delete', path };
+  if (!before) return { type: 'set', path, fields: after };
+  return { type: 'update', path, fields: pickBy(after, (value, field) => !isEqual(value, before[field])) };
+}
+
+export function applyWrite(transaction: Transaction, write: DocumentWrite): void {
+  if (write.type === 'delete') transaction.deleteDocument(write.path);
+  else if (write.type === 'set') transaction.setDocument(write.path, write.fields);
+  else transaction.updateDocument(write.path, write.fields);
 }

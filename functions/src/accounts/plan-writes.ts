@@ -11,7 +11,7 @@ import {
   type ReconciledAccount,
   type RejectedChange,
 } from '@chukta/core';
-import { compact, difference, partition, uniq } from 'es-toolkit';
+import { compact, difference, uniq } from 'es-toolkit';
 
 import type { Reader } from '../runtime/database';
 import { diffDocuments, type DocumentDiff } from './document-diff';
@@ -29,7 +29,6 @@ export interface WritePlan {
   rejected: RejectedChange[];
   /** One entry for each customer in the group, changed or not. */
   customers: DocumentDiff<Customer>[];
-  /** What was stated comes before what is derived, so that the first transaction holds all that a resumption needs. */
   records: DocumentDiff[];
 }
 
@@ -47,10 +46,7 @@ export async function planWrites(reader: Reader, context: AccountContext, update
     account.customer.id === editedAccount?.customer.id ? editedAccount : account,
   );
   const { drafts, rejected } = mergeAccountChanges(edited, changes);
-  // A partly written account lacks some of its allocations, so it is always matched.
-  const after = drafts.map((draft) =>
-    reconcileAccount(draft, context, shouldMatch || draft.customer.isReconciling === true),
-  );
+  const after = drafts.map((draft) => reconcileAccount(draft, context, shouldMatch));
 
   const acceptedChanges = difference(
     changes,
@@ -62,12 +58,7 @@ export async function planWrites(reader: Reader, context: AccountContext, update
     ...diffRecords(companyId, before, after),
     ...(await diffLedgerEntries(reader, companyId, ledgerChanges, customerIds)),
   ];
-  const statedPaths = new Set<string>(changes.map(({ collection, id }) => getDocumentPath(companyId, collection, id)));
-  return {
-    rejected,
-    customers: pairCustomers(companyId, before, after),
-    records: partition(records, ({ path }) => statedPaths.has(path)).flat(),
-  };
+  return { rejected, customers: pairCustomers(companyId, before, after), records };
 }
 
 function listCustomerIds(accounts: Account[]): string[] {

@@ -1,58 +1,88 @@
 import {
   addTotals,
-  createEmptyTotals,
   getSingletonPath,
+  packGroups,
   subtractTotals,
   type Customer,
   type Summary,
+  type Totals,
 } from '@chukta/core';
-import { chunk, isEqual } from 'es-toolkit';
+import { isEqual, partition, sumBy } from 'es-toolkit';
 
 import type { Transaction } from '../runtime/database';
-import { writeDiff, type DocumentDiff } from './document-diff';
+import { getWriteSize } from '../runtime/storage-size';
+import { applyWrite, toWrite, type DocumentDiff, type DocumentWrite } from './document-diff';
 import type { WritePlan } from './plan-writes';
 
-/** About 3 kB for each record with its index entries keeps a transaction under Firestore's 10 MiB. */
-export const MAX_STEP_RECORD_COUNT = 3000;
+/** The rest of a transaction is for the summary, the receipt and the write log. */
+const STEP_SHARE = 0.8;
+/** The write log keeps a step in one document, whose limit is 1 MiB. */
+const MAX_STEP_JSON_BYTE_COUNT = 900_000;
 
 /** The writes of one transaction. */
-export type WriteStep = Pick<WritePlan, 'customers' | 'records'>;
+export interface WriteStep {
+  writes: DocumentWrite[];
+  /** The summary's new totals. Only a plan's last step has them. */
+  totals?: Totals;
+}
 
 /**
- * Returns one step, unless the plan is too large for a transaction. Then the first step marks the customers
- * `isReconciling` and leaves their totals, and the last one moves the totals and clears the mark.
+ * Returns one step, unless the plan is too large for a transaction. Then the first step only marks the customers
+ * `isReconciling`, and the last one clears the mark.
  */
-export function splitIntoSteps({ customers, records }: WritePlan): [WriteStep, ...WriteStep[]] {
-  const [firstRecords = [], ...laterRecords] = chunk(records, MAX_STEP_RECORD_COUNT);
-  if (laterRecords.length === 0) return [{ customers, records }];
+export function splitIntoSteps(
+  { customers, records }: Pick<WritePlan, 'customers' | 'records'>,
+  summary: Summary,
+  maxTransactionByteCount: number,
+): [WriteStep, ...WriteStep[]] {
+  const getSizeShare = ({ path, before, after }: DocumentDiff): number =>
+    getWriteSize(path, before, after) / (maxTransactionByteCount * STEP_SHARE);
+  const changedCustomers = customers.filter(hasChanged);
+  const totals = addDifferences(summary.totals, changedCustomers);
+  const diffs = [...changedCustomers, ...records];
+  if (sumBy(diffs, getSizeShare) <= 1) return [{ writes: diffs.map(toWrite), totals }];
 
+  const marks = customers.map((diff) => ({ ...diff, after: markReconciling(diff) })).filter(hasChanged);
+  const [storedMarks, newMarks] = partition(marks, ({ before }) => before !== null);
+  const unmarks = customers.map((diff) => ({ ...diff, before: markReconciling(diff) }));
+  const groups = packGroups<DocumentDiff>([...newMarks, ...records, ...unmarks], {
+    getGroupKey: (diff) => diff,
+    getWeight: (diff) => Math.max(getSizeShare(diff), getJsonShare(diff)),
+    maxWeight: 1,
+  });
   return [
-    { customers: customers.map((diff) => ({ ...diff, after: markReconciling(diff) })), records: firstRecords },
-    ...laterRecords.map((stepRecords) => ({ customers: [], records: stepRecords })),
-    { customers: customers.map((diff) => ({ ...diff, before: markReconciling(diff) })), records: [] },
+    { writes: storedMarks.map(toWrite) },
+    ...groups.map((group) => ({ writes: group.map(toWrite), ...(group === groups.at(-1) && { totals }) })),
   ];
 }
 
-function markReconciling({ before, after }: DocumentDiff<Customer>): Customer | null {
-  const customer = after ?? before;
-  return (
-    customer && { ...customer, totals: before?.totals ?? createEmptyTotals(), isReconciling: true, isDeleting: !after }
-  );
+function hasChanged({ before, after }: DocumentDiff): boolean {
+  return !isEqual(before, after);
 }
 
-/** Writes `step`, adds its customers' differences to `summary`, and returns the summary's new revision. */
-export function writeStep(transaction: Transaction, companyId: string, summary: Summary, step: WriteStep): number {
-  const changedCustomers = step.customers.filter(({ before, after }) => !isEqual(before, after));
-  const diffs = [...changedCustomers, ...step.records];
-  if (diffs.length === 0) return summary.revision;
+function getJsonShare(diff: DocumentDiff): number {
+  return Buffer.byteLength(JSON.stringify(toWrite(diff))) / MAX_STEP_JSON_BYTE_COUNT;
+}
 
-  let { totals } = summary;
-  for (const { before, after } of changedCustomers) {
+function markReconciling({ before, after }: DocumentDiff<Customer>): Customer | null {
+  const customer = before ?? after;
+  return customer && { ...customer, isReconciling: true };
+}
+
+function addDifferences(initialTotals: Totals, customers: DocumentDiff<Customer>[]): Totals {
+  let totals = initialTotals;
+  for (const { before, after } of customers) {
     if (before) totals = subtractTotals(totals, before.totals);
     if (after) totals = addTotals(totals, after.totals);
   }
-  for (const diff of diffs) writeDiff(transaction, diff);
-  const revision = summary.revision + 1;
-  transaction.setDocument(getSingletonPath(companyId, 'summary'), { revision, totals });
-  return revision;
+  return totals;
+}
+
+export function writeStep(transaction: Transaction, companyId: string, summary: Summary, step: WriteStep): void {
+  if (step.writes.length === 0) return;
+  for (const write of step.writes) applyWrite(transaction, write);
+  transaction.setDocument(getSingletonPath(companyId, 'summary'), {
+    revision: summary.revision + 1,
+    totals: step.totals ?? summary.totals,
+  });
 }

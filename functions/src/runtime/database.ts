@@ -7,6 +7,7 @@ import {
 } from 'firebase-admin/firestore';
 
 const MAX_TRANSACTION_ATTEMPT_COUNT = 10;
+const MAX_TRANSACTION_BYTE_COUNT = 10 * 2 ** 20;
 
 export interface Reader extends DocumentReader {
   /** Returns the documents that exist, in the order of `paths`. */
@@ -23,6 +24,8 @@ export interface Transaction extends Reader {
 
 /** Firestore, addressed by the typed paths and queries of `@chukta/core`. */
 export interface Database extends Reader {
+  /** The limit on the documents and index entries that one transaction modifies. */
+  maxTransactionByteCount: number;
   runTransaction<T>(run: (transaction: Transaction) => Promise<T>): Promise<T>;
   /** Runs `query` over the collection named `query.path` in every company. */
   listGroupDocuments<T>(query: Query<T>): Promise<{ companyId: string; document: T }[]>;
@@ -35,6 +38,7 @@ export interface Database extends Reader {
 export function createDatabase(firestore: Firestore): Database {
   return {
     ...createReader(firestore, null),
+    maxTransactionByteCount: MAX_TRANSACTION_BYTE_COUNT,
     async listGroupDocuments<T>(query: Query<T>) {
       const { docs } = await buildQuery(firestore.collectionGroup(query.path), query).get();
       return docs.map((snapshot) => ({
