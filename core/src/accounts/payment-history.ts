@@ -1,7 +1,7 @@
 import { getLaterDate, type CalendarDate } from '../dates/calendar-date';
 import type { Invoice } from '../entities/invoice';
 import { normalizeInvoiceNumber } from '../matching/invoice-number-index';
-import { sortOldestFirst } from '../matching/record-order';
+import { countDatedUpTo, sortOldestFirst } from '../matching/record-order';
 import type { Account } from './account';
 
 export type PaidInvoice = Invoice & { paidDate: CalendarDate };
@@ -18,9 +18,7 @@ export function getPaymentHistory(account: Pick<Account, 'invoices' | 'payments'
   const sales = account.invoices.filter(({ kind }) => kind === 'Sale');
   const paidDatesById = new Map(sales.map((sale) => [sale.id, sale.paidDate]));
 
-  for (const reversal of account.invoices.filter(({ kind, isVoid }) => kind === 'Reversal' && !isVoid)) {
-    const sale = findReversedSale(reversal, sales);
-    if (!sale) continue;
+  for (const { reversal, sale } of listReversedSales(account.invoices, sales)) {
     const paidDate = paidDatesById.get(sale.id);
     paidDatesById.set(sale.id, paidDate && reversal.paidDate ? getLaterDate(paidDate, reversal.paidDate) : null);
   }
@@ -31,10 +29,16 @@ export function getPaymentHistory(account: Pick<Account, 'invoices' | 'payments'
   });
 }
 
-function findReversedSale(reversal: Invoice, sales: Invoice[]): Invoice | undefined {
-  const number = normalizeInvoiceNumber(reversal.number);
-  const candidates = sales.filter(
-    (sale) => sale.date <= reversal.date && normalizeInvoiceNumber(sale.number) === number,
-  );
-  return sortOldestFirst(candidates).at(-1);
+/** A Reversal names the latest sale with its number that is dated up to it. */
+function listReversedSales(invoices: Invoice[], sales: Invoice[]): { reversal: Invoice; sale: Invoice }[] {
+  const reversals = invoices.filter(({ kind, isVoid }) => kind === 'Reversal' && !isVoid);
+  const salesByNumber = new Map(reversals.map(({ number }) => [normalizeInvoiceNumber(number), [] as Invoice[]]));
+  const namedSales = sales.filter(({ number }) => salesByNumber.has(normalizeInvoiceNumber(number)));
+  for (const sale of sortOldestFirst(namedSales)) salesByNumber.get(normalizeInvoiceNumber(sale.number))?.push(sale);
+
+  return reversals.flatMap((reversal) => {
+    const candidates = salesByNumber.get(normalizeInvoiceNumber(reversal.number)) ?? [];
+    const sale = candidates[countDatedUpTo(candidates, reversal.date) - 1];
+    return sale ? [{ reversal, sale }] : [];
+  });
 }

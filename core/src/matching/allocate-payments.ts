@@ -75,7 +75,9 @@ function allocateByReference(payment: Payment, numberIndex: InvoiceNumberIndex, 
 
   for (const reference of references) {
     let limit = reference.amount ?? Infinity;
-    for (const invoice of numberIndex.findInvoices(reference.number, payment.date)) {
+    while (limit > 0 && tracker.getRemainder(payment) > 0) {
+      const invoice = numberIndex.findPayableInvoice(reference.number, payment, tracker);
+      if (!invoice) break;
       limit -= tracker.allocate(payment, invoice, createAutoCause('Reference'), limit);
     }
   }

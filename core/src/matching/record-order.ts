@@ -18,3 +18,15 @@ export function compareOldestFirst(first: DatedRecord, second: DatedRecord): num
 export function sortOldestFirst<T extends DatedRecord>(records: T[]): T[] {
   return [...records].sort(compareOldestFirst);
 }
+
+/** Returns how many of `records`, which must be sorted oldest first, are dated up to `date`. It bisects. */
+export function countDatedUpTo(records: DatedRecord[], date: CalendarDate): number {
+  let lowIndex = 0;
+  let highIndex = records.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
+    if ((records[middleIndex] as DatedRecord).date <= date) lowIndex = middleIndex + 1;
+    else highIndex = middleIndex;
+  }
+  return lowIndex;
+}
