@@ -13,7 +13,7 @@ declare const BUILT_IN_SERVER_URL: string;
  * Under Node's default limit, V8 lets the heap grow to four times its live size before it collects, which takes
  * memory from Tally. A program can set a lower limit only for a worker, so the connector runs in one.
  */
-const RESOURCE_LIMITS = { maxOldGenerationSizeMb: 1024, maxYoungGenerationSizeMb: 24 };
+const RESOURCE_LIMITS = { maxOldGenerationSizeMb: 768, maxYoungGenerationSizeMb: 24 };
 
 const commandArguments = process.argv.slice(2);
 

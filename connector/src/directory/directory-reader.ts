@@ -62,6 +62,9 @@ function convertErrors<T>(problem: ConnectorProblem, operation: () => T): T {
   try {
     return operation();
   } catch (error) {
+    if (error instanceof ImportError && error.reason === 'question-unanswered') {
+      throw new SourceError(problem, `${error.message} Dates and amounts can be set here, under Change.`);
+    }
     const isExpected = error instanceof ConnectorError || error instanceof ImportError;
     throw isExpected ? new SourceError(problem, error.message) : error;
   }

@@ -1,13 +1,13 @@
-import { mkdir, readFile } from 'node:fs/promises';
+import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { attempt } from 'es-toolkit';
-import writeFileAtomic from 'write-file-atomic';
+import { attempt, chunk, isPlainObject } from 'es-toolkit';
 import { z } from 'zod';
 
 import { ConnectorError, getErrorCode } from '../connector-error';
 
 const STATE_FORMAT_VERSION = 1;
+const PART_ENTRY_COUNT = 200;
 
 const headerSchema = z.object({ formatVersion: z.int() });
 
@@ -31,13 +31,32 @@ export async function readStateFile<T>(filePath: string, schema: z.ZodType<T>): 
 
 /** Replaces the file atomically. Only the current user can read it. */
 export async function writeStateFile(filePath: string, content: object): Promise<void> {
-  const text = JSON.stringify({ formatVersion: STATE_FORMAT_VERSION, ...content });
+  const temporaryPath = `${filePath}.${process.pid}.tmp`;
   try {
     await mkdir(path.dirname(filePath), { recursive: true, mode: 0o700 });
-    await writeFileAtomic(filePath, text, { mode: 0o600 });
+    await writeFile(temporaryPath, serializeInParts(content), { mode: 0o600, flush: true });
+    await rename(temporaryPath, filePath);
   } catch (error) {
     throw createAccessError(filePath, error);
   }
+}
+
+/** Yields the file's JSON. As one string, the state of 100,000 vouchers would be in memory three more times. */
+function* serializeInParts(content: object): Generator<string> {
+  yield `{"formatVersion":${STATE_FORMAT_VERSION}`;
+  for (const [key, value] of Object.entries(content)) {
+    if (isPlainObject(value)) {
+      yield `,${JSON.stringify(key)}:{`;
+      for (const [index, keys] of chunk(Object.keys(value), PART_ENTRY_COUNT).entries()) {
+        const members = keys.map((name) => `${JSON.stringify(name)}:${JSON.stringify(value[name] ?? null)}`);
+        yield (index > 0 ? ',' : '') + members.join(',');
+      }
+      yield '}';
+    } else if (value !== undefined) {
+      yield `,${JSON.stringify(key)}:${JSON.stringify(value)}`;
+    }
+  }
+  yield '}';
 }
 
 function createAccessError(filePath: string, error: unknown): ConnectorError {

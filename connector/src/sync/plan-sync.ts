@@ -1,10 +1,5 @@
-import {
-  createEmptySyncRecords,
-  SYNC_COLLECTIONS,
-  type SyncCollection,
-  type SyncDeletion,
-  type SyncRecords,
-} from '@chukta/core';
+import { SYNC_COLLECTIONS, type SyncDeletion, type SyncRecords } from '@chukta/core';
+import { concatRecords } from '@chukta/importers';
 
 import type { SentItem, SentState } from '../state/sent-state';
 import { createCompactCopy } from './compact-copy';
@@ -12,8 +7,7 @@ import { createCompactCopy } from './compact-copy';
 /** An item as the books hold it now. */
 export interface BookItem {
   item: SentItem;
-  /** The item's `SyncRecords`. As text they take less memory, and a first sync holds those of every voucher. */
-  recordsJson: string;
+  records: SyncRecords;
 }
 
 interface SyncPlan {
@@ -23,7 +17,10 @@ interface SyncPlan {
 }
 
 export function createBookItem(records: SyncRecords, fields: Omit<SentItem, 'refs'> = {}): BookItem {
-  return { item: createCompactCopy({ refs: listRefs(records), ...fields }), recordsJson: JSON.stringify(records) };
+  const copy = createCompactCopy({ records, item: { refs: {}, ...fields } });
+  // Listed from the copy, the refs share its strings.
+  copy.item.refs = listRefs(copy.records);
+  return copy;
 }
 
 /**
@@ -43,21 +40,15 @@ export function planSync(
     else replacedItems.push(item);
   }
 
-  const records = createEmptySyncRecords();
-  for (const [key, { item, recordsJson }] of readItems) {
+  const changedRecords: SyncRecords[] = [];
+  for (const [key, { item, records }] of readItems) {
     const sentItem = sentItems[key];
     items[key] = item;
     if (item.hash !== undefined && item.hash === sentItem?.hash) continue;
-    appendRecords(records, JSON.parse(recordsJson) as SyncRecords);
+    changedRecords.push(records);
     if (sentItem) replacedItems.push(sentItem);
   }
-  return { records: addDeletions(records, replacedItems), items };
-}
-
-function appendRecords(target: Record<SyncCollection, unknown[]>, records: SyncRecords): void {
-  for (const collection of SYNC_COLLECTIONS) {
-    for (const record of records[collection]) target[collection].push(record);
-  }
+  return { records: addDeletions(concatRecords(changedRecords), replacedItems), items };
 }
 
 function listRefs(records: SyncRecords): SentItem['refs'] {
