@@ -10,6 +10,8 @@ export interface Server {
   callFunction<Name extends CallableName>(name: Name, request: CallableRequest<Name>): Promise<CallableResponse<Name>>;
   /** Writes the fields that the rules open to a document's owner. */
   updateDocument(path: string, fields: object): Promise<void>;
+  /** Creates or replaces a document that the rules open to its owner. A null `document` deletes it. */
+  replaceDocument(path: string, document: object | null): Promise<void>;
 }
 
 export interface Authenticator {

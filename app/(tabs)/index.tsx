@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AddMenu } from '@/components/home/AddMenu';
 import { CompanyTitle } from '@/components/home/CompanyTitle';
 import { Dashboard, DashboardSkeleton } from '@/components/home/Dashboard';
+import { NotificationsButton } from '@/components/notifications/NotificationsButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { LoadableView } from '@/components/ui/LoadableView';
 import { Screen } from '@/components/ui/Screen';
@@ -25,6 +26,7 @@ export default function HomeRoute(): ReactNode {
       actions={
         <>
           {canCollect && <AddMenu />}
+          <NotificationsButton />
           <IconButton icon="settings" label={t('settings.title')} onPress={() => router.push('/settings')} />
         </>
       }

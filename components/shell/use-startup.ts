@@ -8,24 +8,31 @@ import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
+import { usePushTokenRelease } from '@/components/notifications/use-push-token-release';
 import { useServices } from '@/services/services';
 import { useDemo } from '@/store/demo';
 import { usePreferences } from '@/store/preferences';
+import { usePushSettings } from '@/store/push';
 import { setSessionUser, useSession } from '@/store/session';
+
+import { usePreferredLanguage } from './use-preferred-language';
 
 const FONT_SOURCES = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold, ...Feather.font };
 
-/** Loads the fonts and the stored session, and starts the app-wide listeners. Returns true once screens can render. */
+/** Loads the fonts, session and language, and starts the app-wide listeners. Returns true once screens can render. */
 export function useStartup(): boolean {
   const { authenticator, watchConnection } = useServices();
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const isDemo = useDemo((demo) => demo.isOpen);
   const [isRestored, setIsRestored] = useState(false);
+  const isLanguageReady = usePreferredLanguage(isRestored);
 
   useEffect(() => {
-    void Promise.allSettled([useSession.persist.rehydrate(), usePreferences.persist.rehydrate()]).then(() =>
-      setIsRestored(true),
-    );
+    void Promise.allSettled([
+      useSession.persist.rehydrate(),
+      usePreferences.persist.rehydrate(),
+      usePushSettings.persist.rehydrate(),
+    ]).then(() => setIsRestored(true));
   }, []);
   useEffect(() => (isRestored ? authenticator.watchUserId(setSessionUser) : undefined), [authenticator, isRestored]);
   useEffect(
@@ -36,6 +43,7 @@ export function useStartup(): boolean {
     const subscription = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
     return () => subscription.remove();
   }, []);
+  usePushTokenRelease(isRestored);
 
-  return isRestored && (areFontsLoaded || fontError !== null);
+  return isRestored && isLanguageReady && (areFontsLoaded || fontError !== null);
 }

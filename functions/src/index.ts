@@ -3,6 +3,7 @@ import { setGlobalOptions } from 'firebase-functions/options';
 import { defineJsonSecret } from 'firebase-functions/params';
 
 import { createFunctions } from './create-functions';
+import { createPushClients } from './notifications/push-clients';
 import { parseConfig } from './runtime/config';
 import { createDependencies } from './runtime/dependencies';
 
@@ -10,4 +11,7 @@ const app = initializeApp();
 const configSecret = defineJsonSecret<unknown>('CHUKTA_CONFIG');
 setGlobalOptions({ secrets: [configSecret] });
 
-module.exports = createFunctions(() => createDependencies(app, parseConfig(configSecret.value())));
+module.exports = createFunctions(() => {
+  const config = parseConfig(configSecret.value());
+  return createDependencies(app, config, createPushClients(app, config));
+});

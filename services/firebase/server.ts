@@ -29,5 +29,12 @@ export function createServer({ firestore, functions }: FirebaseClient): Server {
         Promise.resolve(transaction.update(doc(firestore, path), fields)),
       ).catch(throwDomainError);
     },
+
+    async replaceDocument(path, document) {
+      const reference = doc(firestore, path);
+      await runTransaction(firestore, (transaction) =>
+        Promise.resolve(document ? transaction.set(reference, document) : transaction.delete(reference)),
+      ).catch(throwDomainError);
+    },
   };
 }

@@ -9,13 +9,15 @@ import type { Server, Services } from '@/services/services';
 
 import { withQueryIndexCheck } from '../support/indexed-data-source';
 
+type RequestName = CallableName | 'updateDocument' | 'replaceDocument';
+
 /** Stands in for Firebase and the network in component tests. It validates and records requests, and applies none. */
 export class FakeBackend {
   readonly documents = new MemorySource();
   /** Every request that reached the server, oldest first. */
   readonly requests: { name: string; request: Record<string, unknown> }[] = [];
   /** Gives a callable's response, or throws its refusal. Without one the response is `{}`. */
-  readonly handlers: Partial<Record<CallableName | 'updateDocument', (request: never) => unknown>> = {};
+  readonly handlers: Partial<Record<RequestName, (request: never) => unknown>> = {};
   private readonly state = createStore(() => ({ isOnline: true, userId: 'user' as string | null }));
 
   readonly services: Services = {
@@ -24,6 +26,7 @@ export class FakeBackend {
     server: {
       callFunction: async (name, request) => this.handleRequest(name, parseRequest<object>(api[name].request, request)),
       updateDocument: async (path, fields) => this.handleRequest('updateDocument', { path, fields }),
+      replaceDocument: async (path, document) => this.handleRequest('replaceDocument', { path, document }),
     } as Server,
     authenticator: {
       signIn: async (token) => this.state.setState({ userId: token }),
@@ -41,11 +44,11 @@ export class FakeBackend {
     return act(async () => this.state.setState({ userId }));
   }
 
-  listRequests(name: CallableName | 'updateDocument') {
+  listRequests(name: RequestName) {
     return this.requests.filter((entry) => entry.name === name).map(({ request }) => request);
   }
 
-  private handleRequest(name: CallableName | 'updateDocument', request: object) {
+  private handleRequest(name: RequestName, request: object) {
     this.assertOnline();
     this.requests.push({ name, request: { ...request } });
     return this.handlers[name]?.(request as never) ?? {};

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
 import type { CallableName, CallableRequest, CallableResponse } from '@chukta/core';
-import { onTestFinished } from 'vitest';
 
 import { createDevConfig, createEmulatorDependencies } from '@/dev/functions/dependencies';
 import { callables } from '@/functions/src/callables';
@@ -47,6 +46,8 @@ export class TestServer {
 
 /** Starts a server for the present test, with its own emulator project and its own fakes. */
 export async function startTestServer(config: Partial<Config> = {}): Promise<TestServer> {
+  // The benchmarks import this file too, and vitest refuses to load outside its runner.
+  const { onTestFinished } = await import('vitest');
   const messages: ReceivedMessage[] = [];
   const options = { port: 0, onMessage: (message: ReceivedMessage) => messages.push(message) };
   const fakes = await Promise.all([startSmtpFake(options), startGatewayFake(options), startWhatsappFake(options)]);
@@ -55,7 +56,7 @@ export async function startTestServer(config: Partial<Config> = {}): Promise<Tes
   const [smtp, gateway, whatsapp] = fakes;
   const devConfig = createDevConfig({ smtp: smtp.port, gateway: gateway.port, whatsapp: whatsapp.port });
   return new TestServer(
-    createEmulatorDependencies(`demo-${randomUUID().slice(0, 13)}`, { ...devConfig, ...config }),
+    createEmulatorDependencies(`demo-${randomUUID().slice(0, 13)}`, { ...devConfig, ...config }, options.onMessage),
     messages,
   );
 }

@@ -1,10 +1,9 @@
 import { DomainError, SIGN_IN_CODE_LIFETIME_MINUTES } from '@chukta/core';
 import { warn } from 'firebase-functions/logger';
 
+import { sendAccountSms } from '../channels/account-sms';
 import type { SmsProfile } from '../channels/channel-config';
 import { DeliveryError } from '../channels/delivery-error';
-import { sendGatewayMessage } from '../channels/gateway';
-import { createSignedUrl } from '../channels/signed-links';
 import type { Config } from '../runtime/config';
 import type { Dependencies } from '../runtime/dependencies';
 import { buildCodeEmail } from './code-email';
@@ -30,10 +29,6 @@ export async function deliverCode({ config, mailer }: Dependencies, identifier: 
 
 async function sendCodeSms(config: Config, to: string, code: string): Promise<void> {
   const profile = requireSmsProfile(config);
-  const { codeTemplate, entityId } = profile;
-  const text = (codeTemplate?.wording ?? DEFAULT_SMS_WORDING).replace('{{1}}', code);
-  // A profile can require a callback address. A code has no reminder, so its report changes nothing.
-  const callbackUrl = createSignedUrl(config, 'reportDelivery', { companyId: 'none', id: 'none' });
-  const message = { to, text, entityId, callbackUrl, templateId: codeTemplate?.id, variables: [code] };
-  await sendGatewayMessage(profile, message, config.providerTimeoutSeconds);
+  const template = profile.codeTemplate ?? { wording: DEFAULT_SMS_WORDING };
+  await sendAccountSms(config, profile, { to, template, variable: code });
 }

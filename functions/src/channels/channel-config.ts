@@ -29,12 +29,15 @@ const gatewayProfileSchema = z.strictObject({
 });
 export type GatewayProfile = z.infer<typeof gatewayProfileSchema>;
 
+const accountTemplateSchema = z.object({ id: z.string(), wording: z.string().includes('{{1}}') });
+
 export const smsProfileSchema = gatewayProfileSchema.extend({
   entityId: z.string().optional(),
   reminderTemplate: approvedTemplateSchema
     .extend({ id: z.string(), maxParameterLength: z.int().min(10).default(30) })
     .optional(),
-  codeTemplate: z.object({ id: z.string(), wording: z.string().includes('{{1}}') }).optional(),
+  codeTemplate: accountTemplateSchema.optional(),
+  bankChangeTemplate: accountTemplateSchema.optional(),
 });
 export type SmsProfile = z.infer<typeof smsProfileSchema>;
 
