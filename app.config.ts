@@ -14,6 +14,7 @@ const config: ExpoConfig = {
   android: {
     package: 'app.chukta',
     allowBackup: false,
+    googleServicesFile: process.env.CHUKTA_GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
       foregroundImage: './assets/mark.png',
       monochromeImage: './assets/mark.png',
@@ -28,12 +29,14 @@ const config: ExpoConfig = {
     ],
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
+  locales: { hi: './locales/hi/native.json' },
   plugins: [
     'expo-router',
     'expo-font',
-    'expo-localization',
+    ['expo-localization', { supportedLocales: ['en', 'hi'] }],
     '@react-native-community/datetimepicker',
     ['expo-contacts', { contactsPermission: 'Chukta reads only the contact that you pick for a customer.' }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: BRAND_COLOR }],
     [
       'expo-local-authentication',

@@ -27,9 +27,30 @@ service cloud.firestore {
       return value is string && value.trim().size() >= minLength && value.size() <= maxLength;
     }
 
+    function isDevice(device, userId, deviceId) {
+      return device.keys().hasOnly(['id', 'userId', 'platform', 'token', 'language', 'mutedKinds', 'registeredAt'])
+        && device.id == deviceId
+        && device.userId == userId
+        && device.platform in ['android', 'ios']
+        && isText(device.token, 1, 1024)
+        && device.language in ['en', 'hi']
+        && device.mutedKinds.hasOnly([
+          'PaymentReceived', 'ReminderFailed', 'PromiseMissed', 'ConnectorStale', 'BankDetailChanged'
+        ])
+        && isText(device.registeredAt, 24, 24);
+    }
+
     match /users/{userId} {
       allow get: if isUser(userId);
       allow update: if isUser(userId) && changesOnly(['name']) && isText(request.resource.data.name, 0, 200);
+
+      match /devices/{deviceId} {
+        // An ID token outlives a deleted account by up to an hour.
+        allow create, update: if isUser(userId)
+          && isDevice(request.resource.data, userId, deviceId)
+          && exists(/databases/$(database)/documents/users/$(userId));
+        allow delete: if isUser(userId);
+      }
     }
 
     match /memberships/{membershipId} {
@@ -46,7 +67,7 @@ service cloud.firestore {
       match /{collection}/{documentId} {
         allow read: if isMember(companyId) && collection in [
           'allocations', 'contacts', 'customerScores', 'customers', 'followupSteps', 'invoices', 'ledgerEntries',
-          'payments', 'reminders', 'singletons', 'templates'
+          'notes', 'notifications', 'payments', 'reminders', 'singletons', 'templates'
         ];
       }
     }

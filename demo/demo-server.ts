@@ -17,8 +17,13 @@ import type { Server } from '@/services/services';
 export function createDemoServer(reader: DocumentReader): Server {
   return {
     callFunction: (name, request) => answerCallable(reader, name, request) as Promise<CallableResponse<typeof name>>,
-    updateDocument: (path) => Promise.reject(new DomainError('permission-denied', `the demo does not write ${path}`)),
+    updateDocument: refuseWrite,
+    replaceDocument: refuseWrite,
   };
+}
+
+function refuseWrite(path: string): Promise<never> {
+  return Promise.reject(new DomainError('permission-denied', `the demo does not write ${path}`));
 }
 
 async function answerCallable(

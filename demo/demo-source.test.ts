@@ -1,4 +1,12 @@
-import { getCollectionPath, getOverview, getSingletonPath, type CompanyCollections } from '@chukta/core';
+import {
+  buildWorklist,
+  DEFAULT_SETTINGS,
+  getCollectionPath,
+  getNotificationsPath,
+  getOverview,
+  getSingletonPath,
+  type CompanyCollections,
+} from '@chukta/core';
 import { sumBy } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 
@@ -32,6 +40,30 @@ describe.each(['2027-01-08', '2028-02-29'])('the demo on %s', (today) => {
     const statuses = (await listDocuments('reminders')).map(({ status }) => status);
 
     expect(new Set(statuses)).toEqual(new Set(['Queued', 'Sent', 'Delivered', 'Failed', 'Skipped']));
+  });
+
+  it('has a worklist that starts with a missed promise and a query', async () => {
+    const { entries } = buildWorklist(await listDocuments('customers'), { today, settings: DEFAULT_SETTINGS });
+
+    expect(entries.slice(0, 2).map(({ reason }) => reason)).toEqual(['promise-missed', 'query']);
+  });
+
+  it('has an open promise', async () => {
+    expect(await listDocuments('customers')).toContainEqual(expect.objectContaining({ promiseStatus: 'Open' }));
+  });
+
+  it('has a disputed invoice', async () => {
+    const invoices = await listDocuments('invoices');
+
+    expect(invoices.filter(({ dispute }) => dispute)).toMatchObject([{ isOpen: true }]);
+  });
+
+  it('has notifications of payments and of the missed promise', async () => {
+    const notifications = await source.listDocuments({ path: getNotificationsPath(DEMO_COMPANY_ID) });
+
+    expect(notifications.map(({ event }) => event.kind)).toEqual(
+      expect.arrayContaining(['PaymentReceived', 'PromiseMissed']),
+    );
   });
 
   it('has an unmatched payment', async () => {

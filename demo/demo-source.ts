@@ -6,6 +6,7 @@ import {
   getDocumentPath,
   getMembershipId,
   getMembershipPath,
+  getNotificationPath,
   getSingletonPath,
   listDefaultFollowupDocuments,
   mergeAccountChanges,
@@ -22,6 +23,8 @@ import { kebabCase } from 'es-toolkit';
 
 import { createEntry, listAccountDocuments, type DocumentEntry } from './account-documents';
 import { MemorySource } from './memory-source';
+import { addSampleNotes } from './sample-notes';
+import { listSampleNotifications } from './sample-notifications';
 import { createSampleRecords } from './sample-records';
 import { simulateFollowups } from './sample-reminders';
 
@@ -91,10 +94,18 @@ function listRecordDocuments(companyId: string, now: Date): DocumentEntry[] {
     createId: kebabCase,
   });
   const accounts = mergeAccountChanges([], changes).drafts.map((draft) => reconcileAccount(draft, context));
+  const notedAccounts = addSampleNotes(accounts, { ...context, now, timezone });
   const ledger = changes.flatMap((change) => (change.collection === 'ledgerEntries' && change.record) || []);
 
   return [
-    ...listFollowedUpAccounts(companyId, accounts, { now, today }),
+    ...listFollowedUpAccounts(
+      companyId,
+      notedAccounts.map(({ account }) => account),
+      { now, today },
+    ),
+    ...notedAccounts
+      .flatMap(({ notes }) => notes)
+      .map((note) => createEntry(getDocumentPath(companyId, 'notes', note.id), note)),
     ...ledger.map((entry) => createEntry(getDocumentPath(companyId, 'ledgerEntries', entry.id), entry)),
   ];
 }
@@ -123,6 +134,9 @@ function listFollowedUpAccounts(
     ...results
       .flatMap(({ reminders }) => reminders)
       .map((reminder) => createEntry(getDocumentPath(companyId, 'reminders', reminder.id), reminder)),
+    ...results
+      .flatMap((result) => listSampleNotifications(result, time))
+      .map((notification) => createEntry(getNotificationPath(companyId, notification.id), notification)),
   ];
 }
 

@@ -12,7 +12,7 @@ import {
   type ReconciledAccount,
   type Reminder,
 } from '@chukta/core';
-import { pick } from 'es-toolkit';
+import { pick, sortBy } from 'es-toolkit';
 
 import { createIntegerGenerator } from './random';
 import { EXPORT_INVOICE_NUMBER } from './sample-special-cases';
@@ -20,7 +20,7 @@ import { EXPORT_INVOICE_NUMBER } from './sample-special-cases';
 const HISTORY_DAYS = 180;
 const FAILURE_PERCENTAGE = 3;
 /** 09:00 in India, when the daily run starts. */
-const RUN_TIME_UTC = 'T03:30:00.000Z';
+export const RUN_TIME_UTC = 'T03:30:00.000Z';
 
 interface HistoryOptions {
   /** In ascending order of `offsetDays`. */
@@ -35,10 +35,18 @@ export function simulateFollowups(
   options: HistoryOptions,
 ): { account: ReconciledAccount; reminders: Reminder[] } {
   const results = account.invoices.map((invoice) => simulateInvoiceFollowups(account, invoice, options));
-  return {
-    account: { ...account, invoices: results.map(({ invoice }) => invoice) },
-    reminders: results.flatMap(({ reminders }) => reminders),
+  const reminders = results.flatMap((result) => result.reminders);
+  const customer = {
+    ...account.customer,
+    lastAutoReminder: findLastReminder(reminders, 'Auto'),
+    lastManualReminder: findLastReminder(reminders, 'Manual'),
   };
+  return { account: { ...account, customer, invoices: results.map(({ invoice }) => invoice) }, reminders };
+}
+
+function findLastReminder(reminders: Reminder[], kind: Reminder['kind']): Customer['lastAutoReminder'] {
+  const latest = sortBy(reminders, ['createdAt']).findLast((reminder) => reminder.kind === kind);
+  return latest && { ...pick(latest, ['id', 'channel', 'createdAt']), hasFailed: latest.status === 'Failed' };
 }
 
 function simulateInvoiceFollowups(
@@ -46,15 +54,15 @@ function simulateInvoiceFollowups(
   invoice: Invoice,
   { steps, now, today }: HistoryOptions,
 ): { invoice: Invoice; reminders: Reminder[] } {
-  const firedSteps = steps.filter(({ offsetDays, channel }) => {
-    const date = addDays(invoice.dueDate, offsetDays);
+  const datedSteps = steps.map((step) => ({ ...step, date: addDays(invoice.dueDate, step.offsetDays) }));
+  const firedSteps = datedSteps.filter(({ date, channel }) => {
     const isInHistory = date < today && date >= addDays(today, -HISTORY_DAYS);
     return isInHistory && date <= (invoice.paidDate ?? today) && findRecipient(contacts, channel);
   });
   const subject = { customer, invoices: [invoice] };
 
-  const reminders = firedSteps.map(({ id, offsetDays, channel, templateId }) => {
-    const sentAt = new Date(addDays(invoice.dueDate, offsetDays) + RUN_TIME_UTC);
+  const reminders = firedSteps.map(({ id, date, offsetDays, channel, templateId }) => {
+    const sentAt = new Date(date + RUN_TIME_UTC);
     const reminder = createReminder({
       ...subject,
       id: `${invoice.id}-${id}`,

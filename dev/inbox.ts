@@ -6,11 +6,15 @@ import type { ReceivedMessage } from '@/test/fakes/received-message';
 
 const MAX_SHOWN_MESSAGE_COUNT = 50;
 
-/** Serves `messages`, which the fakes fill newest first, as a page and as JSON. */
+/** Serves `messages`, which the fakes fill newest first, as a page and as JSON. The functions post push messages. */
 export function createInbox(messages: ReceivedMessage[]): Hono {
   return new Hono()
     .get('/', (context) => context.html(renderPage(messages)))
-    .get('/api/messages', (context) => context.json(messages.map(({ channel, to, text }) => ({ channel, to, text }))));
+    .get('/api/messages', (context) => context.json(messages.map(({ channel, to, text }) => ({ channel, to, text }))))
+    .post('/api/messages', async (context) => {
+      messages.unshift(await context.req.json<ReceivedMessage>());
+      return context.body(null, 204);
+    });
 }
 
 function renderPage(messages: ReceivedMessage[]): ReturnType<typeof html> {
@@ -48,7 +52,7 @@ function renderPage(messages: ReceivedMessage[]): ReturnType<typeof html> {
         }
       </style>
       <h1>Inbox</h1>
-      ${messages.length === 0 ? html`<p>Sign-in codes and reminders appear here.</p>` : ''}
+      ${messages.length === 0 ? html`<p>Sign-in codes, reminders and push messages appear here.</p>` : ''}
       ${messages.slice(0, MAX_SHOWN_MESSAGE_COUNT).map(renderMessage)}
       <script>
         setInterval(async () => {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { dismissScreens } from '@/components/shell/DismissRedirect';
+import { removePushDevice } from '@/db/device';
 import { useUserScope } from '@/db/user-scope';
 import { useAction, type Action } from '@/hooks/use-action';
 import { useServices } from '@/services/services';
@@ -36,17 +37,19 @@ export function useEndDeletedSession(): () => Promise<void> {
 
 export function useSignOut(): Action {
   const { t } = useTranslation();
-  const { outbox } = useUserScope();
+  const scope = useUserScope();
   const endSession = useEndSession();
 
   return useAction(async () => {
-    const { length: count } = await outbox.loadItems();
+    const { length: count } = await scope.outbox.loadItems();
     const isConfirmed = await requestConfirmation({
       title: t('settings.signOutTitle'),
       message: count > 0 ? t('settings.signOutUnsent', { count }) : t('settings.signOutMessage'),
       confirmLabel: t('settings.signOut'),
       isDestructive: true,
     });
-    if (isConfirmed) await endSession();
+    if (!isConfirmed) return;
+    await removePushDevice(scope);
+    await endSession();
   });
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSignOut } from '@/components/auth/use-sign-out';
 import { useOpenDemo } from '@/components/demo/demo-navigation';
+import { NotificationSettingsRow } from '@/components/notifications/NotificationSettingsRow';
 import { RowCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeading } from '@/components/ui/SectionHeading';
@@ -12,6 +13,7 @@ import { useOwnMemberships } from '@/db/membership';
 import { IS_APP_LOCK_SUPPORTED } from '@/services/device-lock';
 
 import { AppLockRow } from './AppLockRow';
+import { LanguageRow } from './LanguageRow';
 import { ThemeRow } from './ThemeRow';
 
 export function AccountSection(): ReactNode {
@@ -40,7 +42,9 @@ export function AccountSection(): ReactNode {
           onPress={() => router.push('/pending-changes')}
         />
         {IS_APP_LOCK_SUPPORTED && <AppLockRow />}
+        <LanguageRow />
         <ThemeRow />
+        <NotificationSettingsRow />
         <ListRow
           icon="eye"
           tone="neutral"

@@ -1,9 +1,11 @@
 import { useEffect, type ReactNode } from 'react';
 
+import { PushWork } from '@/components/notifications/PushWork';
 import { useMembershipEviction, usePrefetch, useRefreshOnChange } from '@/db/cache-maintenance';
 import { useActiveMembership } from '@/db/membership';
 import { useMessageSetup } from '@/db/message-setup';
 import { useUserScope } from '@/db/user-scope';
+import { IS_PUSH_SUPPORTED } from '@/services/notifications';
 
 /** Renders nothing. It runs, once for the whole app, the work that no single screen owns. */
 export function BackgroundWork(): ReactNode {
@@ -13,7 +15,12 @@ export function BackgroundWork(): ReactNode {
   useEffect(() => startBackgroundWork(), [startBackgroundWork]);
   useMembershipEviction();
 
-  return companyId ? <CompanyWork key={companyId} companyId={companyId} /> : null;
+  return (
+    <>
+      {companyId ? <CompanyWork key={companyId} companyId={companyId} /> : null}
+      {IS_PUSH_SUPPORTED && <PushWork />}
+    </>
+  );
 }
 
 function CompanyWork({ companyId }: { companyId: string }): null {

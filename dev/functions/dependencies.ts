@@ -1,8 +1,11 @@
+import { noop } from 'es-toolkit';
 import { initializeApp } from 'firebase-admin/app';
 
 import { parseConfig, type Config } from '@/functions/src/runtime/config';
 import { createDependencies, type Dependencies } from '@/functions/src/runtime/dependencies';
 import { getGatewayProfiles } from '@/test/fakes/gateway';
+import { createPushFake } from '@/test/fakes/push';
+import type { ReceivedMessage } from '@/test/fakes/received-message';
 import { getWhatsappConfig } from '@/test/fakes/whatsapp';
 import { withIndexCheck } from '@/test/support/indexed-database';
 
@@ -26,13 +29,20 @@ export function createDevConfig(ports: Pick<typeof PORTS, 'smtp' | 'gateway' | '
 
 export const DEV_CONFIG = createDevConfig(PORTS);
 
-/** Builds the production dependencies against the emulators. Unlike the emulator, its database requires indexes. */
-export function createEmulatorDependencies(projectId: string, config: Config): Dependencies {
+/**
+ * Builds the production dependencies against the emulators. Unlike the emulator, its database requires indexes.
+ * A push message goes to `onPush` and nowhere else.
+ */
+export function createEmulatorDependencies(
+  projectId: string,
+  config: Config,
+  onPush: (message: ReceivedMessage) => unknown = noop,
+): Dependencies {
   Object.assign(process.env, METADATA_ENVIRONMENT);
   const app = initializeApp(
     { projectId, serviceAccountId: `emulator@${projectId}.iam.gserviceaccount.com` },
     projectId,
   );
-  const dependencies = createDependencies(app, config);
+  const dependencies = createDependencies(app, config, createPushFake(onPush));
   return { ...dependencies, database: withIndexCheck(dependencies.database) };
 }

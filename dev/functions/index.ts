@@ -6,12 +6,17 @@ import type { Database } from '@/functions/src/runtime/database';
 import { fixClock, type Dependencies } from '@/functions/src/runtime/dependencies';
 import { serveJson, type JsonHandler } from '@/functions/src/runtime/transport';
 import { runScheduledJobs } from '@/functions/src/scheduler/run-scheduled-jobs';
+import type { ReceivedMessage } from '@/test/fakes/received-message';
 
-import { PROJECT_ID } from '../addresses';
+import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../addresses';
 import { createEmulatorDependencies, DEV_CONFIG } from './dependencies';
 
+async function postToInbox(message: ReceivedMessage): Promise<void> {
+  await fetch(`http://${LOOPBACK_HOST}:${PORTS.inbox}/api/messages`, { method: 'POST', body: JSON.stringify(message) });
+}
+
 const dependencies: Dependencies = {
-  ...createEmulatorDependencies(PROJECT_ID, DEV_CONFIG),
+  ...createEmulatorDependencies(PROJECT_ID, DEV_CONFIG, postToInbox),
   rateLimits: {
     codeIntervalSeconds: 0,
     codesPerIdentifierPerHour: 1000,

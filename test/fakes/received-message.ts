@@ -1,7 +1,7 @@
 import type { Channel } from '@chukta/core';
 
 export interface ReceivedMessage {
-  channel: Channel;
+  channel: Channel | 'Push';
   to: string;
   text: string;
   subject?: string;

@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
+import { LANGUAGES, notificationKindSchema, type PushDevice } from '@chukta/core';
 import {
   assertFails,
   assertSucceeds,
   initializeTestEnvironment,
   type RulesTestEnvironment,
 } from '@firebase/rules-unit-testing';
-import { memoize } from 'es-toolkit';
+import { memoize, omit } from 'es-toolkit';
 import { setLogLevel } from 'firebase/firestore';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
@@ -32,6 +33,8 @@ const MEMBERS: Actor[] = ['owner', 'collector', 'viewer'];
 
 const ROWS: Row[] = [
   { collection: 'users', id: 'collector', allowed: { get: ['collector'], update: ['collector'] } },
+  // The generic writes are no valid device. `a device document` below covers the valid ones.
+  { collection: 'users/collector/devices', id: 'one', allowed: { delete: ['collector'] } },
   { collection: 'companies', id: 'a', filter: ['ownerId', 'owner'], allowed: { get: MEMBERS, update: ['owner'] } },
   { collection: 'memberships', id: 'a_owner', allowed: { get: ['owner'] } },
   {
@@ -92,8 +95,8 @@ function runOperation(actor: Actor, operation: Operation, row: Row): Promise<unk
   return operations[operation]();
 }
 
-async function listAllowedActors(operation: Operation, row: Row): Promise<Actor[]> {
-  const results = await Promise.allSettled(ACTORS.map((actor) => runOperation(actor, operation, row)));
+async function listAllowedActors(runAsActor: (actor: Actor) => Promise<unknown>): Promise<Actor[]> {
+  const results = await Promise.allSettled(ACTORS.map(runAsActor));
   for (const result of results) {
     if (result.status === 'rejected' && result.reason.code !== 'permission-denied') throw result.reason;
   }
@@ -116,7 +119,9 @@ afterAll(() => environment.cleanup());
 
 describe.each(ROWS.map((row) => [`${row.collection}/${row.id}`, row] as const))('%s', (_path, row) => {
   it.each(OPERATIONS)('allows %s to the listed actors only', async (operation) => {
-    expect(await listAllowedActors(operation, row)).toEqual(row.allowed[operation] ?? []);
+    expect(await listAllowedActors((actor) => runOperation(actor, operation, row))).toEqual(
+      row.allowed[operation] ?? [],
+    );
   });
 });
 
@@ -162,3 +167,49 @@ it.each([
 it.each(['29ABCDE1234F1Z5', null])('lets the Owner set taxId to %s', (taxId) =>
   assertSucceeds(getClient('owner').doc('companies/a').update({ taxId })),
 );
+
+describe('a device document', () => {
+  const device: PushDevice = {
+    id: 'phone',
+    userId: 'owner',
+    platform: 'ios',
+    token: 'token',
+    language: 'en',
+    mutedKinds: notificationKindSchema.options,
+    registeredAt: '2027-01-08T06:00:00.000Z',
+  };
+
+  function writeDevice(document: object, actor: Actor = 'owner') {
+    return getClient(actor).doc('users/owner/devices/phone').set(document);
+  }
+
+  it('is written only by its user', async () => {
+    expect(await listAllowedActors((actor) => writeDevice(device, actor))).toEqual(['owner']);
+  });
+
+  it.each(LANGUAGES)('takes the language %s', (language) => assertSucceeds(writeDevice({ ...device, language })));
+
+  it.each(Object.keys(device) as (keyof PushDevice)[])('needs %s', (field) =>
+    assertFails(writeDevice(omit(device, [field]))),
+  );
+
+  it.each([
+    ['an unlisted field', { role: 'Owner' }],
+    ['another userId', { userId: 'collector' }],
+    ['another id', { id: 'tablet' }],
+    ['an unknown language', { language: 'fr' }],
+    ['an unknown platform', { platform: 'web' }],
+    ['an unknown kind', { mutedKinds: ['Other'] }],
+    ['a token of 1,025 characters', { token: 'x'.repeat(1025) }],
+  ])('refuses %s', (_description, fields) => assertFails(writeDevice({ ...device, ...fields })));
+
+  it('is refused for a user without a profile', () =>
+    assertFails(
+      getClient('removed')
+        .doc('users/removed/devices/phone')
+        .set({ ...device, userId: 'removed' }),
+    ));
+
+  it('is not found by a query over all users', () =>
+    assertFails(getClient('owner').collectionGroup('devices').where('token', '==', 'token').get()));
+});

@@ -62,10 +62,29 @@ export const COMPANY_CALLABLES: { [Name in CompanyCallableName]: Row<Name> } = {
     buildFields: ({ customerId }) => ({ filter: { customerId, period: null, voucherType: null } }),
   },
   exportCustomerHealth: { roles: MEMBERS, buildFields: () => ({}) },
+  getStatementPdf: { roles: MEMBERS, buildFields: ({ customerId }) => ({ customerId }) },
   previewFollowups: { roles: MEMBERS, buildFields: () => ({}) },
 
   sendReminder: { roles: COLLECTORS, buildFields: ({ customerId, invoiceId }) => ({ customerId, invoiceId }) },
   retryReminder: { roles: COLLECTORS, buildFields: ({ reminderId }) => ({ reminderId }) },
+  draftPhoneReminder: {
+    roles: COLLECTORS,
+    buildFields: ({ customerId, invoiceId }) => ({ customerId, invoiceId, channel: 'SMS', overrideCap: true }),
+  },
+  recordPhoneReminder: {
+    roles: COLLECTORS,
+    buildFields: ({ customerId, invoiceId }) => ({ customerId, channel: 'SMS', invoiceIds: [invoiceId] }),
+  },
+  revokeStatementLinks: { roles: COLLECTORS, buildFields: ({ customerId }) => ({ customerId }) },
+  addNote: {
+    roles: COLLECTORS,
+    buildFields: ({ customerId }) => ({ customerId, noteId: 'note', kind: 'Note', text: 'Call after lunch.' }),
+  },
+  disputeInvoice: {
+    roles: COLLECTORS,
+    buildFields: ({ customerId, invoiceId }) => ({ customerId, invoiceId, reason: 'Damaged goods' }),
+  },
+  resolveDispute: { roles: COLLECTORS, buildFields: ({ customerId, invoiceId }) => ({ customerId, invoiceId }) },
   saveCustomer: { roles: COLLECTORS, buildFields: ({ customerId }) => ({ customerId, name: 'Renamed', isEdit: true }) },
   setAutomationPaused: { roles: COLLECTORS, buildFields: ({ customerId }) => ({ customerId, automationPaused: true }) },
   saveContact: {

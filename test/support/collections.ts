@@ -7,6 +7,8 @@ export const MEMBER_COLLECTIONS = [
   'followupSteps',
   'invoices',
   'ledgerEntries',
+  'notes',
+  'notifications',
   'payments',
   'reminders',
   'singletons',
@@ -18,9 +20,12 @@ export const SERVER_COMPANY_COLLECTIONS = [
   'batchReceipts',
   'dailyRuns',
   'importState',
+  'notificationState',
+  'pushReceipts',
   'reportCache',
   'requestReceipts',
   'secrets',
+  'statementLinks',
   'writeLog',
 ];
 

@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
+import { resetNotifications } from '../fakes/expo-notifications';
 import { keychainItems } from '../fakes/keychain';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -12,6 +13,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
 jest.mock('react-native-keychain', () => jest.requireActual('../fakes/keychain'));
 jest.mock('expo-crypto', () => jest.requireActual('../fakes/expo-crypto'));
+jest.mock('expo-notifications', () => jest.requireActual('../fakes/expo-notifications'));
 
 // These throw on import without their native modules.
 jest.mock('expo-contacts', () => ({ Contact: { presentPicker: jest.fn() }, requestPermissionsAsync: jest.fn() }));
@@ -39,5 +41,6 @@ configure({ asyncUtilTimeout: 3000 });
 
 beforeEach(async () => {
   keychainItems.clear();
+  resetNotifications();
   await AsyncStorage.clear();
 });

@@ -24,12 +24,16 @@ export async function populateCompany(company: TestCompany): Promise<RecordIds> 
   await company.callFunction('saveCustomer', {
     customerId,
     name: 'Orchid Pharma',
-    newContacts: [{ kind: 'Email', value: 'bounce@example.com' }],
+    newContacts: [
+      { kind: 'Email', value: 'bounce@example.com' },
+      { kind: 'Mobile', value: '+919876543210' },
+    ],
   });
   await company.callFunction('saveInvoice', { ...INVOICE_FIELDS, customerId, invoiceId });
   await company.callFunction('savePayment', { ...PAYMENT_FIELDS, customerId, paymentId });
   const { reminderId } = await company.callFunction('sendReminder', { customerId });
   await deliverReminder(dependencies, company.id, reminderId);
+  await company.callFunction('addNote', { customerId, noteId: createRandomId(), kind: 'NoAnswer', text: '' });
   await company.callFunction('inviteMember', { email: INVITED_EMAIL, role: 'Collector' });
   await startDailyRun(dependencies, company.id);
 

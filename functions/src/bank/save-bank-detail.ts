@@ -3,10 +3,13 @@ import { warn } from 'firebase-functions/logger';
 
 import { DeliveryError } from '../channels/delivery-error';
 import { lockCompany, readCompanyState } from '../companies/company-state';
+import { addNotification } from '../notifications/add-notification';
 import { defineCompanyCallable } from '../runtime/callable';
 import type { Dependencies } from '../runtime/dependencies';
+import { createRandomId } from '../runtime/hashing';
 import { assertNumberAbsent, encryptAccountNumber, getEncryptedNumberPath } from './account-number';
 import { buildBankChangeEmail } from './change-email';
+import { sendBankChangeSms } from './change-sms';
 
 export const saveBankDetail = defineCompanyCallable('saveBankDetail', 'administer', async (request, context) => {
   const { companyId, accountName, accountNumber, bankCode } = request;
@@ -19,17 +22,23 @@ export const saveBankDetail = defineCompanyCallable('saveBankDetail', 'administe
     await lockCompany(transaction, companyId);
     transaction.setDocument(getSingletonPath(companyId, 'bankDetail'), detail);
     transaction.setDocument(getEncryptedNumberPath(companyId), encrypted);
+    const event = { kind: 'BankDetailChanged', lastFourDigits: detail.lastFourDigits } as const;
+    addNotification(transaction, { companyId, key: createRandomId(), event }, context.getNow());
   });
   await notifyOwner(context, company, detail);
   return {};
 });
 
-/** The details are saved by now, so a refused e-mail does not fail the request. */
-async function notifyOwner({ database, mailer }: Dependencies, company: Company, detail: BankDetail): Promise<void> {
+/** The details are saved by now, so a refused message does not fail the request. */
+async function notifyOwner(
+  { config, database, mailer }: Dependencies,
+  company: Company,
+  detail: BankDetail,
+): Promise<void> {
   const owner = await database.getDocument(getUserPath(company.ownerId));
-  if (!owner?.email) return;
   try {
-    await mailer.sendEmail(await buildBankChangeEmail(owner.email, company.name, detail));
+    if (owner?.email) await mailer.sendEmail(await buildBankChangeEmail(owner.email, company.name, detail));
+    else if (owner?.phone) await sendBankChangeSms(config, owner.phone, detail);
   } catch (error) {
     if (!(error instanceof DeliveryError)) throw error;
     warn('A notice of changed bank details was not delivered.', { companyId: company.id, reason: error.reason });

@@ -5,6 +5,15 @@ import { smsProfileSchema, voiceProfileSchema, whatsappConfigSchema } from '../c
 
 const encryptionKeySchema = z.base64().refine((key) => Buffer.byteLength(key, 'base64') === 32, 'must be 32 bytes');
 
+/** `docs/notifications.md` describes each field. */
+const apnsConfigSchema = z.strictObject({
+  teamId: z.string().min(1),
+  keyId: z.string().min(1),
+  privateKey: z.string().startsWith('-----BEGIN PRIVATE KEY-----'),
+  bundleId: z.string().min(1),
+  environment: z.enum(['production', 'development']).default('production'),
+});
+
 const configSchema = z.object({
   /** `smtps://user:password@host:465` */
   smtpUrl: z.url({ protocol: /^smtps?$/ }),
@@ -24,6 +33,7 @@ const configSchema = z.object({
   whatsapp: whatsappConfigSchema.optional(),
   sms: smsProfileSchema.optional(),
   voice: voiceProfileSchema.optional(),
+  apns: apnsConfigSchema.optional(),
 });
 
 export type Config = z.infer<typeof configSchema>;

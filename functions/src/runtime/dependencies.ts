@@ -5,6 +5,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 
 import { createSenders, type Senders } from '../channels/senders';
 import { createMailer, type Mailer } from '../mail/mailer';
+import type { PushClients } from '../notifications/push-clients';
 import type { Config } from './config';
 import { createDatabase, type Database } from './database';
 
@@ -29,11 +30,13 @@ export interface Dependencies {
   auth: Auth;
   mailer: Mailer;
   senders: Senders;
+  pushClients: PushClients;
   rateLimits: RateLimits;
   getNow: () => Date;
 }
 
-export function createDependencies(app: App, config: Config): Dependencies {
+/** Push has no emulator and no configurable address, so each entry point passes its own `pushClients`. */
+export function createDependencies(app: App, config: Config, pushClients: PushClients): Dependencies {
   const mailer = createMailer(config);
   return {
     config,
@@ -41,6 +44,7 @@ export function createDependencies(app: App, config: Config): Dependencies {
     auth: getAuth(app),
     mailer,
     senders: createSenders(config, mailer),
+    pushClients,
     rateLimits: RATE_LIMITS,
     getNow: () => new Date(),
   };

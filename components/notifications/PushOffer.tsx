@@ -1,0 +1,52 @@
+import { getSingletonPath } from '@chukta/core';
+import { useSegments } from 'expo-router';
+import { useEffect, useState } from 'react';
+
+import { useOutboxItems } from '@/db/commands';
+import { useLiveDocument } from '@/db/live-reads';
+import type { OutboxCommandName } from '@/db/outbox/outbox-item';
+import { i18n } from '@/locales/i18n';
+import { reportError } from '@/services/crash-reports';
+import { requestConfirmation, useConfirmation } from '@/store/confirmation';
+import { usePushSettings } from '@/store/push';
+
+import { enablePush } from './push-permission';
+
+/** Each starts something whose outcome arrives later. */
+const OFFERING_COMMANDS: OutboxCommandName[] = ['sendReminder', 'saveFollowupSteps', 'addNote'];
+/** Lets a sheet finish closing. */
+const OFFER_DELAY_MS = 1000;
+
+async function offerPush(): Promise<void> {
+  usePushSettings.setState({ hasOffered: true });
+  const isConfirmed = await requestConfirmation({
+    title: i18n.t('notifications.offerTitle'),
+    message: i18n.t('notifications.offerMessage'),
+    confirmLabel: i18n.t('notifications.turnOn'),
+    cancelLabel: i18n.t('notifications.notNow'),
+  });
+  if (isConfirmed) await enablePush();
+}
+
+/**
+ * Renders nothing. It offers notifications once there is something to notify of: the books sync, or the user has given
+ * one of `OFFERING_COMMANDS`. It waits for a tab screen, so that it interrupts no form.
+ */
+export function PushOffer({ companyId }: { companyId: string }): null {
+  const isSynced = useLiveDocument(getSingletonPath(companyId, 'connector')).data?.status === 'Online';
+  const isCommandWaiting = useOutboxItems().some(({ name }) => OFFERING_COMMANDS.includes(name));
+  const [hasGivenCommand, setHasGivenCommand] = useState(false);
+  if (isCommandWaiting && !hasGivenCommand) setHasGivenCommand(true);
+
+  const isOnTab = useSegments()[0] === '(tabs)';
+  const isDialogOpen = useConfirmation(({ confirmation }) => confirmation !== null);
+  const shouldOffer = (isSynced || hasGivenCommand) && isOnTab && !isDialogOpen;
+
+  useEffect(() => {
+    if (!shouldOffer) return;
+    const timer = setTimeout(() => void offerPush().catch(reportError), OFFER_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [shouldOffer]);
+
+  return null;
+}
