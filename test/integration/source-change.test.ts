@@ -72,6 +72,15 @@ describe('a live customer that a file gave first', () => {
     expect(await company.listDocuments('invoices')).toMatchObject([{ lastReminder: { id: reminderId } }]);
   });
 
+  it('keeps a dispute', async () => {
+    const [{ id: invoiceId }] = await company.listDocuments('invoices');
+    await company.callFunction('disputeInvoice', { customerId, invoiceId, reason: 'Short delivery' });
+
+    await syncLiveCustomer();
+
+    expect(await company.listDocuments('invoices')).toMatchObject([{ dispute: { reason: 'Short delivery' } }]);
+  });
+
   it('keeps the reminder history', async () => {
     await company.callFunction('sendReminder', { customerId });
 

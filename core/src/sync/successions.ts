@@ -3,6 +3,7 @@ import { pick } from 'es-toolkit';
 import type { Account } from '../accounts/account';
 import type { AccountChange } from '../accounts/account-changes';
 import type { Contact } from '../entities/contact';
+import { CHASE_STATE_FIELDS } from '../entities/customer';
 import { getContactRef, type SyncContext } from './to-account-changes';
 
 /** An incoming customer whose records replace those of a stored one. The two IDs may be equal. */
@@ -31,7 +32,7 @@ export function planSuccessions(changes: AccountChange[], context: SuccessionCon
     const successor = customerChanges.find(({ id }) => id === customerId);
     if (!former || !successor?.record) continue;
 
-    result.push(...carryReminderState(former, customerId, changes));
+    result.push(...carryInvoiceState(former, customerId, changes));
     if (formerId === customerId) {
       const deletions = listDeletions(former, formerLedgerEntryIds);
       result.push(...deletions.filter(({ collection, id }) => !statedKeys.has(`${collection}/${id}`)));
@@ -39,7 +40,7 @@ export function planSuccessions(changes: AccountChange[], context: SuccessionCon
     }
     const record = {
       ...successor.record,
-      ...pick(former.customer, ['lastChannel']),
+      ...pick(former.customer, ['lastChannel', ...CHASE_STATE_FIELDS]),
       ...(former.customer.automationPaused && { automationPaused: true }),
     };
     result.push(
@@ -51,15 +52,17 @@ export function planSuccessions(changes: AccountChange[], context: SuccessionCon
   return result;
 }
 
-/** An invoice takes the reminder state of the former one with its number, so that no step fires a second time. */
-function carryReminderState({ invoices }: Account, customerId: string, changes: AccountChange[]): AccountChange[] {
+/** An invoice takes the state of the former one with its number, so that a dispute stays and no step fires again. */
+function carryInvoiceState({ invoices }: Account, customerId: string, changes: AccountChange[]): AccountChange[] {
   const formerIds = new Set(invoices.map(({ id }) => id));
   const openInvoices = new Map(invoices.filter(({ isOpen }) => isOpen).map((invoice) => [invoice.number, invoice]));
   return changes.flatMap((change) => {
     if (change.collection !== 'invoices' || change.record?.customerId !== customerId || formerIds.has(change.id))
       return [];
     const former = openInvoices.get(change.record.number);
-    return former ? { ...change, record: { ...change.record, ...pick(former, ['firedSteps', 'lastReminder']) } } : [];
+    return former
+      ? { ...change, record: { ...change.record, ...pick(former, ['firedSteps', 'lastReminder', 'dispute']) } }
+      : [];
   });
 }
 

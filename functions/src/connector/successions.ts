@@ -17,7 +17,7 @@ import { lockCompany } from '../companies/company-state';
 import type { Database, Reader } from '../runtime/database';
 
 const ADOPTABLE_ORIGINS: Customer['origin'][] = ['File', 'Import'];
-const HISTORY_COLLECTIONS = ['reminders'] as const;
+const HISTORY_COLLECTIONS = ['reminders', 'notes'] as const;
 
 /**
  * Finds the stored accounts that the customers among `changes` replace: their own with `replacesAccounts`, and for a
