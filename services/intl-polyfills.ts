@@ -7,6 +7,7 @@ if (Platform.OS !== 'web') {
   require('@formatjs/intl-locale/polyfill-force.js');
   require('@formatjs/intl-pluralrules/polyfill-force.js');
   require('@formatjs/intl-pluralrules/locale-data/en.js');
+  require('@formatjs/intl-pluralrules/locale-data/hi.js');
   require('@formatjs/intl-datetimeformat/polyfill-force.js');
   require('@formatjs/intl-datetimeformat/locale-data/en.js');
   require('@formatjs/intl-datetimeformat/add-all-tz.js');

@@ -3,8 +3,9 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { G, Line, Text as SvgText } from 'react-native-svg';
 
-import { FONTS } from '@/constants/theme';
+import { TYPEFACES } from '@/constants/theme';
 import { useColors } from '@/hooks/use-theme';
+import { useLanguage } from '@/store/language';
 
 import { listAxisTicks } from './axis';
 
@@ -50,6 +51,7 @@ export function ChartFrame({
   children,
 }: ChartFrameProps): ReactNode {
   const colors = useColors();
+  const { fonts } = TYPEFACES[useLanguage()];
   const [width, setWidth] = useState(0);
 
   const ticks = listAxisTicks(maxValue);
@@ -61,7 +63,7 @@ export function ChartFrame({
   const getX = (index: number): number => leftMargin + (index + 0.5) * slotWidth;
   const getY = (value: number): number =>
     TOP_MARGIN + (height - TOP_MARGIN - BOTTOM_MARGIN) * (1 - Math.max(value, 0) / ticks[2]);
-  const labelProps = { fill: colors.textSecondary, fontFamily: FONTS.regular, fontSize: LABEL_FONT_SIZE };
+  const labelProps = { fill: colors.textSecondary, fontFamily: fonts.regular, fontSize: LABEL_FONT_SIZE };
 
   function selectSlot({ nativeEvent }: GestureResponderEvent): void {
     onSelectSlot(clamp(Math.floor((nativeEvent.locationX - leftMargin) / slotWidth), 0, labels.length - 1));
@@ -109,8 +111,9 @@ export function ChartFrame({
   );
 }
 
+/** A nonspacing mark, such as a Devanagari vowel sign above a letter, has no width. */
 function measureWidest(texts: string[]): number {
-  return Math.max(...texts.map(({ length }) => length)) * LABEL_CHARACTER_WIDTH;
+  return Math.max(...texts.map((text) => text.replace(/\p{Mn}/gu, '').length)) * LABEL_CHARACTER_WIDTH;
 }
 
 const styles = StyleSheet.create({

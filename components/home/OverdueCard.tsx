@@ -1,4 +1,4 @@
-import { formatCompactMoney, formatMoney, OVERDUE_BUCKETS, type OverdueBucket, type Overview } from '@chukta/core';
+import { formatMoney, OVERDUE_BUCKETS, type OverdueBucket, type Overview } from '@chukta/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { ColorDot } from '@/components/charts/ColorDot';
 import { StackedBar } from '@/components/charts/StackedBar';
+import { useMoneyFormats } from '@/components/reports/use-money-formats';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -23,6 +24,7 @@ function openOverdue(bucket?: OverdueBucket): void {
 export function OverdueCard({ overview: { overdue, ageing } }: { overview: Overview }): ReactNode {
   const { t } = useTranslation();
   const { baseCurrency } = useCompany().company;
+  const { formatCompactAmount } = useMoneyFormats();
 
   return (
     <Card gap="xs" style={styles.card}>
@@ -44,7 +46,7 @@ export function OverdueCard({ overview: { overdue, ageing } }: { overview: Overv
       />
       <Row justify="space-between" canWrap>
         {OVERDUE_BUCKETS.map((bucket) => (
-          <BucketLink key={bucket} bucket={bucket} amountText={formatCompactMoney(ageing[bucket], baseCurrency)} />
+          <BucketLink key={bucket} bucket={bucket} amountText={formatCompactAmount(ageing[bucket])} />
         ))}
       </Row>
       <UnconvertedNote amountsByCurrency={overdue.unconverted} />

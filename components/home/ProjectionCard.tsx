@@ -1,10 +1,11 @@
-import { formatCalendarDate, formatCompactMoney, getProjectedWeeks, type Sums } from '@chukta/core';
+import { formatCalendarDate, getProjectedWeeks, type Sums } from '@chukta/core';
 import { sumBy } from 'es-toolkit';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BarChart } from '@/components/charts/BarChart';
+import { useMoneyFormats } from '@/components/reports/use-money-formats';
 import { Card } from '@/components/ui/Card';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Column } from '@/components/ui/Stack';
@@ -18,10 +19,10 @@ interface ProjectionCardProps {
 
 export function ProjectionCard({ projectedByDate, hasDetailsLink = true }: ProjectionCardProps): ReactNode {
   const { t } = useTranslation();
-  const { company, today } = useCompany();
+  const { today } = useCompany();
+  const formatAmount = useMoneyFormats().formatCompactAmount;
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
 
-  const formatAmount = (amount: number): string => formatCompactMoney(amount, company.baseCurrency);
   const bars = getProjectedWeeks(projectedByDate, today).map(({ startDate, amount, lateAmount }) => ({
     label: formatCalendarDate(startDate, 'd MMM'),
     value: amount,

@@ -1,6 +1,7 @@
 import { format } from 'date-fns/format';
 import { isToday } from 'date-fns/isToday';
 import { router, usePathname } from 'expo-router';
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -35,7 +36,7 @@ export function ConnectionBanner({ source }: { source?: Loadable<unknown> }): Re
 
   if (hasOldData || !isOnline) {
     const message = hasOldData
-      ? t('outbox.offlineSince', { time: formatUpdateTime(source.updatedAt) })
+      ? t('outbox.offlineSince', { time: formatUpdateTime(t, source.updatedAt) })
       : t('outbox.offline');
     return <Notice isBanner tone="warning" icon="wifi-off" message={message} action={action} />;
   }
@@ -46,6 +47,6 @@ export function ConnectionBanner({ source }: { source?: Loadable<unknown> }): Re
   return isSendSlow && <Notice isBanner icon="upload-cloud" message={t('outbox.sending')} action={action} />;
 }
 
-function formatUpdateTime(updatedAt: number): string {
-  return format(updatedAt, isToday(updatedAt) ? 'h:mm aaa' : 'd MMM, h:mm aaa');
+function formatUpdateTime(t: TFunction, updatedAt: number): string {
+  return format(updatedAt, isToday(updatedAt) ? t('formats.time') : t('formats.dayAndTime'));
 }

@@ -6,13 +6,15 @@ import { useTranslation } from 'react-i18next';
 
 import { AmountRow } from '@/components/records/AmountRow';
 import { useLedgerCustomer } from '@/db/reports';
+import { describeVoucherType } from '@/locales/describe-voucher-type';
 
 /** In one customer's ledger, the voucher type takes the position of the customer's name. */
 export function LedgerEntryRow({ entry, showsCustomer }: { entry: LedgerEntry; showsCustomer: boolean }): ReactNode {
   const { t } = useTranslation();
   const customer = useLedgerCustomer(entry.customerId);
   const customerName = entry.customerId === null ? t('reports.ledger.noCustomer') : customer?.name;
-  const [title = '', ...details] = compact([showsCustomer && customerName, entry.voucherType, entry.narration]);
+  const voucherType = describeVoucherType(entry.voucherType);
+  const [title = '', ...details] = compact([showsCustomer && customerName, voucherType, entry.narration]);
   // A cash sale is debited and credited in one entry.
   const amount = entry.debit === entry.credit ? entry.debit : entry.debit - entry.credit;
 

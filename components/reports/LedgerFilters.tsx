@@ -8,6 +8,7 @@ import { DateField } from '@/components/ui/DateField';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Stack';
 import { useLedgerCustomer } from '@/db/reports';
+import { describeVoucherType } from '@/locales/describe-voucher-type';
 
 import { describeDateError } from './date-error';
 import { ChoiceChip, FilterChip } from './FilterChip';
@@ -21,7 +22,10 @@ interface LedgerFiltersProps extends Omit<LedgerFilterState, 'filter'> {
 
 export function LedgerFilters({ choices, updateChoices, voucherTypes }: LedgerFiltersProps): ReactNode {
   const { t } = useTranslation();
-  const typeOptions = uniq(compact([...voucherTypes, choices.voucherType])).map((value) => ({ value, label: value }));
+  const typeOptions = uniq(compact([...voucherTypes, choices.voucherType])).map((value) => ({
+    value,
+    label: describeVoucherType(value),
+  }));
 
   return (
     <Column>

@@ -2,8 +2,9 @@ import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-she
 import type { ReactNode, Ref } from 'react';
 import { Platform, TextInput, type TextInputProps } from 'react-native';
 
-import { FONTS, MIN_TOUCH_SIZE } from '@/constants/theme';
+import { MIN_TOUCH_SIZE, TYPEFACES } from '@/constants/theme';
 import { createStyles, useColors } from '@/hooks/use-theme';
+import { useLanguage } from '@/store/language';
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -12,6 +13,7 @@ export interface InputProps extends TextInputProps {
 /** The themed text input without a frame. Inside a sheet it keeps the sheet above the keyboard. */
 export function Input({ style, ...props }: InputProps): ReactNode {
   const colors = useColors();
+  const { fonts } = TYPEFACES[useLanguage()];
   const isInSheet = useBottomSheetInternal(true) !== null;
   // `BottomSheetTextInput` throws in a browser.
   const Component =
@@ -22,7 +24,7 @@ export function Input({ style, ...props }: InputProps): ReactNode {
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}
       maxFontSizeMultiplier={2}
-      style={[useStyles().input, style]}
+      style={[useStyles().input, { fontFamily: fonts.regular }, style]}
       {...props}
     />
   );
@@ -37,7 +39,6 @@ const useStyles = createStyles((colors) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
     color: colors.text,
-    fontFamily: FONTS.regular,
     fontSize: 16,
   },
 }));

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { FONTS, TYPOGRAPHY } from '@/constants/theme';
+import { TYPEFACES, type FONTS, type TYPOGRAPHY } from '@/constants/theme';
 import { useColors } from '@/hooks/use-theme';
+import { useLanguage } from '@/store/language';
 
 import type { ColorName } from './tone';
 
@@ -25,14 +26,15 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   const colors = useColors();
+  const { fonts, typography } = TYPEFACES[useLanguage()];
   return (
     <NativeText
       maxFontSizeMultiplier={variant === 'display' ? 1.3 : 2}
       style={[
         styles.text,
-        TYPOGRAPHY[variant],
+        typography[variant],
         { color: colors[color], textAlign: align },
-        weight && { fontFamily: FONTS[weight] },
+        weight && { fontFamily: fonts[weight] },
         isTabular && styles.tabular,
         style,
       ]}

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { AmountRow } from '@/components/records/AmountRow';
 import { useCompany } from '@/db/company-scope';
 import { useCustomerLedger, type CustomerLedgerLine } from '@/db/customer-ledger';
+import { describeVoucherType } from '@/locales/describe-voucher-type';
 
 import { createSection, type Section } from './section';
 
@@ -34,7 +35,7 @@ function LedgerLineRow({ line, hasRecord }: { line: CustomerLedgerLine; hasRecor
 
   return (
     <AmountRow
-      title={compact([line.voucherType, line.narration]).join(' · ')}
+      title={compact([describeVoucherType(line.voucherType), line.narration]).join(' · ')}
       subtitle={formatCalendarDate(line.date)}
       amountText={formatExactMoney(amount, line.currency)}
       amountColor={amount < 0 ? 'primary' : 'text'}

@@ -1,0 +1,31 @@
+export const bookkeeping = {
+  done: 'हो गया',
+  currency: 'करेंसी',
+  amount: 'रकम',
+  date: 'तारीख',
+  kind: 'प्रकार',
+  customer: 'ग्राहक',
+  pending: 'पेंडिंग',
+  stillSending: 'सेव हो गया। हम इसे अभी भेज रहे हैं।',
+  pendingNotice: 'एक बदलाव भेजना बाकी है। बकाया और मिलान उसके बाद अपडेट होंगे।',
+  moreActions: 'और विकल्प',
+  missingMessage: 'यह डिलीट हो चुका है, या किसी दूसरी कंपनी का है।',
+  goBack: 'वापस जाएँ',
+  fromBooks: 'यह आपके बही-खाते से आया है। बदलाव वहीं करें, अगले सिंक में वह यहाँ आ जाएगा।',
+  amountIn: '{{currency}} में',
+  unconverted: 'कन्वर्ट नहीं हुआ: {{date}} का {{currency}} रेट नहीं है, इसलिए यह आपके कुल में शामिल नहीं है।',
+};
+
+export const bookkeepingErrors = {
+  'due-before-date': 'देय तारीख इनवॉइस की तारीख से पहले नहीं हो सकती।',
+  'invoice-number-repeated': '{{customer}} का इनवॉइस {{number}} पहले से है।',
+  'invoice-void': 'यह इनवॉइस रद्द है, इसलिए बदला नहीं जा सकता।',
+  'payment-not-found': 'यह भुगतान अब मौजूद नहीं है।',
+  'payment-derived': 'यह वह रकम है जो आपकी इंपोर्ट की गई फ़ाइल में पहले से चुकता थी। इसे बदलने के लिए नई फ़ाइल इंपोर्ट करें।',
+  'allocation-not-found': 'यह मिलान पहले ही हटाया या बदला जा चुका है।',
+  'allocation-exceeds-balance': 'इस इनवॉइस पर सिर्फ़ {{limit}} बकाया है।',
+  'allocation-exceeds-payment': 'इस भुगतान में से सिर्फ़ {{limit}} लगाना बाकी है।',
+  'exchange-rate-invalid': '83.25 जैसा रेट डालें, जो 0 से ज़्यादा और 1,00,000 तक हो।',
+  'exchange-rate-for-base': 'आपकी कंपनी की अपनी करेंसी के लिए रेट की ज़रूरत नहीं है।',
+  'exchange-rate-limit': 'एक कंपनी में {{limit}} तक रेट रह सकते हैं। जिसकी ज़रूरत न हो, उसे डिलीट करें।',
+};

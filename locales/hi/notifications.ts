@@ -1,0 +1,47 @@
+export const notifications = {
+  title: 'सूचनाएँ',
+  titleWithUnseen: 'सूचनाएँ, कुछ नई हैं',
+  subtitle: 'पिछले 30 दिन',
+  unseen: 'नई',
+  loadFailed: 'सूचनाएँ लोड नहीं हो सकीं',
+  emptyTitle: 'कुछ नया नहीं',
+  emptyMessage: 'मिले भुगतान, असफल रिमाइंडर, टूटे वादे और सिंक की गड़बड़ यहाँ दिखेंगे।',
+
+  paymentTitle: '{{amount}} मिले',
+  morePayments_one: '{{count}} और भुगतान मिला',
+  morePayments_other: '{{count}} और भुगतान मिले',
+  morePaymentsHint: '“भुगतान” में देखें',
+  reminderFailed: 'रिमाइंडर असफल रहा',
+  promiseMissed: 'वादा टूटा',
+  connectorStale: 'बही-खाते का सिंक रुक गया',
+  connectorStaleHint: '{{deviceName}} से एक दिन से कुछ नहीं आया',
+  bankChanged: 'बैंक विवरण बदला गया',
+  bankChangedHint: 'खाते के आखिरी अंक {{lastFourDigits}}',
+
+  offerTitle: 'भुगतान आते ही जानें',
+  offerMessage:
+    'भुगतान मिलने, रिमाइंडर असफल होने या वादा टूटने पर Chukta आपको बता सकता है। लॉक स्क्रीन पर नाम या रकम नहीं दिखती।',
+  turnOn: 'सूचनाएँ चालू करें',
+  notNow: 'अभी नहीं',
+
+  settingsTitle: 'सूचनाओं की सेटिंग',
+  rowOn: 'भुगतान और गड़बड़',
+  rowOff: 'इस फ़ोन पर बंद हैं',
+  rowWeb: 'होम पर घंटी दबाकर देखें',
+  status: {
+    granted: { title: 'इस फ़ोन पर चालू हैं', message: 'लॉक स्क्रीन पर नाम या रकम नहीं दिखती।' },
+    requestable: { title: 'इस फ़ोन पर बंद हैं', message: 'होम पर घंटी दबाकर आप फिर भी सब देख सकते हैं।' },
+    denied: { title: 'फ़ोन की सेटिंग में बंद हैं', message: 'होम पर घंटी दबाकर आप फिर भी सब देख सकते हैं।' },
+    web: { title: 'होम पर घंटी दबाकर देखें', message: 'Chukta बंद होने पर भी सूचना पाने के लिए फ़ोन का ऐप इस्तेमाल करें।' },
+  },
+  openPhoneSettings: 'फ़ोन की सेटिंग खोलें',
+  recent: 'हाल की सूचनाएँ',
+  kindsHeading: 'मुझे इनकी सूचना दें',
+  kinds: {
+    PaymentReceived: { title: 'भुगतान', hint: 'जब सिंक में नया भुगतान आए' },
+    ReminderFailed: { title: 'असफल रिमाइंडर', hint: 'जब मैसेज ग्राहक तक न पहुँचे' },
+    PromiseMissed: { title: 'टूटे वादे', hint: 'जब वादे की तारीख बिना भुगतान निकल जाए' },
+    ConnectorStale: { title: 'सिंक की गड़बड़', hint: 'जब बही-खाता एक दिन तक सिंक न हो' },
+    BankDetailChanged: { title: 'बैंक विवरण में बदलाव', hint: 'जब रिमाइंडर में दिया खाता बदले' },
+  },
+};

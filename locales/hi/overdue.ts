@@ -1,0 +1,15 @@
+export const overdue = {
+  title: 'ओवरड्यू',
+  subtitle_one: '{{count}} इनवॉइस पर {{amount}}',
+  subtitle_other: '{{count}} इनवॉइस पर {{amount}}',
+  customerFilter: 'ग्राहक के नाम से खोजें',
+  bucketFilter: 'देरी के दिन',
+  allBuckets: 'सभी',
+  searchTruncated: 'खोज में मिले सबसे ज़्यादा बकाया वाले 30 ग्राहक दिख रहे हैं। सूची छोटी करने के लिए और अक्षर लिखें।',
+  loadFailed: 'इनवॉइस लोड नहीं हो सके',
+  emptyTitle: 'कुछ भी ओवरड्यू नहीं है',
+  emptyMessage: 'देय तारीख निकलने के अगले दिन इनवॉइस यहाँ दिखता है।',
+  noMatchTitle: 'कोई ओवरड्यू इनवॉइस नहीं मिला',
+  noMatchMessage: 'दूसरा नाम लिखें या दूसरे दिन चुनें।',
+  clearFilters: 'फ़िल्टर हटाएँ',
+};

@@ -1,0 +1,16 @@
+export const settings = {
+  title: 'सेटिंग',
+  account: 'अकाउंट',
+  remindersHint: 'किसे क्या भेजा गया',
+  ratesHint: 'दूसरी करेंसी के इनवॉइस के लिए',
+  appLock: 'ऐप लॉक',
+  appLockHint: 'चेहरा, फ़िंगरप्रिंट या पासकोड',
+  appLockUnavailable: 'पहले इस फ़ोन पर स्क्रीन लॉक लगाएँ।',
+  theme: 'थीम',
+  themes: { system: 'डिवाइस के अनुसार', light: 'लाइट', dark: 'डार्क' },
+  signOut: 'साइन आउट करें',
+  signOutTitle: 'साइन आउट करें?',
+  signOutMessage: 'आपका डेटा इस डिवाइस से हट जाएगा। वह आपके अकाउंट में सुरक्षित रहेगा।',
+  signOutUnsent_one: '{{count}} बदलाव अभी भेजा नहीं गया है। अभी साइन आउट करने पर वह खो जाएगा।',
+  signOutUnsent_other: '{{count}} बदलाव अभी भेजे नहीं गए हैं। अभी साइन आउट करने पर वे खो जाएँगे।',
+};

@@ -1,0 +1,53 @@
+export const team = {
+  title: 'टीम',
+  loadFailed: 'आपकी टीम लोड नहीं हो सकी',
+  memberCount_one: '{{count}} सदस्य',
+  memberCount_other: '{{count}} सदस्य',
+  memberAndInvitedCount_one: '{{count}} सदस्य, {{invitedCount}} आमंत्रित',
+  memberAndInvitedCount_other: '{{count}} सदस्य, {{invitedCount}} आमंत्रित',
+  members: 'सदस्य',
+  invitations: 'आमंत्रित',
+  ownRole: 'मालिक · आप',
+  invitedAgo: '{{role}} · {{elapsed}} आमंत्रण भेजा',
+  member: 'टीम के सदस्य',
+  invitation: 'आमंत्रण',
+  emptyTitle: 'टीम के साथ वसूली करें',
+  emptyMessage: 'वसूली करने वालों और अपने अकाउंटेंट को आमंत्रण भेजें। हर कोई अपने ईमेल से साइन इन करेगा।',
+  invite: 'सदस्य को आमंत्रण दें',
+  email: 'ईमेल पता',
+  emailHint: 'वे इसी पते से साइन इन करेंगे और उन्हें सिर्फ़ यही कंपनी दिखेगी।',
+  role: 'भूमिका',
+  roleHints: {
+    Collector: 'रिमाइंडर भेज सकते हैं, ग्राहकों का विवरण बदल सकते हैं और भुगतान का मिलान कर सकते हैं।',
+    Viewer: 'आँकड़े देख और एक्सपोर्ट कर सकते हैं। कुछ बदल नहीं सकते।',
+  },
+  sendInvitation: 'आमंत्रण भेजें',
+  invitationSent: '{{email}} पर आमंत्रण भेज दिया गया।',
+  resend: 'आमंत्रण फिर भेजें',
+  roleChanged: {
+    Collector: '{{email}} अब वसूलीकर्ता हैं।',
+    Viewer: '{{email}} अब दर्शक हैं।',
+  },
+  removeMember: {
+    action: 'टीम से हटाएँ',
+    title: 'इस सदस्य को हटाएँ?',
+    message: '{{email}} इसी समय से यह कंपनी नहीं खोल सकेंगे। उनके भेजे रिमाइंडर इतिहास में बने रहेंगे।',
+    keep: 'सदस्य रहने दें',
+    done: '{{email}} को हटा दिया गया।',
+  },
+  cancelInvitation: {
+    action: 'आमंत्रण रद्द करें',
+    title: 'यह आमंत्रण रद्द करें?',
+    message: '{{email}} यह कंपनी नहीं खोल सकेंगे। आप उन्हें बाद में फिर आमंत्रण भेज सकते हैं।',
+    keep: 'आमंत्रण रहने दें',
+    done: '{{email}} का आमंत्रण रद्द हो गया।',
+  },
+};
+
+export const teamErrors = {
+  'already-member': 'ये पहले से आपकी टीम में हैं।',
+  'member-not-found': 'ये सदस्य अभी-अभी जुड़े या हटे हैं। सूची देखकर फिर कोशिश करें।',
+  'owner-immutable': 'मालिक को बदला या हटाया नहीं जा सकता।',
+  'team-full': 'आमंत्रण मिलाकर एक टीम में {{limit}} तक लोग हो सकते हैं।',
+  'invitation-not-delivered': 'आमंत्रण सेव हो गया, पर ईमेल नहीं जा सका। “टीम” में जाकर पता जाँचें।',
+};
