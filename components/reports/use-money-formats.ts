@@ -1,4 +1,5 @@
 import { formatCompactMoney, formatExactMoney, formatMoney, type Amount } from '@chukta/core';
+import { useTranslation } from 'react-i18next';
 
 import { useCompany } from '@/db/company-scope';
 
@@ -7,9 +8,10 @@ type MoneyFormats = Record<'formatAmount' | 'formatCompactAmount' | 'formatExact
 /** Returns the formatters of amounts in the company's base currency. */
 export function useMoneyFormats(): MoneyFormats {
   const { baseCurrency } = useCompany().company;
+  const unitSuffixes = useTranslation().t('formats.moneyUnits', { returnObjects: true });
   return {
     formatAmount: (amount) => formatMoney(amount, baseCurrency),
-    formatCompactAmount: (amount) => formatCompactMoney(amount, baseCurrency),
+    formatCompactAmount: (amount) => formatCompactMoney(amount, baseCurrency, unitSuffixes),
     formatExactAmount: (amount) => formatExactMoney(amount, baseCurrency),
   };
 }

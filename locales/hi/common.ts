@@ -44,7 +44,7 @@ export const commonErrors = {
   'amount-negative': 'रकम 0 से कम नहीं हो सकती।',
   'amount-too-large': 'यह रकम बहुत बड़ी है।',
   'amount-too-precise': 'रकम में दशमलव के बाद 2 अंक तक ही हो सकते हैं।',
-  'currency-invalid': 'करेंसी का कोड 3 अक्षरों का होता है, जैसे INR।',
+  'currency-invalid': 'करेंसी का कोड INR की तरह 3 अक्षरों का होता है।',
   'date-invalid': 'यह तारीख सही नहीं है।',
   'date-out-of-range': 'साल 1950 से 2099 के बीच होना चाहिए।',
   'time-invalid': 'यह समय सही नहीं है।',

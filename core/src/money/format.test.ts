@@ -20,6 +20,8 @@ describe('formatExactMoney', () => {
 });
 
 describe('formatCompactMoney', () => {
+  const suffixes = { thousand: 'K', lakh: 'L', crore: 'Cr', million: 'M', billion: 'B' };
+
   it.each([
     [0, 'INR', '₹0'],
     [950_00, 'INR', '₹950'],
@@ -28,6 +30,6 @@ describe('formatCompactMoney', () => {
     [2_50_00_000_00, 'INR', '₹2.5Cr'],
     [1_200_000_00, 'USD', 'USD 1.2M'],
   ])('formats %i %s as %s', (amount, currency, expected) => {
-    expect(formatCompactMoney(amount, currency)).toBe(expected);
+    expect(formatCompactMoney(amount, currency, suffixes)).toBe(expected);
   });
 });

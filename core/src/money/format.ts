@@ -3,15 +3,23 @@ import { memoize } from 'es-toolkit';
 import { toDecimal, type Amount } from './amounts';
 
 const INDIAN_UNITS = [
-  { size: 1_00_00_000, suffix: 'Cr' },
-  { size: 1_00_000, suffix: 'L' },
-  { size: 1_000, suffix: 'K' },
-];
+  { size: 1_00_00_000, name: 'crore' },
+  { size: 1_00_000, name: 'lakh' },
+  { size: 1_000, name: 'thousand' },
+] as const;
 const WESTERN_UNITS = [
-  { size: 1_000_000_000, suffix: 'B' },
-  { size: 1_000_000, suffix: 'M' },
-  { size: 1_000, suffix: 'K' },
-];
+  { size: 1_000_000_000, name: 'billion' },
+  { size: 1_000_000, name: 'million' },
+  { size: 1_000, name: 'thousand' },
+] as const;
+
+/** What one language writes for each unit of a large number. */
+export type UnitLabels = Record<'thousand' | 'lakh' | 'crore' | 'million' | 'billion', string>;
+
+/** Returns the largest unit that `value` reaches, of those in which `currency` is counted. */
+export function findNumberUnit(value: number, currency: string): { size: number; name: keyof UnitLabels } | undefined {
+  return (currency === 'INR' ? INDIAN_UNITS : WESTERN_UNITS).find(({ size }) => value >= size);
+}
 
 const getNumberFormat = memoize(
   (currency: string) =>
@@ -41,10 +49,12 @@ export function formatMoney(amount: Amount, currency: string): string {
 }
 
 /** Formats for charts: `₹8.4L`. Hermes on iOS lacks `Intl`'s compact notation. */
-export function formatCompactMoney(amount: Amount, currency: string): string {
+export function formatCompactMoney(amount: Amount, currency: string, suffixes: UnitLabels): string {
   const magnitude = Number(toDecimal(Math.abs(amount)).toPrecision(3));
-  const unit = (currency === 'INR' ? INDIAN_UNITS : WESTERN_UNITS).find(({ size }) => magnitude >= size);
-  const digits = unit ? `${Number((magnitude / unit.size).toFixed(1))}${unit.suffix}` : `${Math.round(magnitude)}`;
+  const unit = findNumberUnit(magnitude, currency);
+  const digits = unit
+    ? `${Number((magnitude / unit.size).toFixed(1))}${suffixes[unit.name]}`
+    : `${Math.round(magnitude)}`;
   return addSignAndCurrency(digits, amount, currency);
 }
 
