@@ -16,7 +16,8 @@ import {
 } from '@chukta/core';
 
 import { useCompany } from './company-scope';
-import type { Loadable, PagedLoadable } from './loadable';
+import { mapLoadable, type Loadable, type PagedLoadable } from './loadable';
+import { useNoteEdits } from './note';
 import {
   markPending,
   overlayList,
@@ -69,7 +70,9 @@ function applyCommand(customers: Customer[], { name, request }: WaitingCommand, 
 }
 
 export function useCustomer(customerId: string): Loadable<WithPending<Customer> | null> {
-  return useRecord('customers', customerId, usePendingEdits(applyCommand));
+  const applyNotes = useNoteEdits();
+  const customer = useRecord('customers', customerId, usePendingEdits(applyCommand));
+  return mapLoadable(customer, (data) => data && applyNotes(data));
 }
 
 export function useCustomerScore(customerId: string): Loadable<CustomerScore | null> {

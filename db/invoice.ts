@@ -29,6 +29,10 @@ function applyCommand(
     }
     case 'voidInvoice':
       return markPending(invoices, request.invoiceId, { status: 'Void', isVoid: true, isOpen: false, balance: 0 });
+    case 'disputeInvoice':
+      return markPending(invoices, request.invoiceId, { dispute: { reason: request.reason, date: context.today } });
+    case 'resolveDispute':
+      return markPending(invoices, request.invoiceId, { dispute: null });
     case 'undoAllocation':
       return markPending(invoices, request.invoiceId);
     case 'assignPayment':

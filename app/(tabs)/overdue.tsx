@@ -4,9 +4,12 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OverdueList } from '@/components/overdue/OverdueList';
+import { SelectionFooter } from '@/components/overdue/SelectionFooter';
+import { useInvoiceSelection } from '@/components/overdue/use-invoice-selection';
 import { useOverdueList } from '@/components/overdue/use-overdue-list';
 import { ReminderSheet } from '@/components/reminders/ReminderSheet';
 import { ChipGroup } from '@/components/ui/ChipGroup';
+import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { UnconvertedNote } from '@/components/ui/UnconvertedNote';
@@ -20,11 +23,12 @@ function selectBucket(bucket: OverdueBucket | null): void {
 
 export default function OverdueRoute(): ReactNode {
   const { t } = useTranslation();
-  const { baseCurrency } = useCompany().company;
+  const { company, canRemind } = useCompany();
   const params = useLocalSearchParams<{ bucket?: string }>();
   const bucket = OVERDUE_BUCKETS.find((name) => name === params.bucket) ?? null;
   const [searchText, setSearchText] = useState('');
   const [remindedInvoice, setRemindedInvoice] = useState<Invoice | null>(null);
+  const { selection, startSelection } = useInvoiceSelection();
 
   const overdue = useOverview().data?.overdue;
   const invoices = useOverdueList(bucket, useDebouncedValue(searchText));
@@ -42,10 +46,26 @@ export default function OverdueRoute(): ReactNode {
     <Screen
       title={t('overdue.title')}
       subtitle={
-        overdue &&
-        t('overdue.subtitle', { amount: formatMoney(overdue.amount, baseCurrency), count: overdue.invoiceCount })
+        selection
+          ? t('chasing.selectedCount', { count: selection.invoices.length })
+          : overdue &&
+            t('overdue.subtitle', {
+              amount: formatMoney(overdue.amount, company.baseCurrency),
+              count: overdue.invoiceCount,
+            })
       }
       source={invoices}
+      actions={
+        selection ? (
+          <IconButton icon="x" label={t('chasing.endSelection')} onPress={selection.endSelection} />
+        ) : (
+          canRemind &&
+          Boolean(overdue?.invoiceCount) && (
+            <IconButton icon="check-square" label={t('chasing.select')} onPress={startSelection} />
+          )
+        )
+      }
+      footer={selection && <SelectionFooter selection={selection} list={invoices} />}
       toolbar={
         <>
           <UnconvertedNote amountsByCurrency={overdue?.unconverted ?? {}} />
@@ -56,6 +76,7 @@ export default function OverdueRoute(): ReactNode {
     >
       <OverdueList
         invoices={invoices}
+        selection={selection}
         onRemind={setRemindedInvoice}
         onClearFilters={bucket || searchText ? clearFilters : undefined}
       />

@@ -23,6 +23,9 @@ export function BalanceCard({ customer }: { customer: Customer }): ReactNode {
   const { receivable, overdue } = getOverview(customer.totals, today);
   const overdueText = formatOpenBalance(overdue, company.baseCurrency);
   const unassignedText = formatUnassigned(customer.totals, company.baseCurrency);
+  const disputedText =
+    customer.disputedTotals &&
+    formatOpenBalance(getOverview(customer.disputedTotals, today).receivable, company.baseCurrency);
 
   return (
     <Card gap="md">
@@ -39,6 +42,9 @@ export function BalanceCard({ customer }: { customer: Customer }): ReactNode {
           message={t('customers.unassignedCredit', { amount: unassignedText })}
           action={{ label: t('customers.review'), onPress: () => router.dismissTo('/payments?list=unmatched') }}
         />
+      )}
+      {Boolean(disputedText) && (
+        <Notice tone="warning" icon="flag" message={t('chasing.disputedAmount', { amount: disputedText })} />
       )}
       {customer.source === 'Sync' && <BooksComparison customer={customer} />}
       <Divider />

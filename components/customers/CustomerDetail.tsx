@@ -1,20 +1,21 @@
-import { getOverview, type Customer } from '@chukta/core';
+import { getOverview, getUndisputedTotals, type Customer } from '@chukta/core';
 import { compact } from 'es-toolkit';
-import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ChaseStatus } from '@/components/chasing/ChaseStatus';
+import { NoteSheet } from '@/components/chasing/NoteSheet';
+import { useCall } from '@/components/chasing/use-call';
 import { PendingNotice } from '@/components/records/DetailParts';
 import { FooterButtons, type FooterButton } from '@/components/records/FooterButtons';
 import { CustomerReminderSheet } from '@/components/reminders/CustomerReminderSheet';
+import { ShareStatementButton } from '@/components/statements/ShareStatementButton';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useCompany } from '@/db/company-scope';
-import { useContacts } from '@/db/contact';
 import type { Loadable } from '@/db/loadable';
 import type { WithPending } from '@/db/pending';
-import { useAction } from '@/hooks/use-action';
 
 import { AutomationRow } from './AutomationRow';
 import { BalanceCard } from './BalanceCard';
@@ -27,23 +28,33 @@ import { useLedgerSection } from './sections/use-ledger-section';
 
 const SECTION_NAMES = ['invoices', 'ledger', 'history', 'contacts'] as const;
 
-function useFooterButtons(customer: Customer, onRemind: () => void): FooterButton[] {
+type SheetName = 'call' | 'note' | 'reminder';
+
+function useFooterButtons(customer: Customer, openSheet: (name: SheetName) => void): FooterButton[] {
   const { t } = useTranslation();
   const { canCollect, canRemind, today } = useCompany();
-  const mobile = useContacts(customer.id).data?.find(({ kind, primary }) => kind === 'Mobile' && primary);
-  const call = useAction((number: string) => openURL(`tel:${number}`));
-  const hasOverdue = getOverview(customer.totals, today).overdue.invoiceCount > 0;
+  const startCall = useCall(customer.id, () => openSheet('call'));
+  const hasOverdue = getOverview(getUndisputedTotals(customer), today).overdue.invoiceCount > 0;
+  // Three buttons fit on a line. The menu offers the payment too.
+  const hasSpaceForPayment = !startCall || !hasOverdue;
 
-  return compact<FooterButton | false | undefined>([
-    canCollect && mobile && { icon: 'phone', label: t('customers.call'), onPress: () => call.start(mobile.value) },
+  return compact<FooterButton | false | null>([
+    startCall && { icon: 'phone', label: t('customers.call'), onPress: startCall },
+    canCollect && {
+      icon: 'edit-3',
+      label: t('chasing.note'),
+      accessibilityLabel: t('chasing.noteTitle'),
+      onPress: () => openSheet('note'),
+    },
     canCollect &&
+      hasSpaceForPayment &&
       customer.source === 'Manual' && {
         icon: 'plus',
         label: t('payments.kinds.Receipt'),
         accessibilityLabel: t('payments.add'),
         onPress: () => router.push(`/payments/new?customerId=${customer.id}`),
       },
-    canRemind && hasOverdue && { icon: 'send', label: t('customers.remind'), onPress: onRemind },
+    canRemind && hasOverdue && { icon: 'send', label: t('customers.remind'), onPress: () => openSheet('reminder') },
   ]);
 }
 
@@ -57,8 +68,9 @@ export function CustomerDetail({ customer, source, initialSection }: CustomerDet
   const { t } = useTranslation();
   const { canCollect } = useCompany();
   const [sectionName, setSectionName] = useState(SECTION_NAMES.find((name) => name === initialSection) ?? 'invoices');
-  const [isReminding, setIsReminding] = useState(false);
-  const footerButtons = useFooterButtons(customer, () => setIsReminding(true));
+  const [sheetName, setSheetName] = useState<SheetName | null>(null);
+  const closeSheet = (): void => setSheetName(null);
+  const footerButtons = useFooterButtons(customer, setSheetName);
   // Each section reads its first page at once, so that it opens without a wait and is cached for offline use.
   const sections = {
     invoices: useInvoicesSection(customer),
@@ -70,6 +82,7 @@ export function CustomerDetail({ customer, source, initialSection }: CustomerDet
   const header = (
     <>
       <BalanceCard customer={customer} />
+      <ChaseStatus customer={customer} />
       <AutomationRow customer={customer} />
       {customer.isPending && <PendingNotice />}
       <SegmentedControl
@@ -85,11 +98,19 @@ export function CustomerDetail({ customer, source, initialSection }: CustomerDet
     <Screen
       title={customer.name}
       source={source}
-      actions={canCollect && customer.source === 'Manual' && <CustomerMenu customer={customer} />}
+      actions={
+        <>
+          <ShareStatementButton customer={customer} />
+          {canCollect && customer.source === 'Manual' && <CustomerMenu customer={customer} />}
+        </>
+      }
       footer={footerButtons.length > 0 && <FooterButtons buttons={footerButtons} />}
     >
       <SectionBody section={sections[sectionName]} header={header} />
-      {isReminding && <CustomerReminderSheet customer={customer} onClose={() => setIsReminding(false)} />}
+      {sheetName === 'reminder' && <CustomerReminderSheet customer={customer} onClose={closeSheet} />}
+      {(sheetName === 'call' || sheetName === 'note') && (
+        <NoteSheet customer={customer} isAfterCall={sheetName === 'call'} onClose={closeSheet} />
+      )}
     </Screen>
   );
 }

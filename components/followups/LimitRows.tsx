@@ -1,4 +1,4 @@
-import type { Template } from '@chukta/core';
+import { formatMoney, type Template } from '@chukta/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +16,9 @@ export function LimitRows({ templates }: { templates: Template[] }): ReactNode {
   const { t } = useTranslation();
   const settings = useFollowupSettings();
   const { channels } = useChannelSetup();
-  const openLimits = useCompany().canAdminister ? () => router.push('/follow-ups/limits') : undefined;
+  const { company, canAdminister } = useCompany();
+  const { repeatDays, minChaseAmount } = settings;
+  const openLimits = canAdminister ? () => router.push('/follow-ups/limits') : undefined;
   const templateCount = templates.filter(({ channel }) => channels.includes(channel)).length;
 
   const limitRows = [
@@ -25,6 +27,18 @@ export function LimitRows({ templates }: { templates: Template[] }): ReactNode {
       icon: 'shield',
       title: t('followups.weeklyLimit'),
       subtitle: t('followups.weeklySummary', { count: settings.maxRemindersPerWeek }),
+    },
+    {
+      icon: 'repeat',
+      title: t('followups.repeat'),
+      subtitle: repeatDays ? t('followups.repeatSummary', { count: repeatDays }) : t('followups.off'),
+    },
+    {
+      icon: 'filter',
+      title: t('followups.minAmount'),
+      subtitle: minChaseAmount
+        ? t('followups.minAmountSummary', { amount: formatMoney(minChaseAmount, company.baseCurrency) })
+        : t('followups.noMinAmount'),
     },
     {
       icon: 'calendar',

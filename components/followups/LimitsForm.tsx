@@ -1,9 +1,10 @@
-import { emailSchema, settingsSchema } from '@chukta/core';
+import { emailSchema, formatTypedAmount, settingsSchema, typedAmountSchema } from '@chukta/core';
 import { range } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { AmountField } from '@/components/ui/AmountField';
 import { Card } from '@/components/ui/Card';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { navigateBack } from '@/components/ui/navigation';
@@ -12,6 +13,7 @@ import { SelectField } from '@/components/ui/SelectField';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { EMAIL_INPUT_PROPS, TextField } from '@/components/ui/TextField';
+import { useCompany } from '@/db/company-scope';
 import { useFollowupSettings } from '@/db/followup';
 import { allowBlank, useSchemaForm } from '@/hooks/use-schema-form';
 import { showToast } from '@/store/toast';
@@ -25,6 +27,8 @@ const schema = settingsSchema.extend({
   maxRemindersPerWeek: typedIntegerSchema.pipe(settingsSchema.shape.maxRemindersPerWeek),
   defaultCreditDays: typedIntegerSchema.pipe(settingsSchema.shape.defaultCreditDays),
   replyTo: allowBlank(emailSchema),
+  repeatDays: allowBlank(typedIntegerSchema.pipe(settingsSchema.shape.repeatDays.unwrap())),
+  minChaseAmount: allowBlank(typedAmountSchema).transform((amount) => amount ?? 0),
 });
 
 const TIME_OPTIONS = range(24)
@@ -33,6 +37,7 @@ const TIME_OPTIONS = range(24)
 
 export function LimitsForm(): ReactNode {
   const { t } = useTranslation();
+  const { baseCurrency } = useCompany().company;
   const settings = useFollowupSettings();
   const { saveSettings } = useFollowupCommands();
   const timeZoneOptions = useTimeZoneOptions(settings.timezone);
@@ -43,6 +48,8 @@ export function LimitsForm(): ReactNode {
       maxRemindersPerWeek: String(settings.maxRemindersPerWeek),
       defaultCreditDays: String(settings.defaultCreditDays),
       replyTo: settings.replyTo ?? '',
+      repeatDays: String(settings.repeatDays ?? ''),
+      minChaseAmount: settings.minChaseAmount ? formatTypedAmount(settings.minChaseAmount, baseCurrency) : '',
     },
     async onSubmit(values) {
       await saveSettings(values);
@@ -79,6 +86,25 @@ export function LimitsForm(): ReactNode {
           {t('followups.quietHint')}
         </Text>
         {renderChoice('timezone', t('followups.timeZone'), timeZoneOptions)}
+      </Card>
+      <Card gap="lg">
+        <TextField
+          control={control}
+          name="repeatDays"
+          label={t('followups.repeatDays')}
+          hint={t('followups.repeatHint')}
+          placeholder={t('followups.off')}
+          inputMode="numeric"
+          returnKeyType="done"
+        />
+        <AmountField
+          control={control}
+          name="minChaseAmount"
+          label={t('followups.minAmount')}
+          hint={t('followups.minAmountHint')}
+          currency={baseCurrency}
+          returnKeyType="done"
+        />
       </Card>
       <Card gap="lg">
         <TextField

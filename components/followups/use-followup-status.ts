@@ -23,7 +23,7 @@ import { useClock } from '@/hooks/use-clock';
 /** Returns the customer's next automatic reminder, or the hold with its cause and remedy. Empty while it loads. */
 export function useFollowupStatus(customer: Customer): string {
   const { t } = useTranslation();
-  const { companyId, settings } = useCompany();
+  const { companyId, settings, today } = useCompany();
   const { channels } = useChannelSetup();
   const now = new Date(useClock((instant) => startOfMinute(instant).getTime(), 60_000));
   const runDate = getDateInTimeZone(useNextRunAt(), settings.timezone);
@@ -44,11 +44,13 @@ export function useFollowupStatus(customer: Customer): string {
 
   const hold = findHold(
     { customer, contacts },
-    { now, connector, activity, channels: steps.map(({ channel }) => channel) },
+    { now, today: runDate, connector, activity, channels: steps.map(({ channel }) => channel) },
   );
   if (hold) return t('followups.statusHeld', { cause: t(`followups.holds.${hold}`) });
 
-  const next = findNextFollowup(invoices, listReceivableSteps(steps, contacts), runDate);
+  if (customer.dailyLimitDate === today) return t('followups.statusHeld', { cause: t('followups.holds.daily-limit') });
+
+  const next = findNextFollowup(invoices, { ...settings, steps: listReceivableSteps(steps, contacts) }, runDate);
   return next
     ? t(`followups.statusNext.${next.channel}`, { date: formatCalendarDate(next.date, 'd MMM') })
     : t('followups.statusIdle');

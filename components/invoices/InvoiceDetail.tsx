@@ -1,8 +1,9 @@
-import type { Invoice } from '@chukta/core';
+import { isRemindable, type Invoice } from '@chukta/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DisputeCard } from '@/components/chasing/DisputeCard';
 import { CustomerLink } from '@/components/customers/CustomerLink';
 import { AllocationList } from '@/components/payments/AllocationList';
 import { PendingNotice } from '@/components/records/DetailParts';
@@ -41,13 +42,14 @@ export function InvoiceDetail({
       title={invoice.number}
       source={source}
       actions={canCollect && customer?.source === 'Manual' && !invoice.isVoid && <InvoiceMenu invoice={invoice} />}
-      footer={canRemind && invoice.isOpen && <InvoiceFooter invoice={invoice} customer={customer} />}
+      footer={canRemind && isRemindable(invoice) && <InvoiceFooter invoice={invoice} customer={customer} />}
     >
       <ScrollBody onRefresh={() => Promise.all([source.refresh(), allocations.refresh()])}>
         <InvoiceCard invoice={invoice} />
         {invoice.isPending && <PendingNotice />}
         {invoice.isOpen && <BalanceWarning customerId={invoice.customerId} />}
         <CustomerLink record={invoice} />
+        <DisputeCard invoice={invoice} />
         <AllocationList side="invoice" allocations={allocations} record={invoice} />
         <InvoiceReminders invoiceId={invoice.id} />
         {customer?.source === 'Sync' && <Notice tone="neutral" icon="book-open" message={t('bookkeeping.fromBooks')} />}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FooterButtons, type FooterButton } from '@/components/records/FooterButtons';
 import { ReminderSheet } from '@/components/reminders/ReminderSheet';
-import { useSendReminder } from '@/components/reminders/use-send-reminder';
+import { useHasGatewayChannel, useSendReminder } from '@/components/reminders/use-send-reminder';
 import { useCompany } from '@/db/company-scope';
 
 /** Send reminder takes one tap. It opens the sheet only where nothing can be sent: without a contact, or in the demo. */
@@ -14,7 +14,7 @@ export function InvoiceFooter({ invoice, customer }: { invoice: Invoice; custome
   const { canCollect } = useCompany();
   const send = useSendReminder(invoice);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const canSend = canCollect && customer?.hasContact !== false;
+  const canSend = useHasGatewayChannel(invoice.customerId) && canCollect && customer?.hasContact !== false;
 
   const paymentButton: FooterButton = {
     icon: 'plus',

@@ -7,7 +7,11 @@ import type { BadgeProps } from '@/components/records/pending-badge';
 export function getInvoiceBadge(invoice: Invoice, today: CalendarDate, t: TFunction): BadgeProps {
   if (invoice.isVoid) return { icon: 'slash', label: t('invoices.statuses.Void') };
   if (!invoice.isOpen) return { tone: 'primary', icon: 'check', label: t('invoices.statuses.Paid') };
-  return getDueBadge(getDaysLate(invoice, today), t);
+  return invoice.dispute ? getDisputedBadge(t) : getDueBadge(getDaysLate(invoice, today), t);
+}
+
+export function getDisputedBadge(t: TFunction): BadgeProps {
+  return { tone: 'warning', icon: 'flag', label: t('chasing.disputed') };
 }
 
 export function getDueBadge(daysLate: number, t: TFunction): BadgeProps {

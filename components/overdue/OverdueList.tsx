@@ -9,16 +9,18 @@ import { StatusView } from '@/components/ui/StatusView';
 import type { OverdueInvoices } from '@/db/overdue';
 import { useReminderStateLookup } from '@/db/reminder';
 
-import { OverdueRow } from './OverdueRow';
+import { InvoiceButton, OverdueRow } from './OverdueRow';
+import type { InvoiceSelection } from './use-invoice-selection';
 
 interface OverdueListProps {
   invoices: OverdueInvoices;
+  selection: InvoiceSelection | null;
   onRemind: (invoice: Invoice) => void;
   /** Absent while no filter is set. */
   onClearFilters?: () => void;
 }
 
-export function OverdueList({ invoices, onRemind, onClearFilters }: OverdueListProps): ReactNode {
+export function OverdueList({ invoices, selection, onRemind, onClearFilters }: OverdueListProps): ReactNode {
   const { t } = useTranslation();
   const getReminderState = useReminderStateLookup();
 
@@ -27,9 +29,17 @@ export function OverdueList({ invoices, onRemind, onClearFilters }: OverdueListP
       source={invoices}
       errorTitle={t('overdue.loadFailed')}
       header={invoices.isSearchTruncated && <Notice message={t('overdue.searchTruncated')} />}
-      renderRow={(invoice) => (
-        <OverdueRow invoice={invoice} reminderState={getReminderState(invoice)} onRemind={() => onRemind(invoice)} />
-      )}
+      renderRow={(invoice) =>
+        selection ? (
+          <InvoiceButton
+            invoice={invoice}
+            isChecked={selection.isSelected(invoice)}
+            onPress={() => selection.toggleInvoice(invoice)}
+          />
+        ) : (
+          <OverdueRow invoice={invoice} reminderState={getReminderState(invoice)} onRemind={() => onRemind(invoice)} />
+        )
+      }
       emptyView={
         onClearFilters ? (
           <StatusView

@@ -79,8 +79,6 @@ export const customers = {
   ledgerFailed: 'Couldn’t load the ledger',
   ledgerEmpty: 'Invoices and payments appear here with a running balance.',
   runningBalance: 'Balance {{amount}}',
-  historyFailed: 'Couldn’t load reminders',
-  historyEmpty: 'Reminders sent to this customer appear here.',
 };
 
 export const customersErrors: Record<CustomersErrorReason, string> = {

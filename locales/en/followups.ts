@@ -2,6 +2,8 @@ import type { FollowupsErrorReason, Hold } from '@chukta/core';
 
 const holds: Record<Hold, string> = {
   paused: 'Paused. Switch this customer’s follow-ups on to resume.',
+  promised: 'They have promised to pay. Follow-ups resume if that date passes unpaid.',
+  'says-paid': 'They say they have paid. Follow-ups resume after 3 days if no payment shows.',
   'no-contact':
     'No contact can receive your steps. Add an e-mail address or a mobile number, or record their WhatsApp consent.',
   'sync-unfinished': 'A sync hasn’t finished. Keep the connector running.',
@@ -71,6 +73,15 @@ export const followups = {
   creditDaysQuestion: 'How long do customers have to pay?',
   creditDaysNotice: 'Some invoices have no due date. Tell us your credit days, so that nobody is chased early.',
   setCreditDays: 'Set credit days',
+  repeat: 'Repeat the last step',
+  repeatSummary_one: 'Every day until paid',
+  repeatSummary_other: 'Every {{count}} days until paid',
+  repeatDays: 'Repeat the last step every (days)',
+  repeatHint: 'It goes out again for as long as the invoice is unpaid. Leave this empty to send it once.',
+  minAmount: 'Minimum amount',
+  minAmountSummary: 'Less than {{amount}} isn’t chased',
+  noMinAmount: 'Any amount is chased',
+  minAmountHint: 'A customer who is due less than this gets no automatic reminder and isn’t on Chase today.',
   replyTo: 'Reply address',
   replyToHint: 'Customers’ replies to e-mail reminders go here.',
   notSet: 'Not set',
@@ -106,6 +117,7 @@ export const followupsErrors: Record<FollowupsErrorReason, string> = {
   'too-many-steps': 'A schedule can have at most 20 steps.',
   'weekly-cap-invalid': 'Enter a number from 1 to 21.',
   'credit-days-invalid': 'Enter a number from 0 to 365.',
+  'repeat-days-invalid': 'Enter a number from 1 to 90, or leave it empty.',
   'template-not-found': 'That message no longer exists. Choose another.',
   'template-name-taken': 'Another template has that name.',
   'template-in-use': 'A step uses this message. Change that step first.',

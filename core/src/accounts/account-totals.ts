@@ -42,6 +42,15 @@ export function computeAccountTotals({ invoices, payments, history, score }: Set
   return totals;
 }
 
+/** Returns the share of those totals that open disputed invoices make up, or null without any. */
+export function computeDisputedTotals(invoices: Invoice[], score: CustomerScore): Totals | null {
+  const disputedInvoices = invoices.filter(({ isOpen, dispute }) => isOpen && dispute);
+  if (disputedInvoices.length === 0) return null;
+  const totals = createEmptyTotals();
+  for (const invoice of disputedInvoices) addOpenInvoice(totals, invoice, score);
+  return totals;
+}
+
 function addInvoiceTurnover(totals: Totals, invoice: Invoice): void {
   if (invoice.isVoid) return;
   if (invoice.kind === 'Sale') addTurnover(totals.salesByMonth, totals.unconvertedSales, invoice, 1);

@@ -1,5 +1,6 @@
 import { groupBy, sum, sumBy } from 'es-toolkit';
 
+import { settlePromise } from '../chasing/promises';
 import { electPrimaryContacts } from '../contacts/contact-list';
 import { addDays, getLaterDate } from '../dates/calendar-date';
 import type { Allocation } from '../entities/allocation';
@@ -11,7 +12,7 @@ import { retainAllocations } from '../matching/allocate-payments';
 import { getInitialBalances } from '../matching/allocation-tracker';
 import { convertToBase } from '../money/conversion';
 import type { AccountContext, AccountDraft, ReconciledAccount } from './account';
-import { computeAccountTotals } from './account-totals';
+import { computeAccountTotals, computeDisputedTotals } from './account-totals';
 import { listSearchTerms, normalizeName } from './customer-search';
 import { getPaymentHistory } from './payment-history';
 import { computePaymentTrend, computeScore } from './score';
@@ -50,7 +51,9 @@ export function reconcileAccount(draft: AccountDraft, context: AccountContext, s
     oldestDueDate: Object.keys(totals.openCountByDueDate).sort()[0] ?? null,
     grade: score.grade,
     ...computePaymentTrend(history),
+    ...settlePromise(draft.customer, { invoices, payments, baseCurrency: context.baseCurrency }, totals),
     totals,
+    disputedTotals: computeDisputedTotals(invoices, score),
     isReconciling: false,
     isDeleting: false,
   };

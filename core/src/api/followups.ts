@@ -50,6 +50,7 @@ export type FollowupsErrorReason =
   | 'too-many-steps'
   | 'weekly-cap-invalid'
   | 'credit-days-invalid'
+  | 'repeat-days-invalid'
   | 'template-not-found'
   | 'template-name-taken'
   | 'template-in-use'

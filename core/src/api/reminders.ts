@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { MAX_SELECTED_INVOICE_COUNT } from '../chasing/remind-many';
 import { channelSetupSchema } from '../entities/channel-setup';
 import { idSchema } from '../entities/fields';
 import { channelSchema } from '../entities/reminder';
@@ -14,6 +15,8 @@ export const remindersApi = {
       customerId: idSchema,
       /** Without it, the message covers all of the customer's overdue invoices. */
       invoiceId: idSchema.nullish(),
+      /** Narrows those overdue invoices to a selection. */
+      invoiceIds: z.array(idSchema).min(1).max(MAX_SELECTED_INVOICE_COUNT).nullish(),
       channel: channelSchema.nullish(),
     }),
     response: queuedResponseSchema,

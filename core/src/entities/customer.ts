@@ -1,10 +1,13 @@
 import { z } from 'zod';
 
 import { calendarDateSchema } from '../dates/calendar-date';
+import { instantSchema } from '../dates/time-zone';
 import { amountSchema } from '../money/amounts';
 import { gradeSchema } from './customer-score';
 import { idSchema, nameSchema } from './fields';
-import { channelSchema } from './reminder';
+import { callOutcomeSchema } from './note';
+import { paymentPromiseSchema, promiseStatusSchema } from './payment-promise';
+import { channelSchema, reminderSchema } from './reminder';
 import { totalsSchema } from './summary';
 
 /** What a sync or a user states about a customer. `reconcileAccount` derives the other fields. */
@@ -21,7 +24,30 @@ const customerInputSchema = z.object({
 });
 export type CustomerInput = z.infer<typeof customerInputSchema>;
 
+const lastReminderSchema = reminderSchema
+  .pick({ id: true, channel: true, createdAt: true })
+  .extend({ hasFailed: z.boolean() });
+
+/** What the team's calls, notes and reminders leave on a customer. */
+const chaseStateSchema = z.object({
+  lastCall: z.object({ outcome: callOutcomeSchema, createdAt: instantSchema }),
+  lastManualReminder: lastReminderSchema,
+  lastAutoReminder: lastReminderSchema,
+  /** The latest promise. Its status is a field of its own so that a query can filter by it. */
+  promise: paymentPromiseSchema,
+  promiseStatus: promiseStatusSchema,
+  hasMissedEarlierPromise: z.boolean(),
+  /** The last day of the hold that follows "Says already paid". */
+  saysPaidUntil: calendarDateSchema.nullable(),
+  /** True from a query on the statement page until a member adds a note. */
+  hasOpenQuery: z.boolean(),
+  /** The date of the latest daily run in which the daily message limit held the customer. */
+  dailyLimitDate: calendarDateSchema,
+});
+export const CHASE_STATE_FIELDS = chaseStateSchema.keyof().options;
+
 export const customerSchema = customerInputSchema.extend({
+  ...chaseStateSchema.partial().shape,
   companyId: idSchema,
   automationPaused: z.boolean(),
   /** The channel of the customer's latest reminder. */
@@ -39,6 +65,8 @@ export const customerSchema = customerInputSchema.extend({
   slowdownDays: z.int().nullable(),
   /** This customer's share of the company's summary. */
   totals: totalsSchema,
+  /** The disputed open invoices' share of `totals`. Null without any. */
+  disputedTotals: totalsSchema.nullable(),
   /** True while a change too large for one transaction is partly written. */
   isReconciling: z.boolean(),
   /** True when that change is the customer's deletion. */

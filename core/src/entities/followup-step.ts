@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { calendarDateSchema } from '../dates/calendar-date';
 import { idSchema } from './fields';
 import { channelSchema } from './reminder';
 
@@ -17,6 +18,8 @@ export const followupStepSchema = z.object({
 });
 export type FollowupStep = z.infer<typeof followupStepSchema>;
 
-/** What an invoice records of a step, as it was when it fired. */
-export const firedStepSchema = followupStepSchema.pick({ id: true, offsetDays: true, channel: true });
+/** What an invoice records of a step, as it was when it last fired, on `date`. */
+export const firedStepSchema = followupStepSchema
+  .pick({ id: true, offsetDays: true, channel: true })
+  .extend({ date: calendarDateSchema });
 export type FiredStep = z.infer<typeof firedStepSchema>;

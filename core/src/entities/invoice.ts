@@ -4,10 +4,14 @@ import { calendarDateSchema } from '../dates/calendar-date';
 import { amountSchema, currencySchema } from '../money/amounts';
 import { createRequiredTextSchema, idSchema } from './fields';
 import { firedStepSchema } from './followup-step';
+import { MAX_NOTE_LENGTH } from './note';
 import { reminderSchema } from './reminder';
 
 export const invoiceKindSchema = z.enum(['Sale', 'Opening', 'Adjustment', 'Reversal']);
 export const invoiceNumberSchema = createRequiredTextSchema(100);
+
+export const disputeSchema = z.object({ reason: createRequiredTextSchema(MAX_NOTE_LENGTH), date: calendarDateSchema });
+export type Dispute = z.infer<typeof disputeSchema>;
 
 /** What a sync or a user states about an invoice. `reconcileAccount` derives the other fields. */
 const invoiceInputSchema = z.object({
@@ -45,5 +49,7 @@ export const invoiceSchema = invoiceInputSchema.extend({
   paidDate: calendarDateSchema.nullable(),
   lastReminder: reminderSchema.pick({ id: true, status: true, createdAt: true }).optional(),
   firedSteps: z.array(firedStepSchema).optional(),
+  /** Null once it is resolved. */
+  dispute: disputeSchema.nullish(),
 });
 export type Invoice = z.infer<typeof invoiceSchema>;

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { emailSchema } from '../contacts/addresses';
 import { timeZoneSchema } from '../dates/time-zone';
+import { amountSchema } from '../money/amounts';
 
 const timeOfDaySchema = z.iso.time({ precision: -1, error: 'time-invalid' });
 
@@ -14,6 +15,10 @@ export const settingsSchema = z.object({
   /** The credit period of an invoice that has no due date of its own. */
   defaultCreditDays: z.int('credit-days-invalid').min(0, 'credit-days-invalid').max(365, 'credit-days-invalid'),
   replyTo: emailSchema.nullable(),
+  /** The interval at which the schedule's last step repeats. Null when it does not. */
+  repeatDays: z.int('repeat-days-invalid').min(1, 'repeat-days-invalid').max(90, 'repeat-days-invalid').nullable(),
+  /** In the base currency. Automation, the worklist and Remind many leave out a smaller total. */
+  minChaseAmount: amountSchema,
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
@@ -24,4 +29,6 @@ export const DEFAULT_SETTINGS: Settings = {
   maxRemindersPerWeek: 3,
   defaultCreditDays: 0,
   replyTo: null,
+  repeatDays: null,
+  minChaseAmount: 0,
 };

@@ -6,9 +6,10 @@ import type { Invoice } from '../entities/invoice';
 import type { Channel } from '../entities/reminder';
 import type { Settings } from '../entities/settings';
 import { countTowardCap, createWeekRemindersQuery, getWeekStart } from '../reminders/weekly-cap';
-import { getCollectionPath, getSingletonPath } from '../storage/paths';
+import { getCollectionPath } from '../storage/paths';
 import { createOverdueQuery } from '../storage/queries';
 import { MAX_IN_VALUE_COUNT, type DocumentReader } from '../storage/query';
+import { loadHoldSources } from './holds';
 import type { FollowupAccount, FollowupContext } from './plan-reminders';
 import { listActiveSteps } from './steps';
 
@@ -37,20 +38,20 @@ export async function loadFollowups(
   reader: DocumentReader,
   { companyId, settings, runAt, now, customerIds, ...scope }: FollowupScope,
 ): Promise<{ accounts: FollowupAccount[]; context: FollowupContext }> {
-  const [storedSteps, connector, activity] = await Promise.all([
+  const [storedSteps, holdSources] = await Promise.all([
     reader.listDocuments({ path: getCollectionPath(companyId, 'followupSteps') }),
-    reader.getDocument(getSingletonPath(companyId, 'connector')),
-    reader.getDocument(getSingletonPath(companyId, 'activity')),
+    loadHoldSources(reader, companyId),
   ]);
   const schedule = storedSteps.map((step) => (step.id === scope.trialStepId ? { ...step, enabled: true } : step));
   const today = getDateInTimeZone(runAt, settings.timezone);
   const context = {
     now,
     today,
-    connector,
-    activity,
+    ...holdSources,
     steps: listActiveSteps(schedule, scope.channels),
     maxRemindersPerWeek: settings.maxRemindersPerWeek,
+    repeatDays: settings.repeatDays,
+    minChaseAmount: settings.minChaseAmount,
     remainingMessageCount: scope.remainingMessageCount,
   };
   if (context.steps.length === 0) return { accounts: [], context };
@@ -64,7 +65,7 @@ export async function loadFollowups(
   };
 }
 
-async function loadOwingAccounts(
+export async function loadOwingAccounts(
   reader: DocumentReader,
   companyId: string,
   invoices: Invoice[],

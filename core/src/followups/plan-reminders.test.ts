@@ -6,8 +6,8 @@ import type { AccountDraft } from '../accounts/account';
 import { addDays } from '../dates/calendar-date';
 import { EMPTY_ACTIVITY } from '../entities/activity';
 import type { Channel } from '../entities/reminder';
-import { planReminders, type FollowupAccount, type FollowupContext } from './plan-reminders';
-import { findNextFollowup, listActiveSteps } from './steps';
+import { findNextFollowup, planReminders, type FollowupAccount, type FollowupContext } from './plan-reminders';
+import { listActiveSteps } from './steps';
 
 const TODAY = '2027-01-08';
 const MOBILE = buildContact({ id: 'mobile', kind: 'Mobile', value: '+919876543210' });
@@ -33,6 +33,8 @@ function planAccounts(accounts: FollowupAccount[], context: Partial<FollowupCont
     now: new Date('2027-01-08T03:30:00Z'),
     today: TODAY,
     steps: [buildStep(3)],
+    repeatDays: null,
+    minChaseAmount: 0,
     maxRemindersPerWeek: 3,
     remainingMessageCount: 1000,
     connector: { lastSyncAt: '2027-01-08T00:00:00.000Z', isSyncing: false },
@@ -42,8 +44,8 @@ function planAccounts(accounts: FollowupAccount[], context: Partial<FollowupCont
 }
 
 /** Returns each message as `<template>: <invoice IDs>`. */
-function listMessages(draft: Partial<AccountDraft>, steps = [buildStep(3)]) {
-  return planAccounts([buildFollowupAccount(draft)], { steps })
+function listMessages(draft: Partial<AccountDraft>, steps = [buildStep(3)], context: Partial<FollowupContext> = {}) {
+  return planAccounts([buildFollowupAccount(draft)], { steps, ...context })
     .flatMap(({ messages }) => messages)
     .map(({ templateId, invoices }) => `${templateId}: ${invoices.map(({ id }) => id).sort()}`);
 }
@@ -103,7 +105,13 @@ describe('steps', () => {
   it('finds the next step after one that has fired', () => {
     const { invoices } = buildFollowupAccount({ invoices: [buildLateInvoice(5, { firedSteps: [buildStep(3)] })] });
 
-    expect(findNextFollowup(invoices, [buildStep(3), buildStep(10, 'SMS')], TODAY)).toEqual({
+    expect(
+      findNextFollowup(
+        invoices,
+        { steps: [buildStep(3), buildStep(10, 'SMS')], repeatDays: null, minChaseAmount: 0 },
+        TODAY,
+      ),
+    ).toEqual({
       date: '2027-01-13',
       channel: 'SMS',
     });
@@ -174,5 +182,69 @@ describe('holds', () => {
 
   it('does not hold a typed customer for the age of a sync', () => {
     expect(planAccounts([buildFollowupAccount()], { connector: null })).toMatchObject([{ hold: null }]);
+  });
+});
+
+describe('a repeating last step', () => {
+  const steps = [buildStep(3), buildStep(30)];
+
+  function buildRemindedInvoice(daysLate: number, daysSinceFiring: number, step = buildStep(30)) {
+    return buildLateInvoice(daysLate, { firedSteps: [{ ...step, date: addDays(TODAY, -daysSinceFiring) }] });
+  }
+
+  it('sends a message on day 37 when the last step is +30 and repeats every 7 days', () => {
+    expect(listMessages({ invoices: [buildRemindedInvoice(37, 7)] }, steps, { repeatDays: 7 })).toEqual([
+      'Email 30: late-37',
+    ]);
+  });
+
+  it('sends none on day 36', () => {
+    expect(listMessages({ invoices: [buildRemindedInvoice(36, 6)] }, steps, { repeatDays: 7 })).toEqual([]);
+  });
+
+  it('is off by default', () => {
+    expect(listMessages({ invoices: [buildRemindedInvoice(37, 7)] }, steps)).toEqual([]);
+  });
+
+  it('does not repeat an earlier step', () => {
+    expect(listMessages({ invoices: [buildRemindedInvoice(20, 17, buildStep(3))] }, steps, { repeatDays: 7 })).toEqual(
+      [],
+    );
+  });
+
+  it('counts the interval from the customer’s latest message', () => {
+    const invoices = [buildRemindedInvoice(37, 7), buildRemindedInvoice(32, 2)];
+
+    expect(listMessages({ invoices }, steps, { repeatDays: 7 })).toEqual([]);
+  });
+
+  it('is the next follow-up once every step has fired', () => {
+    const { invoices } = buildFollowupAccount({ invoices: [buildRemindedInvoice(32, 2)] });
+
+    expect(findNextFollowup(invoices, { steps, repeatDays: 7, minChaseAmount: 0 }, TODAY)?.date).toBe('2027-01-13');
+  });
+});
+
+describe('the minimum amount', () => {
+  it('leaves out a smaller total', () => {
+    expect(listMessages({}, undefined, { minChaseAmount: 1000_01 })).toEqual([]);
+  });
+
+  it('applies to the message’s total, not to each invoice', () => {
+    const invoices = [buildLateInvoice(3), buildLateInvoice(4)];
+
+    expect(listMessages({ invoices }, undefined, { minChaseAmount: 2000_00 })).toEqual(['Email 3: late-3,late-4']);
+  });
+});
+
+describe('a disputed invoice', () => {
+  const disputed = buildLateInvoice(9, { dispute: { reason: 'Short supply', date: TODAY } });
+
+  it('fires no step', () => {
+    expect(listMessages({ invoices: [disputed] })).toEqual([]);
+  });
+
+  it('is left out of another invoice’s message', () => {
+    expect(listMessages({ invoices: [disputed, buildLateInvoice(3)] })).toEqual(['Email 3: late-3']);
   });
 });

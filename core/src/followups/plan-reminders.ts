@@ -1,14 +1,15 @@
-import { orderBy, sortBy, uniqBy } from 'es-toolkit';
+import { orderBy, sortBy, sumBy, uniqBy } from 'es-toolkit';
 
 import { isOverdue } from '../accounts/ageing';
+import { isRemindable } from '../chasing/disputes';
 import type { CalendarDate } from '../dates/calendar-date';
 import type { Contact } from '../entities/contact';
 import type { Customer } from '../entities/customer';
-import type { FollowupStep } from '../entities/followup-step';
 import type { Invoice } from '../entities/invoice';
 import type { Channel } from '../entities/reminder';
+import type { Amount } from '../money/amounts';
 import { findHold, type Hold, type HoldContext } from './holds';
-import { listFiringSteps, listReceivableSteps } from './steps';
+import { listFiringDates, listFirings, listReceivableSteps, type Firing, type Schedule } from './steps';
 
 export interface FollowupAccount {
   customer: Customer;
@@ -18,18 +19,14 @@ export interface FollowupAccount {
   weekReminderCount: number;
 }
 
-export interface FollowupContext extends Omit<HoldContext, 'channels'> {
-  today: CalendarDate;
-  /** From `listActiveSteps`. */
-  steps: FollowupStep[];
+interface MessageRules extends Schedule {
+  minChaseAmount: Amount;
+}
+
+export interface FollowupContext extends Omit<HoldContext, 'channels'>, MessageRules {
   maxRemindersPerWeek: number;
   /** What is left of the Owner's daily message limit. */
   remainingMessageCount: number;
-}
-
-interface Firing {
-  invoice: Invoice;
-  step: FollowupStep;
 }
 
 interface PlannedMessage {
@@ -72,7 +69,10 @@ function planCustomer(account: FollowupAccount, context: FollowupContext): Custo
   const hold = findHold(account, { ...context, channels: context.steps.map(({ channel }) => channel) });
   // A customer who can receive no step is still listed when one is due, so that the Owner sees the hold.
   const steps = hold === 'no-contact' ? context.steps : listReceivableSteps(context.steps, contacts);
-  const messages = planMessages(account, { ...context, steps });
+  const messages = planMessages(account.invoices, { ...context, steps }, context.today).map((message, index) => ({
+    ...message,
+    isOverCap: account.weekReminderCount + index >= context.maxRemindersPerWeek,
+  }));
 
   if (messages.length === 0) return null;
   if (hold) return { customer, hold, messages: [] };
@@ -83,25 +83,45 @@ function planCustomer(account: FollowupAccount, context: FollowupContext): Custo
 
 /** Plans at most one overdue and one upcoming message for each channel, each with its latest step's template. */
 function planMessages(
-  account: FollowupAccount,
-  { steps, today, maxRemindersPerWeek }: FollowupContext,
-): PlannedMessage[] {
+  allInvoices: Invoice[],
+  rules: MessageRules,
+  today: CalendarDate,
+): Omit<PlannedMessage, 'isOverCap'>[] {
   const getMessageKey = ({ invoice, step }: Firing): string => `${step.channel} ${isOverdue(invoice, today)}`;
+  const remindableInvoices = allInvoices.filter(isRemindable);
   const allFirings = orderBy(
-    account.invoices.flatMap((invoice) => listFiringSteps(invoice, steps, today).map((step) => ({ invoice, step }))),
+    listFirings(remindableInvoices, rules, today),
     [({ step }) => step.offsetDays, ({ invoice }) => invoice.dueDate],
     ['desc', 'asc'],
   );
-  const overdueInvoices = account.invoices.filter((invoice) => isOverdue(invoice, today));
+  const overdueInvoices = remindableInvoices.filter((invoice) => isOverdue(invoice, today));
 
-  return uniqBy(allFirings, getMessageKey).map((latestFiring, index) => {
+  const messages = uniqBy(allFirings, getMessageKey).map((latestFiring) => {
     const firings = allFirings.filter((firing) => getMessageKey(firing) === getMessageKey(latestFiring));
     return {
       channel: latestFiring.step.channel,
       templateId: latestFiring.step.templateId,
       invoices: isOverdue(latestFiring.invoice, today) ? overdueInvoices : firings.map(({ invoice }) => invoice),
       firings,
-      isOverCap: account.weekReminderCount + index >= maxRemindersPerWeek,
     };
   });
+  return messages.filter(({ invoices }) => !isBelowMinimum(invoices, rules.minChaseAmount));
+}
+
+/** A balance without an exchange rate cannot be compared, so it is never below the minimum. */
+export function isBelowMinimum(invoices: Invoice[], minChaseAmount: Amount): boolean {
+  return sumBy(invoices, ({ balanceBase }) => balanceBase ?? Infinity) < minChaseAmount;
+}
+
+/** Returns the first message to go out on `firstRunDate` or later, if none of `invoices` is paid by then. */
+export function findNextFollowup(
+  invoices: Invoice[],
+  rules: MessageRules,
+  firstRunDate: CalendarDate,
+): { date: CalendarDate; channel: Channel } | undefined {
+  for (const date of listFiringDates(invoices.filter(isRemindable), rules, firstRunDate)) {
+    const [message] = planMessages(invoices, rules, date);
+    if (message) return { date, channel: message.channel };
+  }
+  return undefined;
 }

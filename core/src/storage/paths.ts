@@ -10,6 +10,7 @@ import type { FollowupStep } from '../entities/followup-step';
 import type { Invoice } from '../entities/invoice';
 import type { LedgerEntry } from '../entities/ledger-entry';
 import type { Membership } from '../entities/membership';
+import type { Note } from '../entities/note';
 import type { Payment } from '../entities/payment';
 import type { RateTable } from '../entities/rates';
 import type { Reminder } from '../entities/reminder';
@@ -31,6 +32,7 @@ export interface CompanyCollections {
   ledgerEntries: LedgerEntry;
   customerScores: CustomerScore;
   reminders: Reminder;
+  notes: Note;
   followupSteps: FollowupStep;
   templates: Template;
 }

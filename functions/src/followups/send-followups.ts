@@ -5,6 +5,7 @@ import {
   getDocumentPath,
   loadFollowups,
   planReminders,
+  type CalendarDate,
   type CustomerPlan,
   type FiredStep,
 } from '@chukta/core';
@@ -25,7 +26,7 @@ import { createRandomId } from '../runtime/hashing';
 export async function sendFollowups(dependencies: Dependencies, companyId: string): Promise<void> {
   const { database } = dependencies;
   const now = dependencies.getNow();
-  const { company, settings } = await readCompanyState(database, companyId, now);
+  const { company, settings, today } = await readCompanyState(database, companyId, now);
   const scope = { companyId, settings, now, runAt: now, channels: getChannelSetup(dependencies).channels };
 
   async function sendToCustomer(transaction: Transaction, customerId: string): Promise<void> {
@@ -37,10 +38,13 @@ export async function sendFollowups(dependencies: Dependencies, companyId: strin
     );
     const current = await loadFollowups(transaction, { ...scope, remainingMessageCount, customerIds: [customerId] });
     const [plan] = planReminders(current.accounts, current.context);
+    if (plan?.hold === 'daily-limit') {
+      transaction.updateDocument(getDocumentPath(companyId, 'customers', customerId), { dailyLimitDate: today });
+    }
     if (!plan || plan.hold) return;
     countMessages(countOutgoingMessages(plan.messages));
     writeReminders(transaction, plan, now);
-    writeFiredSteps(transaction, plan);
+    writeFiredSteps(transaction, plan, today);
   }
 
   const { accounts, context } = await loadFollowups(database, { ...scope, remainingMessageCount: Infinity });
@@ -63,11 +67,14 @@ function writeReminders(transaction: Transaction, { customer, messages }: Custom
   }
 }
 
-function writeFiredSteps(transaction: Transaction, { customer, messages }: CustomerPlan): void {
+function writeFiredSteps(transaction: Transaction, { customer, messages }: CustomerPlan, date: CalendarDate): void {
   const stepsByInvoiceId = new Map<string, FiredStep[]>();
   for (const { invoice, step } of messages.flatMap(({ firings }) => firings)) {
     const earlierSteps = stepsByInvoiceId.get(invoice.id) ?? invoice.firedSteps ?? [];
-    stepsByInvoiceId.set(invoice.id, [...earlierSteps, pick(step, ['id', 'offsetDays', 'channel'])]);
+    stepsByInvoiceId.set(invoice.id, [
+      ...earlierSteps.filter(({ id }) => id !== step.id),
+      { ...pick(step, ['id', 'offsetDays', 'channel']), date },
+    ]);
   }
   for (const [invoiceId, firedSteps] of stepsByInvoiceId) {
     transaction.updateDocument(getDocumentPath(customer.companyId, 'invoices', invoiceId), { firedSteps });

@@ -3,8 +3,8 @@ import {
   findHold,
   getDocumentPath,
   getNextRunAt,
-  getSingletonPath,
   isInQuietHours,
+  loadHoldSources,
   type Instant,
   type Reminder,
 } from '@chukta/core';
@@ -74,13 +74,10 @@ async function retryWhenAllowed(transaction: Transaction, dependencies: Dependen
 
 /** Returns when to check again if quiet hours or a hold apply, or else null. */
 async function findPostponement(transaction: Transaction, state: SendState): Promise<Instant | null> {
-  const { company, settings, channels, now } = state;
+  const { company, settings, now } = state;
   if (isInQuietHours(now, settings)) return getNextRunAt(now, settings);
-  const [connector, activity] = await Promise.all([
-    transaction.getDocument(getSingletonPath(company.id, 'connector')),
-    transaction.getDocument(getSingletonPath(company.id, 'activity')),
-  ]);
-  return findHold(state, { now, channels, connector, activity }) ? addHours(now, 1).toISOString() : null;
+  const holdSources = await loadHoldSources(transaction, company.id);
+  return findHold(state, { ...state, ...holdSources }) ? addHours(now, 1).toISOString() : null;
 }
 
 function setCheckAt(transaction: Transaction, { companyId, id }: Reminder, checkAt: Instant | null): void {

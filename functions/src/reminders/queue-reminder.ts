@@ -69,21 +69,12 @@ export function queueReminder(
   state: SendState,
   { reminder, invoices, overrideCap }: QueueRequest,
 ): void {
-  const { channel, customerId } = reminder;
-  const { weekReminderCount, dailyMessageLimit } = state;
-  const limit = state.settings.maxRemindersPerWeek;
+  const { channel } = reminder;
+  const { dailyMessageLimit } = state;
 
   if (!state.channels.includes(channel))
     throw new DomainError('channel-unavailable', `channel ${channel} is not configured`);
-  if (invoices.length === 0)
-    throw new DomainError('nothing-owed', `customer ${customerId} owes nothing on the requested invoices`);
-  if (!findRecipient(state.contacts, channel)) {
-    throw new DomainError('no-contact', `customer ${customerId} has no usable contact for channel ${channel}`);
-  }
-  if (!overrideCap && weekReminderCount >= limit) {
-    const message = `${weekReminderCount} reminders this week; maxRemindersPerWeek is ${limit}`;
-    throw new DomainError('weekly-cap-reached', message, { limit });
-  }
+  requireRecipient(state, { channel, invoices, overrideCap });
   if (state.remainingMessageCount === 0) {
     throw new DomainError('daily-limit-reached', `dailyMessageLimit is ${dailyMessageLimit}`, {
       limit: dailyMessageLimit,
@@ -92,4 +83,23 @@ export function queueReminder(
 
   state.countMessages(1);
   addReminder(transaction, reminder, invoices);
+}
+
+/** Returns the contact to remind of `invoices`. Throws when nothing is owed, without a contact, or at the weekly cap. */
+export function requireRecipient(
+  { customer, contacts, settings, weekReminderCount }: SendState,
+  { channel, invoices, overrideCap }: Omit<QueueRequest, 'reminder'> & { channel: Channel },
+): Contact {
+  const limit = settings.maxRemindersPerWeek;
+  const recipient = findRecipient(contacts, channel);
+
+  if (invoices.length === 0)
+    throw new DomainError('nothing-owed', `customer ${customer.id} owes nothing on the requested invoices`);
+  if (!recipient)
+    throw new DomainError('no-contact', `customer ${customer.id} has no usable contact for channel ${channel}`);
+  if (!overrideCap && weekReminderCount >= limit) {
+    const message = `${weekReminderCount} reminders this week; maxRemindersPerWeek is ${limit}`;
+    throw new DomainError('weekly-cap-reached', message, { limit });
+  }
+  return recipient;
 }

@@ -1,5 +1,8 @@
 import { canRetryReminder, createReminder, DomainError, getDocumentPath, type Reminder } from '@chukta/core';
+import { pick } from 'es-toolkit';
 
+import { raiseRevision } from '../chasing/raise-revision';
+import { loadAuthor } from '../chasing/record-note';
 import { defineCompanyCallable } from '../runtime/callable';
 import { runCommand } from '../runtime/command';
 import type { Transaction } from '../runtime/database';
@@ -8,14 +11,17 @@ import { queueReminder, readSendState, type SendState } from './queue-reminder';
 import { loadUnpaidInvoices } from './write-reminder';
 
 export const retryReminder = defineCompanyCallable('retryReminder', 'collect', (request, context) =>
-  runCommand(context, request, async (transaction) => {
+  runCommand(context, request, async (transaction, summary) => {
     const { companyId, reminderId, overrideCap } = request;
     const failed = await transaction.getDocument(getDocumentPath(companyId, 'reminders', reminderId));
     if (!failed || !canRetryReminder(failed)) {
       throw new DomainError('retry-unavailable', `reminder ${reminderId} is not Failed or has had its retry`);
     }
     const state = await readSendState(transaction, context, failed);
-    return { reminderId: await queueRetry(transaction, state, { ...failed, sentBy: context.userId }, overrideCap) };
+    const { userId: sentBy, name: sentByName } = await loadAuthor(transaction, context.userId);
+    const retryId = await queueRetry(transaction, state, { ...failed, sentBy, sentByName }, overrideCap);
+    raiseRevision(transaction, companyId, summary);
+    return { reminderId: retryId };
   }),
 );
 
@@ -31,7 +37,8 @@ export async function queueRetry(
   const invoices = await loadUnpaidInvoices(transaction, failed);
   const retry = createReminder({ id: createRandomId(), customer, invoices, channel, templateId, sentBy, now });
 
-  queueReminder(transaction, state, { reminder: { ...retry, retryOfId: failed.id }, invoices, overrideCap });
+  const reminder = { ...retry, ...pick(failed, ['sentByName']), retryOfId: failed.id };
+  queueReminder(transaction, state, { reminder, invoices, overrideCap });
   transaction.updateDocument(getDocumentPath(failed.companyId, 'reminders', failed.id), {
     retryId: retry.id,
     checkAt: null,

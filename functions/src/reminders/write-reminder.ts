@@ -1,25 +1,35 @@
 import {
   applyOutcome,
   getDocumentPath,
+  getSingletonPath,
   hasContactFault,
+  isRemindable,
+  shouldReportFailure,
   type DeliveryOutcome,
   type Invoice,
   type Reminder,
 } from '@chukta/core';
 import { isEqual, pick } from 'es-toolkit';
 
+import { addNotification } from '../notifications/add-notification';
 import type { Reader, Transaction } from '../runtime/database';
 import type { Dependencies } from '../runtime/dependencies';
 
+const LAST_REMINDER_FIELDS = { Manual: 'lastManualReminder', Auto: 'lastAutoReminder' } as const;
+
 /** Stores a new reminder. The trigger on its document delivers it if it is Queued. */
 export function addReminder(transaction: Transaction, reminder: Reminder, invoices: Invoice[]): void {
-  const { companyId, customerId, channel, status } = reminder;
-  writeReminder(transaction, reminder, status === 'Queued' ? invoices : []);
-  if (status === 'Queued')
-    transaction.updateDocument(getDocumentPath(companyId, 'customers', customerId), { lastChannel: channel });
+  const { id, companyId, customerId, channel, kind, status, createdAt } = reminder;
+  if (status === 'Skipped') return writeReminder(transaction, reminder, []);
+
+  writeReminder(transaction, reminder, invoices);
+  transaction.updateDocument(getDocumentPath(companyId, 'customers', customerId), {
+    lastChannel: channel,
+    [LAST_REMINDER_FIELDS[kind]]: { id, channel, createdAt, hasFailed: false },
+  });
 }
 
-/** Advances the stored reminder by `outcome`. It creates no document, so it needs no company lock. */
+/** Advances the stored reminder by `outcome`. */
 export function recordOutcome(
   { database, getNow }: Dependencies,
   { companyId, id }: Reminder,
@@ -39,13 +49,30 @@ export async function writeOutcome(
 ): Promise<void> {
   const updated = applyOutcome(stored, outcome, now);
   if (isEqual(updated, stored)) return;
+  const { companyId } = stored;
+  // The summary is the company's lock. A company that is being deleted has none, and takes no new document.
+  const shouldNotify =
+    shouldReportFailure(stored, updated) &&
+    (await transaction.getDocument(getSingletonPath(companyId, 'summary'))) !== null;
   const invoices = await loadCoveredInvoices(transaction, stored);
+  const hasFailed = updated.status === 'Failed';
+  const customerPath = getDocumentPath(companyId, 'customers', stored.customerId);
+  const customer = hasFailed || stored.status === 'Failed' ? await transaction.getDocument(customerPath) : null;
   await updateContactFlag(transaction, updated);
+
+  const field = LAST_REMINDER_FIELDS[stored.kind];
+  if (customer?.[field]?.id === stored.id) {
+    transaction.updateDocument(customerPath, { [field]: { ...customer[field], hasFailed } });
+  }
   writeReminder(
     transaction,
     updated,
     invoices.filter(({ lastReminder }) => lastReminder?.id === stored.id),
   );
+  if (shouldNotify) {
+    const event = { kind: 'ReminderFailed', ...pick(stored, ['customerId', 'customerName', 'invoiceId']) } as const;
+    addNotification(transaction, { companyId, key: stored.id, event }, now);
+  }
 }
 
 /** Flags the contact after a failure that points to it, and clears the flag once a message goes through. */
@@ -70,8 +97,8 @@ function loadCoveredInvoices(reader: Reader, { companyId, invoiceIds }: Reminder
   return reader.getDocuments(invoiceIds.map((id) => getDocumentPath(companyId, 'invoices', id)));
 }
 
-/** Returns the reminder's invoices on which its customer still owes money. */
+/** Returns the reminder's invoices on which its customer still owes money, without the disputed ones. */
 export async function loadUnpaidInvoices(reader: Reader, reminder: Reminder): Promise<Invoice[]> {
   const invoices = await loadCoveredInvoices(reader, reminder);
-  return invoices.filter(({ isOpen, customerId }) => isOpen && customerId === reminder.customerId);
+  return invoices.filter((invoice) => isRemindable(invoice) && invoice.customerId === reminder.customerId);
 }

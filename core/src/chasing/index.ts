@@ -1,0 +1,6 @@
+export * from './disputes';
+export * from './notes';
+export * from './promises';
+export * from './remind-many';
+export * from './timeline';
+export * from './worklist';

@@ -1,0 +1,94 @@
+import {
+  buildWorklist,
+  createOpenInvoicesQuery,
+  getCollectionPath,
+  loadWorklistCandidates,
+  type CalendarDate,
+  type Customer,
+  type Worklist,
+  type WorklistCandidates,
+} from '@chukta/core';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { useCompany } from './company-scope';
+import type { DataSource } from './data-source';
+import type { Loadable } from './loadable';
+import { useNoteEdits } from './note';
+import { useWaitingCommands, type WaitingCommand } from './pending';
+import type { QueryKey } from './query-keys';
+import { getListKey, useLoadable } from './reads';
+import { MAX_REMINDABLE_INVOICE_COUNT } from './reminder';
+import { useUserScope, type UserScope } from './user-scope';
+
+const CANDIDATE_PAGE_SIZE = 50;
+/** The customers whose open invoices are cached too, so that Remind opens without signal. */
+const PREFETCHED_ACCOUNT_COUNT = 15;
+
+export interface LoadableWorklist extends Loadable<Worklist> {
+  isTruncated: boolean;
+  isExtending: boolean;
+  extendList: () => void;
+}
+
+function createCandidateOptions(
+  dataSource: DataSource,
+  companyId: string,
+  today: CalendarDate,
+  limit = CANDIDATE_PAGE_SIZE,
+): { queryKey: QueryKey; queryFn: () => Promise<WorklistCandidates> } {
+  return {
+    // The key has no date, so that yesterday's customers still make a list offline.
+    queryKey: [getCollectionPath(companyId, 'customers'), 'computed', { name: 'worklist', limit }],
+    queryFn: () => loadWorklistCandidates(dataSource, { companyId, today, limit }),
+  };
+}
+
+function applyWaitingReminder(customer: Customer, { id, name, request, createdAt }: WaitingCommand): Customer {
+  if ((name !== 'sendReminder' && name !== 'recordPhoneReminder') || request.customerId !== customer.id)
+    return customer;
+  return { ...customer, lastManualReminder: { id, channel: request.channel ?? 'Email', createdAt, hasFailed: false } };
+}
+
+/** Returns today's worklist, with the notes and reminders that wait in the outbox counted as done. */
+export function useWorklist(): LoadableWorklist {
+  const { dataSource, queryClient } = useUserScope();
+  const { companyId, settings, today } = useCompany();
+  const commands = useWaitingCommands();
+  const applyNotes = useNoteEdits();
+  const [limit, setLimit] = useState(CANDIDATE_PAGE_SIZE);
+  const result = useQuery(
+    {
+      ...createCandidateOptions(dataSource, companyId, today, limit),
+      placeholderData: limit > CANDIDATE_PAGE_SIZE ? keepPreviousData : undefined,
+    },
+    queryClient,
+  );
+  const customers = result.data?.customers.map((customer) =>
+    commands.reduce(applyWaitingReminder, applyNotes(customer)),
+  );
+
+  return {
+    ...useLoadable(result, customers && buildWorklist(customers, { settings, today })),
+    isTruncated: result.data?.isTruncated ?? false,
+    isExtending: result.isPlaceholderData && result.isFetching,
+    extendList: () => setLimit(limit + CANDIDATE_PAGE_SIZE),
+  };
+}
+
+/** Caches the worklist for use without signal, and returns its customers' IDs. */
+export async function prefetchWorklist(
+  { dataSource, queryClient }: UserScope,
+  companyId: string,
+  today: CalendarDate,
+): Promise<string[]> {
+  const options = createCandidateOptions(dataSource, companyId, today);
+  const { customers } = await queryClient.fetchQuery({ ...options, staleTime: Infinity });
+  await Promise.all(
+    customers.slice(0, PREFETCHED_ACCOUNT_COUNT).map(async ({ id }) => {
+      const query = { ...createOpenInvoicesQuery(companyId, id), limit: MAX_REMINDABLE_INVOICE_COUNT };
+      queryClient.setQueryData(getListKey(query), await dataSource.listDocuments(query));
+    }),
+  );
+  return customers.map(({ id }) => id);
+}
