@@ -2,9 +2,9 @@ import { getSingletonPath } from '@chukta/core';
 import { useSegments } from 'expo-router';
 import { useEffect, useState } from 'react';
 
-import { useOutboxItems } from '@/db/commands';
 import { useLiveDocument } from '@/db/live-reads';
 import type { OutboxCommandName } from '@/db/outbox/outbox-item';
+import { useUserScope } from '@/db/user-scope';
 import { i18n } from '@/locales/i18n';
 import { reportError } from '@/services/crash-reports';
 import { requestConfirmation, useConfirmation } from '@/store/confirmation';
@@ -28,16 +28,26 @@ async function offerPush(): Promise<void> {
   if (isConfirmed) await enablePush();
 }
 
+function useHasGivenOfferingCommand(): boolean {
+  const { outbox } = useUserScope();
+  const [hasGivenCommand, setHasGivenCommand] = useState(false);
+  useEffect(
+    () =>
+      outbox.state.subscribe(({ items }) => {
+        if (items.some(({ name }) => OFFERING_COMMANDS.includes(name))) setHasGivenCommand(true);
+      }),
+    [outbox],
+  );
+  return hasGivenCommand;
+}
+
 /**
  * Renders nothing. It offers notifications once there is something to notify of: the books sync, or the user has given
  * one of `OFFERING_COMMANDS`. It waits for a tab screen, so that it interrupts no form.
  */
 export function PushOffer({ companyId }: { companyId: string }): null {
   const isSynced = useLiveDocument(getSingletonPath(companyId, 'connector')).data?.status === 'Online';
-  const isCommandWaiting = useOutboxItems().some(({ name }) => OFFERING_COMMANDS.includes(name));
-  const [hasGivenCommand, setHasGivenCommand] = useState(false);
-  if (isCommandWaiting && !hasGivenCommand) setHasGivenCommand(true);
-
+  const hasGivenCommand = useHasGivenOfferingCommand();
   const isOnTab = useSegments()[0] === '(tabs)';
   const isDialogOpen = useConfirmation(({ confirmation }) => confirmation !== null);
   const shouldOffer = (isSynced || hasGivenCommand) && isOnTab && !isDialogOpen;

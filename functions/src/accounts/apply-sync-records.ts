@@ -22,7 +22,7 @@ import { findSuccessions, moveHistory } from '../connector/successions';
 import type { Reader } from '../runtime/database';
 import type { Dependencies } from '../runtime/dependencies';
 import { createHashedId } from '../runtime/hashing';
-import { applyAccountChanges } from './apply-account-changes';
+import { applyAccountChanges, type WriteTarget } from './apply-account-changes';
 import type { AccountUpdate } from './plan-writes';
 
 const MAX_GROUP_CUSTOMER_COUNT = 2 * MAX_IN_VALUE_COUNT;
@@ -30,7 +30,9 @@ const MAX_GROUP_CUSTOMER_COUNT = 2 * MAX_IN_VALUE_COUNT;
 /** Applies validated records, a group of customers at a time, and returns those that were rejected. */
 export async function applySyncRecords(
   dependencies: Dependencies,
-  target: Pick<SyncContext, 'companyId' | 'source' | 'origin'> & Pick<SyncMessage, 'replacesAccounts'>,
+  target: Omit<WriteTarget, 'requestId'> &
+    Pick<SyncContext, 'source' | 'origin'> &
+    Pick<SyncMessage, 'replacesAccounts'>,
   records: SyncRecords<SyncDeletion>,
 ): Promise<RejectedRecord[]> {
   const { database, getNow } = dependencies;
@@ -60,7 +62,7 @@ export async function applySyncRecords(
         shouldMatch: true,
       }),
     };
-    rejected.push(...(await applyAccountChanges(dependencies, { companyId: company.id }, update)));
+    rejected.push(...(await applyAccountChanges(dependencies, target, update)));
   }
   return rejected.flatMap(toRejectedRecord);
 }

@@ -18,6 +18,7 @@ import {
 
 import { applySyncRecords } from '../accounts/apply-sync-records';
 import { lockCompany } from '../companies/company-state';
+import { findNewReceiptIds, reportReceipts } from '../notifications/report-receipts';
 import { RECEIPT_RETENTION_DAYS } from '../runtime/command';
 import type { Dependencies } from '../runtime/dependencies';
 import { getExpiry, type Expiring } from '../runtime/expiry';
@@ -34,13 +35,20 @@ export async function ingestBatch(request: JsonRequest, dependencies: Dependenci
   }
 
   const { records, rejected: invalid } = validateSyncRecords(message);
+  const newReceiptIds = await findNewReceiptIds(dependencies, message, records);
   const unapplied = await applySyncRecords(
     dependencies,
-    { companyId, source: 'Sync', origin: message.origin, replacesAccounts: message.replacesAccounts },
+    {
+      companyId,
+      receiptPath: getBatchReceiptPath(message),
+      source: 'Sync',
+      origin: message.origin,
+      replacesAccounts: message.replacesAccounts,
+    },
     records,
   );
   const rejected = [...invalid, ...unapplied];
-  await recordBatch(dependencies, message, { records, rejected });
+  await recordBatch(dependencies, message, { records, rejected }, newReceiptIds);
   return { duplicate: false, acceptedCount: countSyncRecords(message) - rejected.length, rejected };
 }
 
@@ -71,6 +79,7 @@ async function recordBatch(
   { database, getNow }: Dependencies,
   message: SyncMessage,
   outcome: ValidatedRecords,
+  newReceiptIds: string[],
 ): Promise<void> {
   const now = getNow();
   const readTime = getReadTime(message, now);
@@ -78,7 +87,9 @@ async function recordBatch(
 
   await database.runTransaction(async (transaction) => {
     await lockCompany(transaction, message.companyId);
+    if (await transaction.getDocument(getBatchReceiptPath(message))) return;
     const connector = await transaction.getDocument(connectorPath);
+    await reportReceipts(transaction, message, newReceiptIds, now);
 
     transaction.setDocument(getBatchReceiptPath(message), getExpiry(now, RECEIPT_RETENTION_DAYS));
     extendDeadline(transaction, message.companyId, readTime);

@@ -1,6 +1,7 @@
 import { getSingletonPath, type CollectionPath, type DocumentPath, type Instant } from '@chukta/core';
 import { addHours } from 'date-fns/addHours';
 
+import { addNotification } from '../notifications/add-notification';
 import type { Transaction } from '../runtime/database';
 import type { Dependencies } from '../runtime/dependencies';
 
@@ -40,8 +41,14 @@ async function markStale(transaction: Transaction, companyId: string, now: Insta
   const summary = await transaction.getDocument(getSingletonPath(companyId, 'summary'));
   const deadline = await transaction.getDocument(getDeadlinePath(companyId));
   if (!summary || !deadline || deadline.staleAt > now) return false;
+  const connector = await transaction.getDocument(getSingletonPath(companyId, 'connector'));
 
   transaction.deleteDocument(getDeadlinePath(companyId));
   transaction.updateDocument(getSingletonPath(companyId, 'connector'), { status: 'Stale' });
+  // An unpaired connector has no `deviceName`, and nobody expects it to sync.
+  if (connector?.deviceName) {
+    const event = { kind: 'ConnectorStale', deviceName: connector.deviceName } as const;
+    addNotification(transaction, { companyId, key: deadline.staleAt, event }, new Date(now));
+  }
   return true;
 }
