@@ -1,5 +1,6 @@
 import {
   countTowardCap,
+  createOpenInvoicesQuery,
   createWeekRemindersQuery,
   getCollectionPath,
   getStatusRank,
@@ -56,6 +57,7 @@ function useChangedReminders(): Reminder[] {
 /** Returns a function that gives an invoice's latest reminder, from the outbox or else from the server. */
 export function useReminderStateLookup(): (invoice: Invoice) => ReminderState | undefined {
   const commands = useOutboxCommands('sendReminder');
+  const phoneCommands = useOutboxCommands('recordPhoneReminder');
   const changedReminders = useChangedReminders();
 
   return (invoice) => {
@@ -63,6 +65,8 @@ export function useReminderStateLookup(): (invoice: Invoice) => ReminderState | 
       ({ request }) => request.customerId === invoice.customerId && (request.invoiceId ?? invoice.id) === invoice.id,
     );
     if (command) return { status: command.failure ? 'Failed' : 'Queued', createdAt: command.createdAt };
+    const phoneCommand = phoneCommands.findLast(({ request }) => request.invoiceIds.includes(invoice.id));
+    if (phoneCommand) return { status: 'Sent', createdAt: phoneCommand.createdAt };
 
     const states: ReminderState[] = changedReminders.filter(({ invoiceIds }) => invoiceIds.includes(invoice.id));
     if (invoice.lastReminder) states.push(invoice.lastReminder);
@@ -74,12 +78,7 @@ export function useReminderStateLookup(): (invoice: Invoice) => ReminderState | 
 /** Returns the customer's open invoices that fell due first. */
 export function useRemindableInvoices(customerId: string): Loadable<Invoice[]> {
   return useDocuments({
-    path: getCollectionPath(useCompany().companyId, 'invoices'),
-    filters: [
-      ['isOpen', '==', true],
-      ['customerId', '==', customerId],
-    ],
-    orderBy: [['dueDate', 'asc']],
+    ...createOpenInvoicesQuery(useCompany().companyId, customerId),
     limit: MAX_REMINDABLE_INVOICE_COUNT,
   });
 }

@@ -1,7 +1,16 @@
 import type { BuildOptions } from 'esbuild';
 
-/** A deployment cannot install a workspace package, so everything except these two goes into the bundle. */
-export const EXTERNAL_PACKAGES = ['firebase-admin', 'firebase-functions'] as const;
+/**
+ * A deployment cannot install a workspace package, so everything except these goes into the bundle. The PDF library
+ * and its fonts are read from disk on first use, which keeps them out of every function's cold start.
+ */
+export const EXTERNAL_PACKAGES = [
+  'firebase-admin',
+  'firebase-functions',
+  'pdfkit',
+  '@expo-google-fonts/inter',
+  '@expo-google-fonts/noto-sans-devanagari',
+] as const;
 
 export const BUNDLE_OPTIONS: BuildOptions = {
   bundle: true,

@@ -1,4 +1,4 @@
-import { canRetryReminder, formatInTimeZone, type Reminder } from '@chukta/core';
+import { canRetryReminder, formatInTimeZone, listCoveredInvoiceIds, type Reminder } from '@chukta/core';
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,10 +24,13 @@ export function ReminderRow({ reminder, showsCustomer }: ReminderRowProps): Reac
   const { t } = useTranslation();
   const { settings, canCollect } = useCompany();
   const channelName = t(`reminders.channels.${reminder.channel}`);
+  const kindText = reminder.sentByName
+    ? t(reminder.isFromPhone ? 'reminders.phone.sentBy' : 'reminders.sentBy', { name: reminder.sentByName })
+    : t(`reminders.kinds.${reminder.kind}`);
   const details = compact([
     showsCustomer && channelName,
-    reminder.invoiceNumber ?? t('common.invoices', { count: reminder.invoiceIds.length }),
-    reminder.retryOfId ? t('reminders.retry') : t(`reminders.kinds.${reminder.kind}`),
+    reminder.invoiceNumber ?? t('common.invoices', { count: listCoveredInvoiceIds(reminder).length }),
+    reminder.retryOfId ? t('reminders.retry') : kindText,
   ]);
   const causeSentences = reminder.error && [
     t(`reminders.causes.${reminder.error}`),
@@ -44,7 +47,7 @@ export function ReminderRow({ reminder, showsCustomer }: ReminderRowProps): Reac
           <ReminderBadge status={reminder.status} />
         </Row>
         <Text variant="secondary" color="textSecondary">
-          {`${details.join(' · ')}\n${formatInTimeZone(reminder.createdAt, settings.timezone, 'd MMM yyyy, h:mm aaa')}`}
+          {`${details.join(' · ')}\n${formatInTimeZone(reminder.createdAt, settings.timezone, t('formats.dateTime'))}`}
         </Text>
         {causeSentences && (
           <Text variant="secondary" color={reminder.status === 'Failed' ? 'danger' : 'text'}>

@@ -1,31 +1,32 @@
 import {
   composeMessage,
-  findRecipient,
+  composePhoneMessage,
   formatMobile,
-  getDefaultChannel,
   getManualTemplateId,
   getTemplateBody,
-  listUsableChannels,
-  type Channel,
   type Contact,
   type Invoice,
 } from '@chukta/core';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DemoExitButton } from '@/components/demo/DemoExitButton';
 import { Notice } from '@/components/ui/Notice';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useCompany } from '@/db/company-scope';
-import { useCustomer } from '@/db/customer';
 import type { MessageSetup } from '@/db/message-setup';
-import { MAX_REMINDABLE_INVOICE_COUNT } from '@/db/reminder';
+import { useUserScope } from '@/db/user-scope';
 
 import { BankNote } from './BankNote';
 import { ChannelPicker } from './ChannelPicker';
 import { MessagePreview } from './MessagePreview';
 import { MissingContactForm } from './MissingContactForm';
+import { OpenDraftButton } from './OpenDraftButton';
 import { SendButton } from './SendButton';
+import type { PhoneReminder } from './use-phone-reminder';
+import { useSendMethod } from './use-send-method';
 import type { ReminderTarget } from './use-send-reminder';
 
 interface SendFormProps {
@@ -33,24 +34,22 @@ interface SendFormProps {
   invoices: Invoice[];
   contacts: Contact[];
   setup: MessageSetup;
+  phone: PhoneReminder;
   onClose: () => void;
 }
 
-export function SendForm({ target, invoices, contacts, setup, onClose }: SendFormProps): ReactNode {
+export function SendForm({ target, invoices, contacts, setup, phone, onClose }: SendFormProps): ReactNode {
   const { t } = useTranslation();
   const { company, today } = useCompany();
-  const lastChannel = useCustomer(target.customerId).data?.lastChannel;
-  const [chosenChannel, setChosenChannel] = useState<Channel>();
-
-  const channels = listUsableChannels(contacts, setup.channels);
-  const channel = getDefaultChannel(channels, chosenChannel ?? lastChannel);
-  const recipient = channel && findRecipient(contacts, channel);
+  const { isDemo } = useUserScope();
+  const method = useSendMethod(target.customerId, contacts, setup.channels);
   if (invoices.length === 0) return <Notice tone="primary" icon="check" message={t('reminders.nothingOverdue')} />;
-  if (!channel || !recipient) return <MissingContactForm {...target} />;
+  if (!method) return <MissingContactForm {...target} />;
 
+  const { channel, recipient, phoneChannel } = method;
   const templateId = getManualTemplateId(channel, invoices, today);
   const template = setup.templates.find(({ id }) => id === templateId);
-  const { parts } = composeMessage({
+  const content = {
     channel,
     templateBody: getTemplateBody(template, channel),
     approvedTemplate: setup.approvedTemplates[channel],
@@ -58,17 +57,31 @@ export function SendForm({ target, invoices, contacts, setup, onClose }: SendFor
     customerName: target.customerName,
     invoices,
     bank: setup.bank,
-  });
+  };
+  const parts = phoneChannel ? composePhoneMessage(content) : composeMessage(content).parts;
   const address = recipient.kind === 'Mobile' ? formatMobile(recipient.value) : recipient.value;
+  const sendButton = phoneChannel ? (
+    <OpenDraftButton channel={phoneChannel} action={phone.openDraft} />
+  ) : (
+    <SendButton target={target} channel={channel} onClose={onClose} />
+  );
 
   return (
     <>
-      <ChannelPicker channels={channels} value={channel} onChange={setChosenChannel} />
+      <ChannelPicker channels={method.channels} value={channel} onChange={method.setChannel} />
+      {method.hasSenderChoice && (
+        <SegmentedControl
+          label={t('reminders.phone.sender')}
+          options={[
+            { value: false, label: t('reminders.phone.fromGateway') },
+            { value: true, label: t('reminders.phone.fromPhone') },
+          ]}
+          value={phoneChannel !== null}
+          onChange={method.setPrefersPhone}
+        />
+      )}
       {recipient.isUndeliverable && (
         <Notice tone="warning" icon="alert-triangle" message={t('reminders.undeliverableWarning')} />
-      )}
-      {invoices.length === MAX_REMINDABLE_INVOICE_COUNT && (
-        <Notice message={t('reminders.partialPreview', { count: invoices.length })} />
       )}
       <Column gap="sm">
         <Text variant="secondary" color="textSecondary">
@@ -77,7 +90,7 @@ export function SendForm({ target, invoices, contacts, setup, onClose }: SendFor
         <MessagePreview parts={parts} />
         <BankNote parts={parts} hasBankDetail={setup.bank !== null} onLeave={onClose} />
       </Column>
-      <SendButton target={target} channel={channel} onClose={onClose} />
+      {isDemo ? <DemoExitButton onExit={onClose} /> : sendButton}
     </>
   );
 }

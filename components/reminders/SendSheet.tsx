@@ -1,8 +1,10 @@
-import { isOverdue } from '@chukta/core';
+import { isOverdue, isRemindable } from '@chukta/core';
+import { partition } from 'es-toolkit';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LoadableView } from '@/components/ui/LoadableView';
+import { Notice } from '@/components/ui/Notice';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
@@ -13,43 +15,62 @@ import { useMessageSetup } from '@/db/message-setup';
 import { MAX_REMINDABLE_INVOICE_COUNT, useRemindableInvoices, useWeekReminderCount } from '@/db/reminder';
 
 import { BalanceWarning } from './BalanceWarning';
+import { PhoneConfirmation } from './PhoneConfirmation';
 import { SendForm } from './SendForm';
+import { usePhoneReminder } from './use-phone-reminder';
 import type { ReminderTarget } from './use-send-reminder';
 
 interface SendSheetProps extends PropsWithChildren<ReminderTarget> {
   onClose: () => void;
 }
 
-export function SendSheet({ customerId, customerName, invoice, onClose, children }: SendSheetProps): ReactNode {
+export function SendSheet(props: SendSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { companyId, settings, today } = useCompany();
-  const used = useWeekReminderCount(customerId).data;
-  const [coversAll, setCoversAll] = useState(false);
-
-  const overdue = mapLoadable(useRemindableInvoices(customerId), (invoices) =>
-    invoices.filter((open) => isOverdue(open, today)),
-  );
-  const overdueCount = overdue.data?.length ?? 0;
-  const hasChoice = invoice !== undefined && Boolean(overdue.data?.some(({ id }) => id !== invoice.id));
-  const target = { customerId, customerName, invoice: hasChoice && coversAll ? undefined : invoice };
-  const source = combineLoadables({
-    invoices: target.invoice ? { ...overdue, data: [target.invoice] } : overdue,
-    contacts: useContacts(customerId),
-    setup: useMessageSetup(companyId),
-  });
-  const allLabel =
-    overdueCount < MAX_REMINDABLE_INVOICE_COUNT
-      ? t('reminders.allOverdue', { count: overdueCount })
-      : t('reminders.allOverdueUncounted');
+  const limit = useCompany().settings.maxRemindersPerWeek;
+  const used = useWeekReminderCount(props.customerId).data;
 
   return (
     <Sheet
-      title={t('reminders.sheetTitle', { customer: customerName })}
-      subtitle={
-        used === undefined ? undefined : t('reminders.weekUsage', { used, limit: settings.maxRemindersPerWeek })
-      }
-      onClose={onClose}
+      title={t('reminders.sheetTitle', { customer: props.customerName })}
+      subtitle={used === undefined ? undefined : t('reminders.weekUsage', { used, limit })}
+      onClose={props.onClose}
     >
+      <SheetContent {...props} />
+    </Sheet>
+  );
+}
+
+function SheetContent({ customerId, customerName, invoice, onClose, children }: SendSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { companyId, today } = useCompany();
+  const [coversAll, setCoversAll] = useState(false);
+
+  const openInvoices = useRemindableInvoices(customerId);
+  const overdue = (openInvoices.data ?? []).filter((open) => isOverdue(open, today));
+  const [undisputed, disputed] = partition(overdue, isRemindable);
+  const isPartial = overdue.length === MAX_REMINDABLE_INVOICE_COUNT;
+  const hasChoice = invoice !== undefined && undisputed.some(({ id }) => id !== invoice.id);
+  const target = { customerId, customerName, invoice: hasChoice && coversAll ? undefined : invoice };
+  const isAllDisputed = target.invoice
+    ? Boolean(target.invoice.dispute)
+    : disputed.length > 0 && undisputed.length === 0;
+
+  const phone = usePhoneReminder(target, onClose);
+  const source = combineLoadables({
+    invoices: target.invoice
+      ? { ...openInvoices, data: [target.invoice] }
+      : mapLoadable(openInvoices, () => undisputed),
+    contacts: useContacts(customerId),
+    setup: useMessageSetup(companyId),
+  });
+  if (phone.openedDraft) return <PhoneConfirmation draft={phone.openedDraft} phone={phone} />;
+  if (isAllDisputed) return <Notice tone="warning" icon="flag" message={t('reminders.allDisputed')} />;
+
+  const allLabel = isPartial
+    ? t('reminders.allOverdueUncounted')
+    : t('reminders.allOverdue', { count: undisputed.length });
+  return (
+    <>
       <BalanceWarning customerId={customerId} />
       {hasChoice && (
         <SegmentedControl
@@ -62,10 +83,14 @@ export function SendSheet({ customerId, customerName, invoice, onClose, children
           onChange={setCoversAll}
         />
       )}
+      {!target.invoice && disputed.length > 0 && (
+        <Notice icon="flag" message={t('reminders.disputedLeftOut', { count: disputed.length })} />
+      )}
+      {!target.invoice && isPartial && <Notice message={t('reminders.partialPreview', { count: undisputed.length })} />}
       <LoadableView source={source} errorTitle={t('reminders.loadFailed')} skeleton={<SkeletonBlock height={300} />}>
-        {(data) => <SendForm {...data} target={target} onClose={onClose} />}
+        {(data) => <SendForm {...data} target={target} phone={phone} onClose={onClose} />}
       </LoadableView>
       {children}
-    </Sheet>
+    </>
   );
 }

@@ -1,7 +1,9 @@
-import type { Channel, Invoice } from '@chukta/core';
+import { getDefaultChannel, listUsableChannels, type Channel, type Invoice } from '@chukta/core';
 import { useTranslation } from 'react-i18next';
 
 import { useCommands, useOutboxCommands } from '@/db/commands';
+import { useContacts } from '@/db/contact';
+import { useChannelSetup } from '@/db/message-setup';
 import { useUserScope } from '@/db/user-scope';
 import { useAction, type Action } from '@/hooks/use-action';
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -13,6 +15,13 @@ import { useCapConfirmation, type RemindedCustomer } from './use-cap-confirmatio
 export interface ReminderTarget extends RemindedCustomer {
   /** Without it, the reminder covers all of the customer's overdue invoices. */
   invoice?: Invoice;
+}
+
+/** Returns whether the server has a default channel for the customer. True while their contacts are not loaded. */
+export function useHasGatewayChannel(customerId: string): boolean {
+  const contacts = useContacts(customerId).data;
+  const { channels } = useChannelSetup();
+  return !contacts || getDefaultChannel(listUsableChannels(contacts, channels), undefined) !== undefined;
 }
 
 /** Queues a reminder for `invoice` on the default channel. At the weekly cap it asks first. */

@@ -6,9 +6,10 @@ const causes: Record<ReminderError, string> = {
   'outcome-unknown': 'We got no answer, so it may or may not have arrived.',
   'channel-fault': 'This way of sending has a problem on our side. Try another one.',
   undelivered: 'It didn’t reach their phone. Check the number, or try later.',
-  'nothing-owed': 'It was paid before the reminder went out.',
+  'nothing-owed': 'It was paid or disputed before the reminder went out.',
   'no-contact': 'The customer had no contact to send it to.',
   'weekly-cap-reached': 'They had already had their reminders for the week.',
+  'held-too-long': 'Follow-ups to this customer were on hold for a week.',
 };
 
 export const reminders = {
@@ -24,6 +25,9 @@ export const reminders = {
   allOverdueUncounted: 'All overdue',
   partialPreview: 'This preview covers the {{count}} oldest invoices. The message covers all that are overdue.',
   nothingOverdue: 'This customer has nothing overdue.',
+  allDisputed: 'A disputed invoice gets no reminders. Resolve the dispute to send one.',
+  disputedLeftOut_one: '{{count}} disputed invoice is left out.',
+  disputedLeftOut_other: '{{count}} disputed invoices are left out.',
   channel: 'Send by',
   noBankDetails: 'The message has no bank details.',
   addBankDetails: 'Add them',
@@ -63,10 +67,26 @@ export const reminders = {
   wasRetried: 'It was tried again.',
   sentToday: 'Sent today',
   failedRetry: 'Failed · Retry',
+  sentBy: 'By {{name}}',
   kinds: { Auto: 'Automatic', Manual: 'By hand' },
   status: { Queued: 'Queued', Sent: 'Sent', Delivered: 'Delivered', Failed: 'Failed', Skipped: 'Skipped' },
   channels: { Email: 'E-mail', SMS: 'SMS', WhatsApp: 'WhatsApp', Call: 'Voice call' },
   causes,
+  phone: {
+    sender: 'Send from',
+    fromGateway: 'From Chukta',
+    fromPhone: 'From my phone',
+    open: { WhatsApp: 'Open in WhatsApp', SMS: 'Open in Messages' },
+    offline: 'Sending from your phone needs a connection, to make the statement link.',
+    question: 'Did you send the message?',
+    questionNote: 'We can’t see your messages, so it is recorded only if you say so.',
+    confirm: 'Yes, I sent it',
+    reopen: 'Open it again',
+    discard: 'No, I didn’t',
+    recorded: 'Recorded as sent.',
+    outboxTitle: 'Reminder sent from your phone',
+    sentBy: 'From {{name}}’s phone',
+  },
 };
 
 export const remindersErrors: Record<RemindersErrorReason, string> = {

@@ -7,9 +7,9 @@ import { channelSchema } from './reminder';
 export const approvedTemplateSchema = z.object({
   /** Holds `{{1}}` for the first of `parameters`, and so on. */
   wording: z.string().min(1),
-  /** `message` is the company's own template, rendered and signed. */
+  /** `message` is the company's own template, rendered and signed. `statement` is the link to the customer's page. */
   parameters: z
-    .array(z.enum([...PLACEHOLDERS, 'company', 'message']))
+    .array(z.enum([...PLACEHOLDERS, 'company', 'message', 'statement']))
     .refine((names) => names.includes('company') || names.includes('message'), 'must include company or message'),
   maxParameterLength: z.int().min(10).optional(),
 });

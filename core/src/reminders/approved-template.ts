@@ -9,6 +9,7 @@ type ParameterName = ApprovedTemplate['parameters'][number];
 interface ParameterSources {
   values: PlaceholderValues;
   companyName: string;
+  statementUrl: string;
   messageParts: MessagePart[];
 }
 
@@ -36,6 +37,7 @@ function getParameterParts(name: ParameterName, sources: ParameterSources, maxLe
 
   if (name === 'message') return sources.messageParts.map((part) => ({ ...part, text: collapseWhitespace(part.text) }));
   if (name === 'company') return [{ text: shortenText(sources.companyName), placeholder: null }];
+  if (name === 'statement') return [{ text: sources.statementUrl, placeholder: null }];
   const text = sources.values[name] ?? MISSING_BANK_TEXT;
   return [{ text: name === 'customer' || name === 'invoice' ? shortenText(text) : text, placeholder: name }];
 }

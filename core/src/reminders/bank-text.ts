@@ -15,6 +15,10 @@ export function formatMaskedNumber({ lastFourDigits }: BankDetail): string {
   return `••••${lastFourDigits}`;
 }
 
+export function isIfsc(bankCode: string): boolean {
+  return IFSC_PATTERN.test(bankCode);
+}
+
 /** Returns the value of `{bank}`. */
 export function formatBankText(bank: BankAccount, channel: Channel): string {
   const formatCode = (code: string): string => (channel === 'Call' ? spellCharacters(code) : code);
@@ -22,7 +26,7 @@ export function formatBankText(bank: BankAccount, channel: Channel): string {
   return compact([
     bank.accountName,
     `${channel === 'Call' ? 'account number' : 'A/c'} ${number}`,
-    `${IFSC_PATTERN.test(bank.bankCode) ? 'IFSC' : 'bank code'} ${formatCode(bank.bankCode)}`,
+    `${isIfsc(bank.bankCode) ? 'IFSC' : 'bank code'} ${formatCode(bank.bankCode)}`,
     bank.note?.replace(/\.$/, ''),
   ]).join(', ');
 }

@@ -9,9 +9,11 @@ import { formatExactMoney } from '../money/format';
 import { collapseWhitespace, fillApprovedTemplate, type ComposedMessage } from './approved-template';
 import { formatBankText, type BankAccount } from './bank-text';
 import { formatSpokenMoney } from './speech';
-import { renderTemplate, type PlaceholderValues } from './template';
+import { renderTemplate, type MessagePart, type PlaceholderValues } from './template';
 
 const MAX_LISTED_NUMBER_COUNT = 3;
+const PREVIEW_STATEMENT_URL = '[link to their statement]';
+const LINKED_BANK_TEXT = 'the account shown in your statement';
 
 export type RemindedInvoice = Pick<Invoice, 'number' | 'dueDate' | 'balance' | 'currency'>;
 
@@ -23,20 +25,38 @@ export interface MessageContent {
   customerName: string;
   invoices: RemindedInvoice[];
   bank: BankAccount | null;
+  /** A preview has none, because a link is issued only for a message that goes out. */
+  statementUrl?: string;
 }
 
 /** Renders the message that a customer receives, signed with the company's name. The app's preview uses it too. */
 export function composeMessage(content: MessageContent): ComposedMessage {
   const values = getPlaceholderValues(content);
   const companyName = collapseWhitespace(content.companyName);
+  const statementUrl = content.statementUrl ?? PREVIEW_STATEMENT_URL;
   const signature = content.channel === 'Call' ? `This message is from ${companyName}.` : companyName;
   const messageParts = [
     ...renderTemplate(content.templateBody, values),
     { text: `\n\n${signature}`, placeholder: null },
   ];
   return content.approvedTemplate
-    ? fillApprovedTemplate(content.approvedTemplate, { values, companyName, messageParts })
+    ? fillApprovedTemplate(content.approvedTemplate, { values, companyName, statementUrl, messageParts })
     : { parts: messageParts, parameters: [] };
+}
+
+/** Renders a message for a member's own phone. Members may not read the account number, so it links to the statement. */
+export function composePhoneMessage(content: MessageContent): MessagePart[] {
+  const templateBody = content.bank
+    ? content.templateBody.replaceAll('{bank}', LINKED_BANK_TEXT)
+    : content.templateBody;
+  return [
+    ...composeMessage({ ...content, templateBody, approvedTemplate: undefined, bank: null }).parts,
+    { text: `\n\nYour statement: ${content.statementUrl ?? PREVIEW_STATEMENT_URL}`, placeholder: null },
+  ];
+}
+
+export function needsStatementLink({ channel, approvedTemplate }: MessageContent): boolean {
+  return channel === 'Email' || Boolean(approvedTemplate?.parameters.includes('statement'));
 }
 
 function getPlaceholderValues({ channel, customerName, bank, ...content }: MessageContent): PlaceholderValues {

@@ -1,6 +1,7 @@
 import { composeMessage, joinMessageParts } from '@chukta/core';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
+import { runAccountTransaction } from '../accounts/write-log';
 import { loadMessage } from '../reminders/load-message';
 import type { Dependencies } from '../runtime/dependencies';
 import { fillPlaceholders } from './gateway';
@@ -19,7 +20,9 @@ export async function answerCall({ query }: WebhookRequest, dependencies: Depend
   if (differenceInMinutes(dependencies.getNow(), reminder.claimedAt) >= LINK_LIFETIME_MINUTES)
     return FORBIDDEN_RESPONSE;
 
-  const message = await loadMessage(dependencies, reminder);
+  const message = await runAccountTransaction(dependencies.database, reminder.companyId, (transaction) =>
+    loadMessage(transaction, dependencies, reminder),
+  );
   const text = 'skipCause' in message ? WITHDRAWN_TEXT : joinMessageParts(composeMessage(message.content).parts);
   const document = fillPlaceholders(answer.bodyTemplate, { text });
   return {

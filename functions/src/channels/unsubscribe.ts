@@ -1,15 +1,11 @@
 import { getCompanyPath, getDocumentPath, type Contact } from '@chukta/core';
 import { html } from 'hono/html';
 
-import { LIGHT_COLORS as colors } from '@/constants/colors';
-
 import { applyAccountChanges } from '../accounts/apply-account-changes';
-import { renderEmailLayout, type Markup } from '../mail/email-layout';
+import { BUTTON_STYLE, renderEmailLayout, type Markup } from '../mail/email-layout';
 import type { Dependencies } from '../runtime/dependencies';
 import { readLinkToken } from './signed-links';
 import { FORBIDDEN_RESPONSE, type WebhookRequest, type WebhookResponse } from './webhook';
-
-const BUTTON_STYLE = `padding: 14px 24px; border: 0; border-radius: 12px; font: inherit; font-weight: 600; background: ${colors.primary}; color: ${colors.onPrimary}`;
 
 /** A POST unsubscribes (RFC 8058). A GET only asks, because mail scanners follow links. */
 export async function unsubscribe(

@@ -18,6 +18,7 @@ export interface WebhookResponse {
   body: string;
   /** Plain text by default. */
   contentType?: string;
+  headers?: Record<string, string>;
 }
 
 type WebhookHandler = (request: WebhookRequest, dependencies: Dependencies) => Promise<WebhookResponse>;
@@ -27,7 +28,11 @@ export const FORBIDDEN_RESPONSE: WebhookResponse = { status: 403, body: 'This li
 /** Serves a provider or a customer, neither of whom signs in. `handleRequest` authenticates the request. */
 export function serveWebhook(handleRequest: WebhookHandler, getDependencies: () => Dependencies): HttpsFunction {
   return onRequest(FUNCTION_OPTIONS, async (request, response) => {
-    const { status, body, contentType = 'text/plain' } = await handleRequest(request, getDependencies());
-    response.status(status).type(contentType).set('cache-control', 'no-store').send(body);
+    const { status, body, headers, contentType = 'text/plain' } = await handleRequest(request, getDependencies());
+    response
+      .status(status)
+      .type(contentType)
+      .set({ 'cache-control': 'no-store', ...headers })
+      .send(body);
   });
 }

@@ -2,6 +2,8 @@ import { html } from 'hono/html';
 
 import { LIGHT_COLORS as colors } from '@/constants/colors';
 
+export const BUTTON_STYLE = `padding: 14px 24px; border: 0; border-radius: 12px; font: inherit; font-weight: 600; background: ${colors.primary}; color: ${colors.onPrimary}`;
+
 /** Markup from the `html` template tag, which escapes every interpolated string. */
 export type Markup = ReturnType<typeof html>;
 

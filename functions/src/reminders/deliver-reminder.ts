@@ -1,8 +1,18 @@
-import { createClaim, getDocumentPath, getSingletonPath, type DeliveryOutcome, type Reminder } from '@chukta/core';
+import {
+  createClaim,
+  getDocumentPath,
+  getSingletonPath,
+  needsStatementLink,
+  type DeliveryOutcome,
+  type Reminder,
+} from '@chukta/core';
 
+import { runAccountTransaction } from '../accounts/write-log';
 import { DeliveryError } from '../channels/delivery-error';
+import type { Transaction } from '../runtime/database';
 import type { Dependencies } from '../runtime/dependencies';
-import { loadMessage } from './load-message';
+import { issueStatementLink } from '../statements/statement-links';
+import { loadMessage, type LoadedMessage } from './load-message';
 import { recordOutcome } from './write-reminder';
 
 /** Delivers a Queued reminder. A trigger can run more than once, so only the run that claims the reminder sends it. */
@@ -11,22 +21,44 @@ export async function deliverReminder(
   companyId: string,
   reminderId: string,
 ): Promise<void> {
-  const { database, getNow } = dependencies;
+  const { database } = dependencies;
   const path = getDocumentPath(companyId, 'reminders', reminderId);
   // A company without a summary is being deleted.
   if (!(await database.getDocument(getSingletonPath(companyId, 'summary')))) return;
 
-  const claimed = await database.runTransaction(async (transaction) => {
+  const claimed = await runAccountTransaction(database, companyId, async (transaction) => {
     const reminder = await transaction.getDocument(path);
     if (reminder?.status !== 'Queued' || reminder.claimedAt) return null;
-    transaction.updateDocument(path, createClaim(getNow()));
-    return reminder;
+    return { reminder, message: await claimReminder(transaction, dependencies, reminder) };
   });
-  if (claimed) await recordOutcome(dependencies, claimed, await sendMessage(dependencies, claimed));
+  if (!claimed) return;
+  await recordOutcome(
+    dependencies,
+    claimed.reminder,
+    await sendMessage(dependencies, claimed.reminder, claimed.message),
+  );
 }
 
-async function sendMessage(dependencies: Dependencies, reminder: Reminder): Promise<DeliveryOutcome> {
-  const message = await loadMessage(dependencies, reminder);
+/** Loads the message in the claim's transaction, so that a failure to load it leaves the reminder for another run. */
+async function claimReminder(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  reminder: Reminder,
+): Promise<LoadedMessage> {
+  const message = await loadMessage(transaction, dependencies, reminder);
+  const path = getDocumentPath(reminder.companyId, 'reminders', reminder.id);
+  transaction.updateDocument(path, createClaim(dependencies.getNow()));
+  if ('skipCause' in message || !needsStatementLink(message.content)) return message;
+
+  const statementUrl = issueStatementLink(transaction, dependencies, reminder);
+  return { ...message, content: { ...message.content, statementUrl } };
+}
+
+async function sendMessage(
+  dependencies: Dependencies,
+  reminder: Reminder,
+  message: LoadedMessage,
+): Promise<DeliveryOutcome> {
   if ('skipCause' in message) return { status: 'Skipped', error: message.skipCause };
   const sendToProvider = dependencies.senders[reminder.channel];
   if (!sendToProvider) {

@@ -10,22 +10,29 @@ import {
 import { loadBankAccount } from '../bank/account-number';
 import { getChannelSetup, type OutgoingMessage } from '../channels/senders';
 import { readCompanyState } from '../companies/company-state';
+import type { Reader } from '../runtime/database';
 import type { Dependencies } from '../runtime/dependencies';
 import { loadUnpaidInvoices } from './write-reminder';
 
-/** Reads the balances and the contact again, because either may have changed since the reminder was queued. */
+export type LoadedMessage = OutgoingMessage | { skipCause: ReminderError };
+
+/**
+ * Reads the balances and the contact again, because either may have changed since the reminder was queued. Call it
+ * inside `runAccountTransaction`, where no balance is partly written.
+ */
 export async function loadMessage(
+  reader: Reader,
   dependencies: Dependencies,
   reminder: Reminder,
-): Promise<OutgoingMessage | { skipCause: ReminderError }> {
-  const { config, database, getNow } = dependencies;
+): Promise<LoadedMessage> {
+  const { config, getNow } = dependencies;
   const { companyId, customerId, customerName, channel } = reminder;
   const [{ company, settings }, invoices, contacts, template, bank] = await Promise.all([
-    readCompanyState(database, companyId, getNow()),
-    loadUnpaidInvoices(database, reminder),
-    database.listDocuments(createCustomerRecordsQuery(companyId, 'contacts', customerId)),
-    database.getDocument(getDocumentPath(companyId, 'templates', reminder.templateId)),
-    loadBankAccount(database, companyId, config.encryptionKeys),
+    readCompanyState(reader, companyId, getNow()),
+    loadUnpaidInvoices(reader, reminder),
+    reader.listDocuments(createCustomerRecordsQuery(companyId, 'contacts', customerId)),
+    reader.getDocument(getDocumentPath(companyId, 'templates', reminder.templateId)),
+    loadBankAccount(reader, companyId, config.encryptionKeys),
   ]);
   if (invoices.length === 0) return { skipCause: 'nothing-owed' };
   const recipient = findRecipient(contacts, channel);

@@ -9,15 +9,24 @@ import {
   type MessagePart,
   type RemindedInvoice,
 } from '@chukta/core';
-import { sortBy } from 'es-toolkit';
+import { compact, sortBy } from 'es-toolkit';
 import { html } from 'hono/html';
 
 import { LIGHT_COLORS as colors } from '@/constants/colors';
 
-import { renderEmailLayout, type Markup } from '../mail/email-layout';
+import { BUTTON_STYLE, renderEmailLayout, type Markup } from '../mail/email-layout';
 import type { Email } from '../mail/mailer';
+import { WORDING } from '../statements/wording';
 
+const MAX_LISTED_INVOICE_COUNT = 100;
 const CELL_STYLE = `padding: 10px 0; border-bottom: 1px solid ${colors.border}`;
+
+interface InvoiceRow {
+  label: string;
+  /** Null in the row that sums the unlisted invoices. */
+  dueDate: string | null;
+  amount: string;
+}
 
 export async function buildReminderEmail(
   content: MessageContent,
@@ -26,30 +35,47 @@ export async function buildReminderEmail(
 ): Promise<Email> {
   const invoices = sortBy(content.invoices, ['dueDate']);
   const { parts } = composeMessage(content);
-  const textSections =
-    invoices.length > 1 ? [joinMessageParts(parts), formatInvoiceList(invoices)] : [joinMessageParts(parts)];
+  const { statementUrl } = content;
+  const textSections = compact([
+    joinMessageParts(parts),
+    invoices.length > 1 && formatInvoiceList(invoices),
+    statementUrl && WORDING.email.statementLine(statementUrl),
+  ]);
   return {
     ...addresses,
     senderName: content.companyName,
-    subject: `Payment reminder from ${content.companyName}: ${formatInvoiceNumbers(invoices)}`,
+    subject: WORDING.email.subject(content.companyName, formatInvoiceNumbers(invoices)),
     headers: { 'List-Unsubscribe': `<${unsubscribeUrl}>`, 'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click' },
-    text: [...textSections, `Unsubscribe: ${unsubscribeUrl}`].join('\n\n'),
+    text: [...textSections, `${WORDING.email.unsubscribe}: ${unsubscribeUrl}`].join('\n\n'),
     html: await renderEmailLayout({
       heading: content.companyName,
       content: html`<div>${parts.map(renderMessagePart)}</div>
-        ${renderInvoiceTable(invoices)}`,
-      footer: html`Sent for ${content.companyName} by Chukta.
-        <a href="${unsubscribeUrl}" style="color: inherit">Unsubscribe</a>`,
+        ${renderInvoiceTable(invoices)} ${statementUrl && renderStatementButton(statementUrl)}`,
+      footer: html`${WORDING.email.footer(content.companyName)}
+        <a href="${unsubscribeUrl}" style="color: inherit">${WORDING.email.unsubscribe}</a>`,
     }),
   };
 }
 
+function listInvoiceRows(invoices: RemindedInvoice[]): InvoiceRow[] {
+  const rows = invoices.slice(0, MAX_LISTED_INVOICE_COUNT).map(({ number, dueDate, balance, currency }) => ({
+    label: number,
+    dueDate: formatCalendarDate(dueDate),
+    amount: formatExactMoney(balance, currency),
+  }));
+  const unlisted = invoices.slice(MAX_LISTED_INVOICE_COUNT);
+  if (unlisted.length === 0) return rows;
+  return [
+    ...rows,
+    { label: WORDING.email.unlisted(unlisted.length), dueDate: null, amount: formatTotalBalance(unlisted) },
+  ];
+}
+
 function formatInvoiceList(invoices: RemindedInvoice[]): string {
-  const lines = invoices.map(
-    ({ number, dueDate, balance, currency }) =>
-      `${number}, due ${formatCalendarDate(dueDate)}: ${formatExactMoney(balance, currency)}`,
+  const lines = listInvoiceRows(invoices).map(({ label, dueDate, amount }) =>
+    dueDate ? WORDING.email.invoiceLine(label, dueDate, amount) : `${label}: ${amount}`,
   );
-  return [...lines, `Total: ${formatTotalBalance(invoices)}`].join('\n');
+  return [...lines, WORDING.email.totalLine(formatTotalBalance(invoices))].join('\n');
 }
 
 function renderMessagePart({ text, placeholder }: MessagePart): Markup {
@@ -57,25 +83,36 @@ function renderMessagePart({ text, placeholder }: MessagePart): Markup {
   return placeholder && placeholder !== 'customer' ? html`<strong>${lines}</strong>` : html`${lines}`;
 }
 
+function renderStatementButton(statementUrl: string): Markup {
+  return html`<a
+      href="${statementUrl}"
+      style="${BUTTON_STYLE}; display: block; margin-top: 24px; text-align: center; text-decoration: none"
+      >${WORDING.email.statementButton}</a
+    >
+    <p style="margin: 8px 0 0; color: ${colors.textSecondary}; font-size: 13px; text-align: center">
+      ${WORDING.email.statementHint}
+    </p>`;
+}
+
 function renderInvoiceTable(invoices: RemindedInvoice[]): Markup {
   return html`<table cellpadding="0" cellspacing="0" style="width: 100%; margin-top: 24px; font-size: 14px">
     <tr style="color: ${colors.textSecondary}; font-size: 12px">
-      <th align="left" style="${CELL_STYLE}">Invoice</th>
-      <th align="left" style="${CELL_STYLE}">Due date</th>
-      <th align="right" style="${CELL_STYLE}">Balance</th>
+      <th align="left" style="${CELL_STYLE}">${WORDING.columns.invoice}</th>
+      <th align="left" style="${CELL_STYLE}">${WORDING.columns.dueDate}</th>
+      <th align="right" style="${CELL_STYLE}">${WORDING.columns.balance}</th>
     </tr>
-    ${invoices.map(renderInvoiceRow)}
+    ${listInvoiceRows(invoices).map(renderInvoiceRow)}
     <tr style="font-size: 16px">
-      <th align="left" colspan="2" style="padding-top: 12px">Total due</th>
+      <th align="left" colspan="2" style="padding-top: 12px">${WORDING.email.totalDue}</th>
       <th align="right" style="padding-top: 12px">${formatTotalBalance(invoices)}</th>
     </tr>
   </table>`;
 }
 
-function renderInvoiceRow({ number, dueDate, balance, currency }: RemindedInvoice): Markup {
+function renderInvoiceRow({ label, dueDate, amount }: InvoiceRow): Markup {
   return html`<tr>
-    <td style="${CELL_STYLE}">${number}</td>
-    <td style="${CELL_STYLE}">${formatCalendarDate(dueDate)}</td>
-    <td align="right" style="${CELL_STYLE}">${formatExactMoney(balance, currency)}</td>
+    <td style="${CELL_STYLE}">${label}</td>
+    <td style="${CELL_STYLE}">${dueDate}</td>
+    <td align="right" style="${CELL_STYLE}">${amount}</td>
   </tr>`;
 }

@@ -1,0 +1,4 @@
+export * from './dues';
+export * from './promise-offer';
+export * from './read-statement';
+export * from './statement-ledger';
