@@ -24,8 +24,10 @@ export function formatTimeOfDay(time: string): string {
 }
 
 export function getTimeZoneName(t: TFunction, timeZone: string): string {
-  const city = timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
-  return city === 'Kolkata' || city === 'Calcutta' ? t('followups.india') : city;
+  const city = timeZone.slice(timeZone.lastIndexOf('/') + 1);
+  if (city === 'Kolkata' || city === 'Calcutta') return t('followups.india');
+  const cityNames: Record<string, string> = t('cities', { returnObjects: true });
+  return cityNames[city] ?? city.replaceAll('_', ' ');
 }
 
 export function describeQuietHours(t: TFunction, { quietStart, quietEnd, timezone }: Settings): string {

@@ -76,8 +76,6 @@ export const customers = {
   ledgerFailed: 'लेजर लोड नहीं हो सका',
   ledgerEmpty: 'इनवॉइस और भुगतान यहाँ हर एंट्री के बाद के बैलेंस के साथ दिखेंगे।',
   runningBalance: 'बैलेंस {{amount}}',
-  historyFailed: 'रिमाइंडर लोड नहीं हो सके',
-  historyEmpty: 'इस ग्राहक को भेजे गए रिमाइंडर यहाँ दिखेंगे।',
 };
 
 export const customersErrors = {

@@ -2,6 +2,7 @@ export { auth } from './auth';
 export { bank } from './bank';
 export { bookkeeping } from './bookkeeping';
 export { chasing } from './chasing';
+export { cities } from './cities';
 export { common } from './common';
 export { companies } from './companies';
 export { connector } from './connector';

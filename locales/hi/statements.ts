@@ -1,7 +1,7 @@
 export const statements = {
   title: 'स्टेटमेंट',
   pdfTitle: 'खाते का स्टेटमेंट',
-  pdfContents: '{{date}} तक के बकाया इनवॉइस और लेजर',
+  pdfContents: 'बकाया इनवॉइस और लेजर',
   period: 'लेजर की अवधि',
   periods: { threeMonths: '3 महीने', thisYear: 'यह साल', all: 'शुरू से' },
   ledgerFrom: 'लेजर {{date}} से शुरू होगा।',
