@@ -1,5 +1,4 @@
-import type { Reminder } from '@chukta/core';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,7 +14,8 @@ const STATUSES = ['Failed', 'Skipped', 'Queued', 'Sent', 'Delivered'] as const;
 
 export default function ReminderHistoryRoute(): ReactNode {
   const { t } = useTranslation();
-  const [status, setStatus] = useState<Reminder['status']>();
+  const params = useLocalSearchParams<{ status?: string }>();
+  const [status, setStatus] = useState(STATUSES.find((value) => value === params.status));
   const reminders = useReminderHistory({ status });
   const options = [
     { value: undefined, label: t('reminders.allStatuses') },

@@ -38,8 +38,8 @@ export function useNoteEdits(): (customer: Customer) => Customer {
       );
 }
 
-/** Returns the customer's notes, reminders and payments as one list, newest first. */
-export function useTimeline(customerId: string): PagedLoadable<WithPending<TimelineRecord>> {
+/** Returns the customer's notes, reminders and payments as one list, newest first. Payments are read once `isShown`. */
+export function useTimeline(customerId: string, isShown: boolean): PagedLoadable<WithPending<TimelineRecord>> {
   const { companyId, settings } = useCompany();
   const waitingNotes = useWaitingNotes().filter((note) => note.customerId === customerId);
   const notes = usePagedDocuments({
@@ -48,10 +48,13 @@ export function useTimeline(customerId: string): PagedLoadable<WithPending<Timel
     orderBy: [['createdAt', 'desc']],
   });
   const reminders = useReminderHistory({ customerId });
-  const payments = usePagedDocuments({
-    ...createCustomerRecordsQuery(companyId, 'payments', customerId),
-    orderBy: [['date', 'desc']],
-  });
+  const payments = usePagedDocuments(
+    {
+      ...createCustomerRecordsQuery(companyId, 'payments', customerId),
+      orderBy: [['date', 'desc']],
+    },
+    { isEnabled: isShown },
+  );
 
   const lists = [notes, reminders, payments];
   const combined = combineLoadables({ notes, reminders, payments });

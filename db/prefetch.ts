@@ -11,10 +11,11 @@ import { chunk, uniq } from 'es-toolkit';
 import { getOverdueCacheKey } from './overdue';
 import { createPagedOptions, getListKey } from './reads';
 import type { UserScope } from './user-scope';
+import { prefetchWorklist } from './worklist';
 
 const PREFETCHED_PAGE_COUNT = 2;
 
-/** Caches what a collector needs without signal: the first pages of Overdue, with their customers and contacts. */
+/** Caches what a collector needs without signal: the worklist and Overdue's first pages, with their customers and contacts. */
 export async function prefetchOverdue(scope: UserScope, companyId: string, today: CalendarDate): Promise<void> {
   const options = createPagedOptions(scope.dataSource, createOverdueQuery(companyId, { today }), getOverdueCacheKey());
   const { pages } = await scope.queryClient.fetchInfiniteQuery({
@@ -23,12 +24,9 @@ export async function prefetchOverdue(scope: UserScope, companyId: string, today
     staleTime: Infinity,
   });
 
-  const customerIds = uniq(
-    pages
-      .slice(0, PREFETCHED_PAGE_COUNT)
-      .flat()
-      .map(({ customerId }) => customerId),
-  );
+  const invoices = pages.slice(0, PREFETCHED_PAGE_COUNT).flat();
+  const worklistIds = await prefetchWorklist(scope, companyId, today);
+  const customerIds = uniq([...invoices.map(({ customerId }) => customerId), ...worklistIds]);
   await Promise.all(chunk(customerIds, MAX_IN_VALUE_COUNT).map((ids) => prefetchCustomers(scope, companyId, ids)));
 }
 

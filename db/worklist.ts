@@ -21,7 +21,7 @@ import { getListKey, useLoadable } from './reads';
 import { MAX_REMINDABLE_INVOICE_COUNT } from './reminder';
 import { useUserScope, type UserScope } from './user-scope';
 
-const CANDIDATE_PAGE_SIZE = 50;
+const CANDIDATE_PAGE_SIZE = 30;
 /** The customers whose open invoices are cached too, so that Remind opens without signal. */
 const PREFETCHED_ACCOUNT_COUNT = 15;
 
@@ -51,7 +51,7 @@ function applyWaitingReminder(customer: Customer, { id, name, request, createdAt
 }
 
 /** Returns today's worklist, with the notes and reminders that wait in the outbox counted as done. */
-export function useWorklist(): LoadableWorklist {
+export function useWorklist({ isEnabled = true } = {}): LoadableWorklist {
   const { dataSource, queryClient } = useUserScope();
   const { companyId, settings, today } = useCompany();
   const commands = useWaitingCommands();
@@ -60,6 +60,7 @@ export function useWorklist(): LoadableWorklist {
   const result = useQuery(
     {
       ...createCandidateOptions(dataSource, companyId, today, limit),
+      enabled: isEnabled,
       placeholderData: limit > CANDIDATE_PAGE_SIZE ? keepPreviousData : undefined,
     },
     queryClient,

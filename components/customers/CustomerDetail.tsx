@@ -75,7 +75,7 @@ export function CustomerDetail({ customer, source, initialSection }: CustomerDet
   const sections = {
     invoices: useInvoicesSection(customer),
     ledger: useLedgerSection(customer),
-    history: useHistorySection(customer),
+    history: useHistorySection(customer, sectionName === 'history'),
     contacts: useContactsSection(customer),
   };
 

@@ -31,9 +31,9 @@ const schema = settingsSchema.extend({
   minChaseAmount: allowBlank(typedAmountSchema).transform((amount) => amount ?? 0),
 });
 
-const TIME_OPTIONS = range(24)
-  .flatMap((hour) => ['00', '30'].map((minutes) => `${String(hour).padStart(2, '0')}:${minutes}`))
-  .map((value) => ({ value, label: formatTimeOfDay(value) }));
+const TIMES_OF_DAY = range(24).flatMap((hour) =>
+  ['00', '30'].map((minutes) => `${String(hour).padStart(2, '0')}:${minutes}`),
+);
 
 export function LimitsForm(): ReactNode {
   const { t } = useTranslation();
@@ -41,6 +41,7 @@ export function LimitsForm(): ReactNode {
   const settings = useFollowupSettings();
   const { saveSettings } = useFollowupCommands();
   const timeZoneOptions = useTimeZoneOptions(settings.timezone);
+  const timeOptions = TIMES_OF_DAY.map((value) => ({ value, label: formatTimeOfDay(value) }));
   const form = useSchemaForm({
     schema,
     defaultValues: {
@@ -79,8 +80,8 @@ export function LimitsForm(): ReactNode {
     <FormScreen title={t('followups.limitsTitle')} submitLabel={t('followups.save')} form={form}>
       <Card gap="md">
         <Row gap="md" align="flex-start">
-          <Column isFlexible>{renderChoice('quietStart', t('followups.quietStart'), TIME_OPTIONS)}</Column>
-          <Column isFlexible>{renderChoice('quietEnd', t('followups.quietEnd'), TIME_OPTIONS)}</Column>
+          <Column isFlexible>{renderChoice('quietStart', t('followups.quietStart'), timeOptions)}</Column>
+          <Column isFlexible>{renderChoice('quietEnd', t('followups.quietEnd'), timeOptions)}</Column>
         </Row>
         <Text variant="caption" color="textSecondary">
           {t('followups.quietHint')}

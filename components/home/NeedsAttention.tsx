@@ -10,9 +10,10 @@ import { RowCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Column } from '@/components/ui/Stack';
-import { MAX_ATTENTION_COUNT, useFailedReminderCount, useUnreachableCount } from '@/db/attention';
+import { MAX_FAILED_REMINDER_COUNT, useFailedReminderCount } from '@/db/attention';
 import { useSingleton } from '@/db/company';
 import { useCompany } from '@/db/company-scope';
+import { useOverview } from '@/db/summary';
 import { useWorklist } from '@/db/worklist';
 
 type Item = ComponentProps<typeof ListRow> | null;
@@ -35,24 +36,29 @@ export function NeedsAttention(): ReactNode {
   );
 }
 
+/** Home does not read the worklist. It shows its figures only while the cached copy is newer than the summary. */
 function useChaseItem(): Item {
   const { t } = useTranslation();
   const { baseCurrency } = useCompany().company;
-  const { data, isTruncated } = useWorklist();
-  if (!data || (data.entries.length === 0 && !isTruncated)) return null;
+  const overview = useOverview();
+  const { data, isTruncated, updatedAt } = useWorklist({ isEnabled: false });
+  const link = { icon: 'phone-call', onPress: (): void => router.push('/chase') } as const;
+
+  if (!data || isTruncated || updatedAt < overview.updatedAt) {
+    if (!overview.data?.overdue.invoiceCount) return null;
+    return { ...link, title: t('chasing.title'), subtitle: t('chasing.attention.chaseHint') };
+  }
+  if (data.entries.length === 0) return null;
 
   const missedCount = data.entries.filter(({ reason }) => reason === 'promise-missed').length;
-  const amountText = t('chasing.attention.chaseAmount', { amount: formatMoney(data.remainingAmount, baseCurrency) });
+  const amount = formatMoney(data.remainingAmount, baseCurrency);
   return {
-    icon: 'phone-call',
-    title: isTruncated
-      ? t('chasing.attention.chaseMany')
-      : t('chasing.attention.chase', { count: data.entries.length }),
+    ...link,
+    title: t('chasing.attention.chase', { count: data.entries.length }),
     subtitle: compact([
       missedCount > 0 && t('chasing.attention.missedPromises', { count: missedCount }),
-      isTruncated ? t('chasing.attention.chaseManyHint') : data.remainingAmount > 0 && amountText,
+      data.remainingAmount > 0 && t('chasing.attention.chaseAmount', { amount }),
     ]).join(' · '),
-    onPress: () => router.push('/chase'),
   };
 }
 
@@ -98,7 +104,9 @@ function useFailedItem(): Item {
   return {
     icon: 'alert-circle',
     tone: 'danger',
-    title: t(count < MAX_ATTENTION_COUNT ? 'chasing.attention.failed' : 'chasing.attention.failedMany', { count }),
+    title: t(count < MAX_FAILED_REMINDER_COUNT ? 'chasing.attention.failed' : 'chasing.attention.failedMany', {
+      count,
+    }),
     subtitle: t('chasing.attention.failedHint'),
     onPress: () => router.push('/reminders?status=Failed'),
   };
@@ -106,14 +114,12 @@ function useFailedItem(): Item {
 
 function useUnreachableItem(): Item {
   const { t } = useTranslation();
-  const count = useUnreachableCount();
+  const count = useSingleton('summary').data?.totals.unreachableCustomerCount ?? 0;
   if (count === 0) return null;
   return {
     icon: 'user-x',
     tone: 'warning',
-    title: t(count < MAX_ATTENTION_COUNT ? 'chasing.attention.noContact' : 'chasing.attention.noContactMany', {
-      count,
-    }),
+    title: t('chasing.attention.noContact', { count }),
     subtitle: t('chasing.attention.noContactHint'),
     onPress: () => router.navigate('/customers?filter=noContact'),
   };

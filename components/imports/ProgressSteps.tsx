@@ -2,36 +2,23 @@ import { formatMoney, type ImportPreview } from '@chukta/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { StatusView } from '@/components/ui/StatusView';
 import { Text } from '@/components/ui/Text';
-import { RADIUS, SPACING } from '@/constants/theme';
 import { useCompany } from '@/db/company-scope';
-import { createStyles } from '@/hooks/use-theme';
 
 export function ImportingStep({ doneFraction }: { doneFraction: number }): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const percent = Math.floor(doneFraction * 100);
   return (
     <Screen title={t('imports.title')}>
       <ScrollBody>
         <StatusView icon="upload-cloud" title={t('imports.importingTitle')} message={t('imports.importingMessage')}>
-          <View
-            accessible
-            role="progressbar"
-            aria-label={t('imports.progressLabel')}
-            aria-valuemin={0}
-            aria-valuemax={100}
-            aria-valuenow={percent}
-            style={styles.track}
-          >
-            <View style={[styles.fill, { width: `${percent}%` }]} />
-          </View>
+          <ProgressBar label={t('imports.progressLabel')} percent={percent} />
           <Text variant="secondary" color="textSecondary" align="center" isTabular>
             {t('imports.percent', { percent })}
           </Text>
@@ -65,8 +52,3 @@ export function DoneStep({
     </Screen>
   );
 }
-
-const useStyles = createStyles((colors) => ({
-  track: { overflow: 'hidden', borderRadius: RADIUS.pill, backgroundColor: colors.border },
-  fill: { minWidth: SPACING.sm, height: SPACING.sm, borderRadius: RADIUS.pill, backgroundColor: colors.primary },
-}));

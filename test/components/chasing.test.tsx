@@ -24,6 +24,7 @@ async function renderOffline(url: string) {
 
 it('leads from Home to the worklist', async () => {
   await renderApp(createBackend({ accounts }));
+  await advanceTime(3000);
 
   await pressControl('2 customers to chase today, ₹3,000 overdue');
 

@@ -7,7 +7,7 @@ import { CUSTOMER_ID, enableEmailStep, runJobsAt, syncDebtor } from '../support/
 import { buildSyncInvoice, buildSyncPayment } from '../support/sync-builders';
 import { createTestCompany, type TestCompany } from '../support/test-company';
 
-const INVOICE = { customerId: CUSTOMER_ID, invoiceId: createHashedId('i1') };
+const INVOICE = { customerId: CUSTOMER_ID, invoiceId: createHashedId('INV-1') };
 const NOTE = { customerId: CUSTOMER_ID, noteId: 'note', kind: 'Note', text: 'Ask for the accountant' } as const;
 
 let company: TestCompany;
@@ -56,6 +56,15 @@ describe('notes', () => {
     expect(await company.listDocuments('notes')).toMatchObject([{ createdAt: expected }]);
   });
 
+  it('deletes them with their customer', async () => {
+    await company.callFunction('saveCustomer', { customerId: 'lotus', name: 'Lotus Interiors' });
+    await company.callFunction('addNote', { ...NOTE, customerId: 'lotus' });
+
+    await company.callFunction('removeCustomer', { customerId: 'lotus' });
+
+    expect(await company.listDocuments('notes')).toEqual([]);
+  });
+
   it('never overwrites a note', async () => {
     await company.callFunction('addNote', NOTE);
 
@@ -97,13 +106,20 @@ describe('promises', () => {
     await company.callFunction('saveInvoice', {
       ...record,
       invoiceId: 'sale',
+      kind: 'Sale',
       number: 'L-1',
       dueDate: '2027-01-08',
       amount: 9000_00,
     });
     await addPromise('2027-01-10', { customerId: 'lotus' });
 
-    await company.callFunction('savePayment', { ...record, paymentId: 'receipt', kind: 'Receipt', amount: 2000_00 });
+    await company.callFunction('savePayment', {
+      ...record,
+      paymentId: 'receipt',
+      kind: 'Receipt',
+      reference: '',
+      amount: 2000_00,
+    });
 
     expect((await getCustomer('lotus')).promiseStatus).toBe('Kept');
   });
@@ -158,12 +174,12 @@ describe('disputes', () => {
   });
 
   it('leaves the invoice out of a reminder for everything overdue', async () => {
-    await company.ingestBatch({ invoices: [buildSyncInvoice({ externalRef: 'i2', number: 'INV-2' })] });
+    await company.ingestBatch({ invoices: [buildSyncInvoice({ number: 'INV-2' })] });
     await disputeInvoice();
 
     await company.callFunction('sendReminder', { customerId: CUSTOMER_ID });
 
-    expect(await company.listDocuments('reminders')).toMatchObject([{ invoiceIds: [createHashedId('i2')] }]);
+    expect(await company.listDocuments('reminders')).toMatchObject([{ invoiceIds: [createHashedId('INV-2')] }]);
   });
 
   it('skips a reminder that was queued before the dispute', async () => {
@@ -197,7 +213,7 @@ it('repeats the last step every 7 days', async () => {
 });
 
 it('limits a reminder to the selected invoices', async () => {
-  await company.ingestBatch({ invoices: [buildSyncInvoice({ externalRef: 'i3', number: 'INV-3' })] });
+  await company.ingestBatch({ invoices: [buildSyncInvoice({ number: 'INV-3' })] });
 
   await company.callFunction('sendReminder', { customerId: CUSTOMER_ID, invoiceIds: [INVOICE.invoiceId] });
 

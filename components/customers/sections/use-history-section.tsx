@@ -6,10 +6,14 @@ import { useTimeline } from '@/db/note';
 
 import { createSection, type Section } from './section';
 
-export function useHistorySection(customer: Customer): Section {
+export function useHistorySection(customer: Customer, isShown: boolean): Section {
   const { t } = useTranslation();
-  return createSection(useTimeline(customer.id), (record) => <TimelineRow record={record} customer={customer} />, {
-    errorTitle: t('chasing.timelineFailed'),
-    empty: { icon: 'clock', message: t('chasing.timelineEmpty') },
-  });
+  return createSection(
+    useTimeline(customer.id, isShown),
+    (record) => <TimelineRow record={record} customer={customer} />,
+    {
+      errorTitle: t('chasing.timelineFailed'),
+      empty: { icon: 'clock', message: t('chasing.timelineEmpty') },
+    },
+  );
 }

@@ -1,4 +1,10 @@
-import { formatCalendarDate, formatExactMoney, getEntryCollection, type Customer, type Sums } from '@chukta/core';
+import {
+  formatCalendarDate,
+  formatExactMoney,
+  formatExactMoneyList,
+  getEntryCollection,
+  type Customer,
+} from '@chukta/core';
 import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -20,13 +26,6 @@ export function useLedgerSection(customer: Customer): Section {
   });
 }
 
-function formatBalances(balances: Sums, baseCurrency: string): string {
-  const amounts = Object.entries(balances)
-    .filter(([, amount]) => amount !== 0)
-    .map(([currency, amount]) => formatExactMoney(amount, currency));
-  return amounts.join(' + ') || formatExactMoney(0, baseCurrency);
-}
-
 /** Only a Manual customer's line shares its ID with an invoice or a payment, and so `hasRecord` to open. */
 function LedgerLineRow({ line, hasRecord }: { line: CustomerLedgerLine; hasRecord: boolean }): ReactNode {
   const { t } = useTranslation();
@@ -39,7 +38,9 @@ function LedgerLineRow({ line, hasRecord }: { line: CustomerLedgerLine; hasRecor
       subtitle={formatCalendarDate(line.date)}
       amountText={formatExactMoney(amount, line.currency)}
       amountColor={amount < 0 ? 'primary' : 'text'}
-      note={line.balances && t('customers.runningBalance', { amount: formatBalances(line.balances, baseCurrency) })}
+      note={
+        line.balances && t('customers.runningBalance', { amount: formatExactMoneyList(line.balances, baseCurrency) })
+      }
       isPending={line.isPending}
       unconvertedText={line.isUnconverted && t('common.notConverted')}
       onPress={hasRecord ? () => router.push(`/${getEntryCollection(line)}/${line.id}`) : undefined}

@@ -15,13 +15,15 @@ interface SettledAccount {
   payments: Payment[];
   history: PaidInvoice[];
   score: CustomerScore;
+  hasContact: boolean;
 }
 
 /** Returns one customer's share of the company's summary. */
-export function computeAccountTotals({ invoices, payments, history, score }: SettledAccount): Totals {
+export function computeAccountTotals({ invoices, payments, history, score, hasContact }: SettledAccount): Totals {
   const totals = createEmptyTotals();
   totals.customerCount = 1;
   totals.owingCustomerCount = invoices.some(({ isOpen }) => isOpen) ? 1 : 0;
+  if (totals.owingCustomerCount > 0 && !hasContact) totals.unreachableCustomerCount = 1;
 
   for (const invoice of invoices) {
     addInvoiceTurnover(totals, invoice);

@@ -14,7 +14,7 @@ import { convertToBase } from '../money/conversion';
 import type { AccountContext, AccountDraft, ReconciledAccount } from './account';
 import { computeAccountTotals, computeDisputedTotals } from './account-totals';
 import { listSearchTerms, normalizeName } from './customer-search';
-import { getPaymentHistory } from './payment-history';
+import { addHistoryDates, getPaymentHistory } from './payment-history';
 import { computePaymentTrend, computeScore } from './score';
 
 /**
@@ -38,15 +38,16 @@ export function reconcileAccount(draft: AccountDraft, context: AccountContext, s
 
   const history = getPaymentHistory({ invoices, payments, allocations });
   const score = computeScore(draft.customer.id, invoices, history, context.today);
-  const totals = computeAccountTotals({ invoices, payments, history, score });
   const contacts = electPrimaryContacts(draft.contacts);
+  const hasContact = contacts.some(isUsableContact);
+  const totals = computeAccountTotals({ invoices, payments, history, score, hasContact });
   const customer = {
     automationPaused: false,
     ...draft.customer,
     companyId: context.companyId,
     normalizedName: normalizeName(draft.customer.name),
     searchTerms: listSearchTerms(draft.customer.name),
-    hasContact: contacts.some(isUsableContact),
+    hasContact,
     balance: sum(Object.values(totals.balanceByDueDate)),
     oldestDueDate: Object.keys(totals.openCountByDueDate).sort()[0] ?? null,
     grade: score.grade,
@@ -55,9 +56,8 @@ export function reconcileAccount(draft: AccountDraft, context: AccountContext, s
     totals,
     disputedTotals: computeDisputedTotals(invoices, score),
     isReconciling: false,
-    isDeleting: false,
   };
-  return { customer, contacts, invoices, payments, allocations, score };
+  return { customer, contacts, invoices: addHistoryDates(invoices, history), payments, allocations, score };
 }
 
 /** Returns the invoice as it stands before any allocation. */

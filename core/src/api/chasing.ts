@@ -4,11 +4,12 @@ import { instantSchema } from '../dates/time-zone';
 import { idSchema } from '../entities/fields';
 import { disputeSchema } from '../entities/invoice';
 import { callOutcomeSchema, noteSchema } from '../entities/note';
-import { commandSchema, emptyResponseSchema } from './endpoint';
+import { customerCommandSchema } from './customers';
+import { emptyResponseSchema } from './endpoint';
 
-const noteRequestSchema = commandSchema
+const noteRequestSchema = customerCommandSchema
   .extend({
-    ...noteSchema.pick({ customerId: true, text: true, promise: true }).shape,
+    ...noteSchema.pick({ text: true, promise: true }).shape,
     noteId: idSchema,
     kind: z.enum([...callOutcomeSchema.options, 'Note', 'HoldEnded']),
     /** When the user wrote it, which is before the request if it waited offline. */
@@ -17,7 +18,7 @@ const noteRequestSchema = commandSchema
   .refine(({ kind, text }) => kind !== 'Note' || text !== '', { path: ['text'], error: 'required' })
   .refine(({ kind, promise }) => (kind === 'Promise') === Boolean(promise), { path: ['promise'], error: 'required' });
 
-const invoiceCommandSchema = commandSchema.extend({ customerId: idSchema, invoiceId: idSchema });
+const invoiceCommandSchema = customerCommandSchema.extend({ invoiceId: idSchema });
 
 export const chasingApi = {
   addNote: { request: noteRequestSchema, response: emptyResponseSchema },

@@ -2,7 +2,7 @@ import type { Account } from '../accounts/account';
 import { DomainError } from '../errors';
 
 export function requireAccount(account: Account | null, customerId: string): Account {
-  if (!account || account.customer.isDeleting) {
+  if (!account) {
     throw new DomainError('customer-not-found', `customer ${customerId} does not exist`);
   }
   return account;

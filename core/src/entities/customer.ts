@@ -69,7 +69,5 @@ export const customerSchema = customerInputSchema.extend({
   disputedTotals: totalsSchema.nullable(),
   /** True while a change too large for one transaction is partly written. */
   isReconciling: z.boolean(),
-  /** True when that change is the customer's deletion. */
-  isDeleting: z.boolean(),
 });
 export type Customer = z.infer<typeof customerSchema>;

@@ -47,6 +47,8 @@ export const invoiceSchema = invoiceInputSchema.extend({
   /** `balance > 0`, stored so that a query can combine it with a range of due dates. */
   isOpen: z.boolean(),
   paidDate: calendarDateSchema.nullable(),
+  /** The date on which payment history counts it as paid. Stored, so that a report needs no payment or allocation. */
+  historyDate: calendarDateSchema.nullish(),
   lastReminder: reminderSchema.pick({ id: true, status: true, createdAt: true }).optional(),
   firedSteps: z.array(firedStepSchema).optional(),
   /** Null once it is resolved. */

@@ -9,6 +9,8 @@ export type Sums = z.infer<typeof sumsSchema>;
 export const totalsSchema = z.object({
   customerCount: z.int(),
   owingCustomerCount: z.int(),
+  /** Those of them without a usable contact. Absent when there is none. */
+  unreachableCustomerCount: z.int().optional(),
   unallocated: z.int(),
   unmatchedPaymentCount: z.int(),
   balanceByDueDate: sumsSchema,

@@ -2,7 +2,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 
 import type { Customer } from '../entities/customer';
 import type { Invoice } from '../entities/invoice';
-import type { Reminder } from '../entities/reminder';
+import { MAX_LISTED_INVOICE_COUNT, type Reminder } from '../entities/reminder';
 
 const UNCLAIMED_TIMEOUT_MINUTES = 5;
 const CLAIM_TIMEOUT_MINUTES = 15;
@@ -22,6 +22,7 @@ interface NewReminder extends Pick<Reminder, 'id' | 'channel' | 'templateId' | '
 
 /** Returns a Queued reminder, which is Auto when `sentBy` is null. */
 export function createReminder({ customer, invoices, now, ...fields }: NewReminder): Reminder {
+  const invoiceIds = invoices.map(({ id }) => id);
   const onlyInvoice = invoices.length === 1 ? invoices[0] : undefined;
   return {
     ...fields,
@@ -30,7 +31,8 @@ export function createReminder({ customer, invoices, now, ...fields }: NewRemind
     customerName: customer.name,
     invoiceId: onlyInvoice?.id ?? null,
     invoiceNumber: onlyInvoice?.number ?? null,
-    invoiceIds: invoices.map(({ id }) => id),
+    invoiceIds: invoiceIds.slice(0, MAX_LISTED_INVOICE_COUNT),
+    unlistedInvoiceIds: invoiceIds.slice(MAX_LISTED_INVOICE_COUNT),
     kind: fields.sentBy === null ? 'Auto' : 'Manual',
     status: 'Queued',
     contactId: null,
@@ -44,6 +46,10 @@ export function createReminder({ customer, invoices, now, ...fields }: NewRemind
     claimedAt: null,
     checkAt: addMinutes(now, UNCLAIMED_TIMEOUT_MINUTES).toISOString(),
   };
+}
+
+export function listCoveredInvoiceIds({ invoiceIds, unlistedInvoiceIds = [] }: Reminder): string[] {
+  return [...invoiceIds, ...unlistedInvoiceIds];
 }
 
 export function createClaim(now: Date): Pick<Reminder, 'claimedAt' | 'checkAt'> {

@@ -1,6 +1,6 @@
 import { getCollectionPath, getDocumentPath, getPromiseStatus, type CalendarDate, type Customer } from '@chukta/core';
 
-import { lockCompany } from '../companies/company-state';
+import { runAccountTransaction } from '../accounts/write-log';
 import { addNotification } from '../notifications/add-notification';
 import type { Dependencies } from '../runtime/dependencies';
 import { raiseRevision } from './raise-revision';
@@ -19,8 +19,7 @@ export async function markMissedPromises(
   });
 
   for (const { id } of customers.filter(isNewlyMissed)) {
-    await database.runTransaction(async (transaction) => {
-      const summary = await lockCompany(transaction, companyId);
+    await runAccountTransaction(database, companyId, async (transaction, summary) => {
       const path = getDocumentPath(companyId, 'customers', id);
       const customer = await transaction.getDocument(path);
       if (!customer?.promise || !isNewlyMissed(customer)) return;

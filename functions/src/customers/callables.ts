@@ -1,4 +1,5 @@
 import {
+  getCollectionPath,
   planAutomationPause,
   planRemoveContact,
   planRemoveCustomer,
@@ -15,9 +16,14 @@ export const saveCustomer = defineCompanyCallable('saveCustomer', 'collect', (re
   applyAccountCommand(context, request, (account) => planSaveCustomer(request, account, createRandomId)),
 );
 
-export const removeCustomer = defineCompanyCallable('removeCustomer', 'collect', (request, context) =>
-  editAccount(context, request, planRemoveCustomer),
-);
+export const removeCustomer = defineCompanyCallable('removeCustomer', 'collect', async (request, context) => {
+  await editAccount(context, request, planRemoveCustomer);
+  await context.database.deleteDocuments({
+    path: getCollectionPath(request.companyId, 'notes'),
+    filters: [['customerId', '==', request.customerId]],
+  });
+  return {};
+});
 
 export const setAutomationPaused = defineCompanyCallable('setAutomationPaused', 'collect', (request, context) =>
   editAccount(context, request, planAutomationPause),

@@ -9,15 +9,20 @@ import {
   type CustomerPlan,
   type FiredStep,
 } from '@chukta/core';
-import { pick } from 'es-toolkit';
+import { chunk, pick } from 'es-toolkit';
 
+import { applyWrite, type DocumentWrite } from '../accounts/document-diff';
+import { flushWriteLog, logSteps, runAccountTransaction } from '../accounts/write-log';
 import { getChannelSetup } from '../channels/senders';
-import { lockCompany, readCompanyState } from '../companies/company-state';
+import { readCompanyState } from '../companies/company-state';
 import { readMessageAllowance } from '../reminders/message-allowance';
 import { addReminder } from '../reminders/write-reminder';
 import type { Transaction } from '../runtime/database';
 import type { Dependencies } from '../runtime/dependencies';
 import { createRandomId } from '../runtime/hashing';
+
+/** An invoice takes up to 5 kB of a transaction's 10 MiB. */
+const MAX_STEP_INVOICE_COUNT = 500;
 
 /**
  * Creates the company's due Auto reminders. Each customer is planned again in a transaction of their own, so a
@@ -30,7 +35,6 @@ export async function sendFollowups(dependencies: Dependencies, companyId: strin
   const scope = { companyId, settings, now, runAt: now, channels: getChannelSetup(dependencies).channels };
 
   async function sendToCustomer(transaction: Transaction, customerId: string): Promise<void> {
-    await lockCompany(transaction, companyId);
     const { remainingMessageCount, countMessages } = await readMessageAllowance(
       transaction,
       dependencies,
@@ -50,10 +54,11 @@ export async function sendFollowups(dependencies: Dependencies, companyId: strin
   const { accounts, context } = await loadFollowups(database, { ...scope, remainingMessageCount: Infinity });
   const errors: unknown[] = [];
   for (const { customer } of planReminders(accounts, context).filter(({ hold }) => !hold)) {
-    await database
-      .runTransaction((transaction) => sendToCustomer(transaction, customer.id))
-      .catch((error) => errors.push(error));
+    await runAccountTransaction(database, companyId, (transaction) => sendToCustomer(transaction, customer.id)).catch(
+      (error) => errors.push(error),
+    );
   }
+  await flushWriteLog(database, companyId);
   if (errors.length > 0) {
     throw new Error(`follow-ups failed for ${errors.length} customers of company ${companyId}`, { cause: errors[0] });
   }
@@ -76,7 +81,12 @@ function writeFiredSteps(transaction: Transaction, { customer, messages }: Custo
       { ...pick(step, ['id', 'offsetDays', 'channel']), date },
     ]);
   }
-  for (const [invoiceId, firedSteps] of stepsByInvoiceId) {
-    transaction.updateDocument(getDocumentPath(customer.companyId, 'invoices', invoiceId), { firedSteps });
-  }
+  const allWrites = [...stepsByInvoiceId].map(([invoiceId, firedSteps]): DocumentWrite => ({
+    type: 'update',
+    path: getDocumentPath(customer.companyId, 'invoices', invoiceId),
+    fields: { firedSteps },
+  }));
+  const [firstStep, ...laterSteps] = chunk(allWrites, MAX_STEP_INVOICE_COUNT).map((writes) => ({ writes }));
+  for (const write of firstStep?.writes ?? []) applyWrite(transaction, write);
+  logSteps(transaction, customer.companyId, laterSteps);
 }

@@ -19,8 +19,8 @@ import { readSendState, type SendState } from './queue-reminder';
 import { queueRetry } from './retry-reminder';
 import { writeOutcome } from './write-reminder';
 
-/** After this long on hold, the retry is left to the user. */
-const MAX_RETRY_WAIT_DAYS = 7;
+/** After this long on hold, a Queued reminder is Skipped and a retry is left to the user. */
+const MAX_HOLD_DAYS = 7;
 
 /** Acts on a reminder whose `checkAt` has passed: expires its claim, delivers it, or queues its automatic retry. */
 export async function checkReminder(dependencies: Dependencies, { companyId, id }: Reminder): Promise<void> {
@@ -35,6 +35,8 @@ export async function checkReminder(dependencies: Dependencies, { companyId, id 
     if (reminder.status === 'Failed') await retryWhenAllowed(transaction, dependencies, reminder);
     else if (reminder.claimedAt)
       await writeOutcome(transaction, reminder, { status: 'Failed', error: 'outcome-unknown' }, now);
+    else if (differenceInDays(now, reminder.createdAt) >= MAX_HOLD_DAYS)
+      await writeOutcome(transaction, reminder, { status: 'Skipped', error: 'held-too-long' }, now);
     else return releaseUnclaimed(transaction, dependencies, reminder);
     return false;
   });
@@ -58,7 +60,7 @@ async function releaseUnclaimed(
 
 async function retryWhenAllowed(transaction: Transaction, dependencies: Dependencies, failed: Reminder): Promise<void> {
   const now = dependencies.getNow();
-  if (differenceInDays(now, failed.updatedAt) >= MAX_RETRY_WAIT_DAYS) return setCheckAt(transaction, failed, null);
+  if (differenceInDays(now, failed.updatedAt) >= MAX_HOLD_DAYS) return setCheckAt(transaction, failed, null);
 
   try {
     const state = await readSendState(transaction, dependencies, failed);

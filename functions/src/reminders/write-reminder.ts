@@ -5,6 +5,8 @@ import {
   hasContactFault,
   isRemindable,
   shouldReportFailure,
+  listCoveredInvoiceIds,
+  MAX_LISTED_INVOICE_COUNT,
   type DeliveryOutcome,
   type Invoice,
   type Reminder,
@@ -22,7 +24,7 @@ export function addReminder(transaction: Transaction, reminder: Reminder, invoic
   const { id, companyId, customerId, channel, kind, status, createdAt } = reminder;
   if (status === 'Skipped') return writeReminder(transaction, reminder, []);
 
-  writeReminder(transaction, reminder, invoices);
+  writeReminder(transaction, reminder, invoices.slice(0, MAX_LISTED_INVOICE_COUNT));
   transaction.updateDocument(getDocumentPath(companyId, 'customers', customerId), {
     lastChannel: channel,
     [LAST_REMINDER_FIELDS[kind]]: { id, channel, createdAt, hasFailed: false },
@@ -54,7 +56,7 @@ export async function writeOutcome(
   const shouldNotify =
     shouldReportFailure(stored, updated) &&
     (await transaction.getDocument(getSingletonPath(companyId, 'summary'))) !== null;
-  const invoices = await loadCoveredInvoices(transaction, stored);
+  const invoices = await loadInvoices(transaction, stored.companyId, stored.invoiceIds);
   const hasFailed = updated.status === 'Failed';
   const customerPath = getDocumentPath(companyId, 'customers', stored.customerId);
   const customer = hasFailed || stored.status === 'Failed' ? await transaction.getDocument(customerPath) : null;
@@ -93,12 +95,12 @@ function writeReminder(transaction: Transaction, reminder: Reminder, invoices: I
   }
 }
 
-function loadCoveredInvoices(reader: Reader, { companyId, invoiceIds }: Reminder): Promise<Invoice[]> {
+function loadInvoices(reader: Reader, companyId: string, invoiceIds: string[]): Promise<Invoice[]> {
   return reader.getDocuments(invoiceIds.map((id) => getDocumentPath(companyId, 'invoices', id)));
 }
 
 /** Returns the reminder's invoices on which its customer still owes money, without the disputed ones. */
 export async function loadUnpaidInvoices(reader: Reader, reminder: Reminder): Promise<Invoice[]> {
-  const invoices = await loadCoveredInvoices(reader, reminder);
+  const invoices = await loadInvoices(reader, reminder.companyId, listCoveredInvoiceIds(reminder));
   return invoices.filter((invoice) => isRemindable(invoice) && invoice.customerId === reminder.customerId);
 }
