@@ -62,7 +62,10 @@ export function useReminderStateLookup(): (invoice: Invoice) => ReminderState | 
 
   return (invoice) => {
     const command = commands.findLast(
-      ({ request }) => request.customerId === invoice.customerId && (request.invoiceId ?? invoice.id) === invoice.id,
+      ({ request }) =>
+        request.customerId === invoice.customerId &&
+        (request.invoiceId ?? invoice.id) === invoice.id &&
+        (request.invoiceIds?.includes(invoice.id) ?? true),
     );
     if (command) return { status: command.failure ? 'Failed' : 'Queued', createdAt: command.createdAt };
     const phoneCommand = phoneCommands.findLast(({ request }) => request.invoiceIds.includes(invoice.id));

@@ -195,6 +195,7 @@ describe('a statement link', () => {
   });
 
   it('survives the revocation of another customer’s links', async () => {
+    await syncOtherDebtor();
     const token = await sendLink();
 
     await company.callFunction('revokeStatementLinks', { customerId: createHashedId('c2') });

@@ -1,9 +1,17 @@
-import { DomainError, getDocumentPath, getSingletonPath, readStatement, readStatementLedger } from '@chukta/core';
+import {
+  DomainError,
+  getDocumentPath,
+  getSingletonPath,
+  readStatement,
+  readStatementLedger,
+  type Customer,
+} from '@chukta/core';
 
 import { runAccountTransaction } from '../accounts/write-log';
 import { readCompanyState } from '../companies/company-state';
 import { defineCompanyCallable } from '../runtime/callable';
 import { runCommand } from '../runtime/command';
+import type { Reader } from '../runtime/database';
 import { deleteCustomerLinks } from './statement-links';
 import { renderStatementPdf } from './statement-pdf';
 
@@ -13,8 +21,7 @@ export const getStatementPdf = defineCompanyCallable('getStatementPdf', 'read', 
   const { companyId, customerId, startDate } = request;
   const content = await runAccountTransaction(context.database, companyId, async (transaction) => {
     const { company, today } = await readCompanyState(transaction, companyId, context.getNow());
-    const customer = await transaction.getDocument(getDocumentPath(companyId, 'customers', customerId));
-    if (!customer) throw new DomainError('customer-not-found', `customer ${customerId} does not exist`);
+    const customer = await requireCustomer(transaction, companyId, customerId);
 
     const [statement, ledger, bank] = await Promise.all([
       readStatement(transaction, { company, customer, today }),
@@ -28,7 +35,14 @@ export const getStatementPdf = defineCompanyCallable('getStatementPdf', 'read', 
 
 export const revokeStatementLinks = defineCompanyCallable('revokeStatementLinks', 'collect', (request, context) =>
   runCommand(context, request, async (transaction) => {
+    await requireCustomer(transaction, request.companyId, request.customerId);
     await deleteCustomerLinks(transaction, request);
     return {};
   }),
 );
+
+async function requireCustomer(reader: Reader, companyId: string, customerId: string): Promise<Customer> {
+  const customer = await reader.getDocument(getDocumentPath(companyId, 'customers', customerId));
+  if (!customer) throw new DomainError('customer-not-found', `customer ${customerId} does not exist`);
+  return customer;
+}
