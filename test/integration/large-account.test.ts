@@ -2,6 +2,7 @@ import { sumValues } from '@chukta/core';
 import { countBy, range } from 'es-toolkit';
 import { beforeEach, describe, expect, it } from 'vitest';
 
+import { deliverReminder } from '@/functions/src/reminders/deliver-reminder';
 import { createHashedId } from '@/functions/src/runtime/hashing';
 import { runScheduledJobs } from '@/functions/src/scheduler/run-scheduled-jobs';
 
@@ -84,6 +85,15 @@ describe('a batch that crashed after its first transaction', () => {
 
     expect(Object.keys(await scanDatabase(company.server)).join()).not.toContain('writeLog');
   });
+});
+
+it('sends no reminder for invoices that a partly written batch has settled', async () => {
+  const { reminderId } = await company.callFunction('sendReminder', { customerId: createHashedId('c1') });
+  await crashDuring(() => company.ingestBatch(settlingBatch));
+
+  await deliverReminder(company.server.dependencies, company.id, reminderId);
+
+  expect(company.server.messages).toEqual([]);
 });
 
 it('keeps a change that arrives between two transactions', async () => {

@@ -1,50 +1,75 @@
 // The emulator accepts a transaction of any size, so these tests compute the sizes that Firestore would.
 import { randomBytes, randomInt } from 'node:crypto';
 
-import { addDays, splitIntoBatches, sumValues, type SyncRecords } from '@chukta/core';
-import { range, sumBy } from 'es-toolkit';
-import { beforeEach, expect, it } from 'vitest';
+import { getDefaultTemplateId, sumValues } from '@chukta/core';
+import { range } from 'es-toolkit';
+import { beforeEach, describe, expect, it } from 'vitest';
 
-import { getWriteSize } from '@/functions/src/runtime/storage-size';
+import { sendFollowups } from '@/functions/src/followups/send-followups';
+import { deliverReminder } from '@/functions/src/reminders/deliver-reminder';
 
+import { getTransactionSize } from '../support/document-mirror';
+import { MOBILE } from '../support/followup-company';
+import {
+  BACKDATED_PAYMENT,
+  buildInvoices,
+  buildLargestAccount,
+  LONGEST_NAME,
+  syncRecords,
+} from '../support/largest-account';
 import { withMemoryStorage } from '../support/memory-database';
-import { buildSyncCustomer, buildSyncInvoice, buildSyncPayment, buildSyncRecords } from '../support/sync-builders';
+import { buildSyncCustomer, buildSyncInvoice, buildSyncPayment } from '../support/sync-builders';
 import { createTestCompany, type TestCompany } from '../support/test-company';
 import { startTestServer } from '../support/test-server';
 
-const LONGEST_NAME = 'क'.repeat(200);
 let company: TestCompany;
 
 beforeEach(async () => {
   const server = await startTestServer();
   server.dependencies.database = withMemoryStorage(server.dependencies.database, (diffs) => {
-    expect(sumBy(diffs, ({ path, before, after }) => getWriteSize(path, before, after))).toBeLessThan(10 * 2 ** 20);
+    expect(getTransactionSize(diffs)).toBeLessThan(10 * 2 ** 20);
   });
   company = await createTestCompany({}, server);
 });
-
-async function syncRecords(records: Partial<SyncRecords>) {
-  for (const batch of splitIntoBatches(buildSyncRecords(records))) await company.ingestBatch(batch);
-}
-
-function buildInvoices(invoiceCount: number) {
-  return range(invoiceCount).map((index) =>
-    buildSyncInvoice({ number: `INV-${index}`, date: addDays('2024-01-01', Math.floor(index / 20)), amount: 100 }),
-  );
-}
 
 async function readReceivable() {
   return sumValues((await company.getSingleton('summary')).totals.balanceByDueDate);
 }
 
 it('syncs and renames the largest customer, and takes a backdated payment that moves every allocation', async () => {
-  const payments = range(9999).map((index) => buildSyncPayment({ externalRef: `p${index}`, amount: 99 }));
-  await syncRecords({ customers: [buildSyncCustomer()], invoices: buildInvoices(10_000), payments });
+  await syncRecords(company, buildLargestAccount());
 
-  await syncRecords({ customers: [buildSyncCustomer({ name: LONGEST_NAME })] });
-  await syncRecords({ payments: [buildSyncPayment({ externalRef: 'backdated', date: '2024-02-01', amount: 350 })] });
+  await syncRecords(company, { customers: [buildSyncCustomer({ name: LONGEST_NAME })] });
+  await syncRecords(company, { payments: [BACKDATED_PAYMENT] });
 
   expect(await readReceivable()).toBe(9749_00);
+});
+
+describe('a customer with 20,000 overdue invoices', () => {
+  beforeEach(async () => {
+    const contacts = [{ kind: 'Mobile', value: MOBILE }];
+    await syncRecords(company, {
+      customers: [buildSyncCustomer({ name: LONGEST_NAME, contacts })],
+      invoices: buildInvoices(20_000),
+    });
+    const step = {
+      offsetDays: 3,
+      channel: 'SMS',
+      templateId: getDefaultTemplateId('SMS', 'firm'),
+      enabled: true,
+    } as const;
+    await company.callFunction('saveFollowupSteps', { steps: [step] });
+  });
+
+  it('gets one message, for their whole balance, from two runs', async () => {
+    const { dependencies, messages } = company.server;
+
+    await sendFollowups(dependencies, company.id);
+    await sendFollowups(dependencies, company.id);
+
+    for (const { id } of await company.listDocuments('reminders')) await deliverReminder(dependencies, company.id, id);
+    expect(messages).toMatchObject([{ text: expect.stringContaining('20,00,000.00') }]);
+  });
 });
 
 it('takes a batch of customers whose names have the most search terms', async () => {
@@ -61,7 +86,7 @@ it('takes a batch of nearly 5 MB of text that does not compress', async () => {
   const payments = range(2000).map(() =>
     buildSyncPayment({ externalRef: buildText(100), reference: buildText(700), amount: 100 }),
   );
-  await syncRecords({ customers: [buildSyncCustomer({ name: LONGEST_NAME })], invoices: buildInvoices(2000) });
+  await syncRecords(company, { customers: [buildSyncCustomer({ name: LONGEST_NAME })], invoices: buildInvoices(2000) });
 
   await company.ingestBatch({ payments });
 

@@ -1,6 +1,8 @@
 import type { CompanyCollections } from '@chukta/core';
+import { sumBy } from 'es-toolkit';
 
 import type { DocumentDiff, DocumentWrite } from '@/functions/src/accounts/document-diff';
+import { getWriteSize } from '@/functions/src/runtime/storage-size';
 
 import { getCollectionName } from './counted-database';
 
@@ -25,4 +27,8 @@ export class DocumentMirror {
       .filter(([path]) => getCollectionName(path) === name)
       .map(([, document]) => document as CompanyCollections[Name]);
   }
+}
+
+export function getTransactionSize(diffs: DocumentDiff[]): number {
+  return sumBy(diffs, ({ path, before, after }) => getWriteSize(path, before, after));
 }

@@ -7,19 +7,25 @@ import { planWrites, type AccountUpdate } from './plan-writes';
 import { flushWriteLog, logSteps, runAccountTransaction } from './write-log';
 import { splitIntoSteps, writeStep } from './write-steps';
 
-/**
- * The one write path for customers, contacts, invoices, payments, allocations and ledger entries.
- * With a `requestId` the update is a user's command: it is applied once, and wholly or not at all.
- */
+export interface WriteTarget {
+  companyId: string;
+  /** Makes the update a user's command, which is applied once, and wholly or not at all. */
+  requestId?: string;
+  /** Drops the update once this document exists, so that an attempt that outlives its retry undoes no later change. */
+  receiptPath?: string;
+}
+
+/** The one write path for customers, contacts, invoices, payments, allocations and ledger entries. */
 export async function applyAccountChanges(
   { database, getNow }: Dependencies,
-  { companyId, requestId }: { companyId: string; requestId?: string },
+  { companyId, requestId, ...target }: WriteTarget,
   update: AccountUpdate,
 ): Promise<RejectedChange[]> {
   const now = getNow();
+  const receiptPath = requestId ? getReceiptPath({ companyId, requestId }) : target.receiptPath;
 
   const outcome = await runAccountTransaction(database, companyId, async (transaction, summary) => {
-    if (requestId && (await transaction.getDocument(getReceiptPath({ companyId, requestId })))) return null;
+    if (receiptPath && (await transaction.getDocument(receiptPath))) return null;
 
     const plan = await planWrites(transaction, await loadAccountContext(transaction, companyId, now), update);
     if (requestId) {
