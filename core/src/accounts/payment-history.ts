@@ -29,6 +29,11 @@ export function getPaymentHistory(account: Pick<Account, 'invoices' | 'payments'
   });
 }
 
+export function addHistoryDates(invoices: Invoice[], history: PaidInvoice[]): Invoice[] {
+  const datesById = new Map(history.map(({ id, paidDate }) => [id, paidDate]));
+  return invoices.map((invoice) => ({ ...invoice, historyDate: datesById.get(invoice.id) ?? null }));
+}
+
 /** A Reversal names the latest sale with its number that is dated up to it. */
 function listReversedSales(invoices: Invoice[], sales: Invoice[]): { reversal: Invoice; sale: Invoice }[] {
   const reversals = invoices.filter(({ kind, isVoid }) => kind === 'Reversal' && !isVoid);

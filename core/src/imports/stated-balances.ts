@@ -1,4 +1,4 @@
-import { groupBy, keyBy, partition } from 'es-toolkit';
+import { groupBy, keyBy, mapValues, partition } from 'es-toolkit';
 
 import type { Account } from '../accounts/account';
 import type { Allocation } from '../entities/allocation';
@@ -117,29 +117,40 @@ function replayDirectedAllocations(
   }
 }
 
-function allocateExactParts(payments: Payment[], parts: InvoicePart[], tracker: AllocationTracker): void {
-  const partsByAmount = groupBy(parts, ({ invoice, remainder }) => `${invoice.currency} ${remainder}`);
-  for (const payment of payments) {
-    const exactPart = partsByAmount[`${payment.currency} ${tracker.getRemainder(payment)}`]?.find(
-      (part) => hasRemainder(part) && part.invoice.date <= payment.date && canSettle(payment, part),
-    );
-    if (exactPart) allocatePart(payment, exactPart, tracker, createAutoCause('ExactAmount'));
+/** Yields the `parts` that `payment` can settle, and deletes those that no later payment can, so that no scan repeats. */
+function* listSettleableParts(payment: Payment, parts: Set<InvoicePart>): Generator<InvoicePart, undefined> {
+  for (const part of parts) {
+    const isExpired = part.isPaid && (part.invoice.statedBalance?.date ?? '') < payment.date;
+    if (isExpired || !hasRemainder(part)) parts.delete(part);
+    else if (canSettle(payment, part)) yield part;
   }
 }
 
-function allocatePartsInOrder(payments: Payment[], parts: InvoicePart[], tracker: AllocationTracker): void {
-  const unfilledParts = new Set(parts.filter(hasRemainder));
+/** `payments` must be sorted oldest first. */
+function allocateExactParts(payments: Payment[], parts: InvoicePart[], tracker: AllocationTracker): void {
+  const partsByAmount = mapValues(
+    groupBy(parts, ({ invoice, remainder }) => `${invoice.currency} ${remainder}`),
+    (group) => new Set(group),
+  );
   for (const payment of payments) {
-    for (const part of unfilledParts) {
+    const exactParts = partsByAmount[`${payment.currency} ${tracker.getRemainder(payment)}`] ?? new Set();
+    for (const part of listSettleableParts(payment, exactParts)) {
+      if (part.invoice.date > payment.date) continue;
+      allocatePart(payment, part, tracker, createAutoCause('ExactAmount'));
+      break;
+    }
+  }
+}
+
+/** `payments` must be sorted oldest first. */
+function allocatePartsInOrder(payments: Payment[], parts: InvoicePart[], tracker: AllocationTracker): void {
+  const unfilledParts = new Set(parts);
+  for (const payment of payments) {
+    if (tracker.getRemainder(payment) === 0) continue;
+    for (const part of listSettleableParts(payment, unfilledParts)) {
+      const rule = part.invoice.date > payment.date ? 'Advance' : 'OldestFirst';
+      allocatePart(payment, part, tracker, createAutoCause(rule));
       if (tracker.getRemainder(payment) === 0) break;
-      if (!canSettle(payment, part)) continue;
-      allocatePart(
-        payment,
-        part,
-        tracker,
-        createAutoCause(part.invoice.date > payment.date ? 'Advance' : 'OldestFirst'),
-      );
-      if (!hasRemainder(part)) unfilledParts.delete(part);
     }
   }
 }

@@ -1,14 +1,13 @@
-import { compact, difference, groupBy, uniq, uniqBy } from 'es-toolkit';
+import { compact, difference, differenceBy, uniq, uniqBy } from 'es-toolkit';
 
 import type { Account } from '../accounts/account';
-import { getPaymentHistory, type PaidInvoice } from '../accounts/payment-history';
+import type { PaidInvoice } from '../accounts/payment-history';
 import type { CalendarDate } from '../dates/calendar-date';
 import type { Customer } from '../entities/customer';
 import type { Invoice } from '../entities/invoice';
 import type { Payment } from '../entities/payment';
 import { DomainError } from '../errors';
 import { getCollectionPath, getDocumentPath, type CollectionPath } from '../storage/paths';
-import { createCustomerRecordsQuery } from '../storage/queries';
 import type { Query } from '../storage/query';
 import type { ReportPeriod } from './periods';
 import type { ReportContext } from './report-context';
@@ -83,43 +82,16 @@ export async function readHistoryAfter(
   context: ReportContext,
   date: CalendarDate,
 ): Promise<{ openInvoices: Invoice[]; history: PaidInvoice[] }> {
-  const { invoices, payments, allocations } = await readRecordsAfter(context, date);
-  const paymentsByCustomerId = groupBy(payments, ({ customerId }) => customerId);
-  const allocationsByCustomerId = groupBy(allocations, ({ customerId }) => customerId);
-
-  const histories = await Promise.all(
-    Object.entries(groupBy(invoices, ({ customerId }) => customerId)).map(([customerId, customerInvoices]) =>
-      readCustomerHistory(context, customerId, {
-        invoices: customerInvoices,
-        payments: paymentsByCustomerId[customerId] ?? [],
-        allocations: allocationsByCustomerId[customerId] ?? [],
-      }),
-    ),
-  );
-  return {
-    openInvoices: invoices.filter(({ isOpen }) => isOpen),
-    history: histories.flat().filter(({ paidDate }) => paidDate > date),
-  };
-}
-
-/**
- * Reads the whole account only where `recentRecords` cannot decide: a Reversal may name an older sale, and a sale
- * without a recent receipt may have had an older one.
- */
-async function readCustomerHistory(
-  { reader, companyId }: ReportContext,
-  customerId: string,
-  recentRecords: AccountRecords,
-): Promise<PaidInvoice[]> {
-  const recentHistory = getPaymentHistory(recentRecords);
-  const paidSales = recentRecords.invoices.filter(({ kind, status }) => kind === 'Sale' && status === 'Paid');
-  const hasReversal = recentRecords.invoices.some(({ kind }) => kind === 'Reversal');
-  if (!hasReversal && recentHistory.length === paidSales.length) return recentHistory;
-
-  const [invoices, payments, allocations] = await Promise.all([
-    reader.listDocuments(createCustomerRecordsQuery(companyId, 'invoices', customerId)),
-    reader.listDocuments(createCustomerRecordsQuery(companyId, 'payments', customerId)),
-    reader.listDocuments(createCustomerRecordsQuery(companyId, 'allocations', customerId)),
+  const path = getCollectionPath(context.companyId, 'invoices');
+  const [openInvoices, paidInvoices] = await Promise.all([
+    readOpenInvoices(context),
+    context.reader.listDocuments({ path, filters: [['historyDate', '>', date]] }),
   ]);
-  return getPaymentHistory({ invoices, payments, allocations });
+  return {
+    // An invoice that is paid between the two queries is in both results.
+    openInvoices: differenceBy(openInvoices, paidInvoices, ({ id }) => id),
+    history: paidInvoices.flatMap((invoice) =>
+      invoice.historyDate ? { ...invoice, paidDate: invoice.historyDate } : [],
+    ),
+  };
 }

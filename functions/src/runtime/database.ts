@@ -3,6 +3,7 @@ import {
   FieldPath,
   type Firestore,
   type Query as FirestoreQuery,
+  type QueryDocumentSnapshot,
   type Transaction as FirestoreTransaction,
 } from 'firebase-admin/firestore';
 
@@ -76,8 +77,14 @@ function createReader(firestore: Firestore, transaction: FirestoreTransaction | 
 
   async function listDocuments<T>(query: Query<T>): Promise<T[]> {
     const firestoreQuery = buildQuery(firestore.collection(query.path), query);
-    const { docs } = await (transaction ? transaction.get(firestoreQuery) : firestoreQuery.get());
-    return docs.map((snapshot) => snapshot.data() as T);
+    if (transaction) return (await transaction.get(firestoreQuery)).docs.map((snapshot) => snapshot.data() as T);
+
+    // A snapshot takes several times the memory of its data, so a report's scan keeps none.
+    const documents: T[] = [];
+    for await (const snapshot of firestoreQuery.stream() as unknown as AsyncIterable<QueryDocumentSnapshot<T>>) {
+      documents.push(snapshot.data());
+    }
+    return documents;
   }
 
   return { getDocuments, listDocuments, getDocument: async (path) => (await getDocuments([path]))[0] ?? null };
