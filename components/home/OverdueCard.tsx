@@ -2,7 +2,7 @@ import { formatMoney, OVERDUE_BUCKETS, type OverdueBucket, type Overview } from 
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { ColorDot } from '@/components/charts/ColorDot';
 import { StackedBar } from '@/components/charts/StackedBar';
@@ -16,6 +16,10 @@ import { UnconvertedNote } from '@/components/ui/UnconvertedNote';
 import { AGEING_COLORS } from '@/constants/colors';
 import { SPACING } from '@/constants/theme';
 import { useCompany } from '@/db/company-scope';
+import { useLanguage } from '@/store/language';
+
+/** Hindi spells its units out, so four buckets share a row only from this screen width. */
+const MIN_HINDI_ROW_WIDTH = 390;
 
 function openOverdue(bucket?: OverdueBucket): void {
   router.navigate({ pathname: '/overdue', params: { bucket } });
@@ -57,8 +61,14 @@ export function OverdueCard({ overview: { overdue, ageing } }: { overview: Overv
 function BucketLink({ bucket, amountText }: { bucket: OverdueBucket; amountText: string }): ReactNode {
   const { t } = useTranslation();
   const range = t(`common.buckets.${bucket}`);
+  const { width } = useWindowDimensions();
+  const isHalfWidth = useLanguage() === 'hi' && width < MIN_HINDI_ROW_WIDTH;
   return (
-    <Touchable label={t('home.bucketLabel', { range, amount: amountText })} onPress={() => openOverdue(bucket)}>
+    <Touchable
+      label={t('home.bucketLabel', { range, amount: amountText })}
+      onPress={() => openOverdue(bucket)}
+      style={isHalfWidth && styles.halfWidth}
+    >
       <Row gap="xs">
         <ColorDot color={AGEING_COLORS[bucket]} />
         <Text variant="caption" color="textSecondary">
@@ -75,5 +85,6 @@ function BucketLink({ bucket, amountText }: { bucket: OverdueBucket; amountText:
 const styles = StyleSheet.create({
   card: { paddingBottom: SPACING.sm },
   heading: { marginBottom: SPACING.xs },
+  halfWidth: { width: '50%' },
   bucketAmount: { marginLeft: SPACING.md },
 });

@@ -57,7 +57,7 @@ const exclusions = {
 export const chasing = {
   title: 'आज की वसूली',
   loadFailed: 'आज की सूची लोड नहीं हो सकी',
-  progress: '{{total}} में से {{done}} से संपर्क हुआ',
+  progress: 'संपर्क हुआ: {{total}} में से {{done}}',
   remaining: '{{amount}} बाकी',
   doneTitle: 'आज सबसे संपर्क हो गया',
   doneMessage: 'जिन पर बकाया है और जिन्होंने तारीख का वादा नहीं किया, वे कल फिर यहाँ दिखेंगे।',
