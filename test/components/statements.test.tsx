@@ -1,6 +1,7 @@
 import { DomainError, type Contact, type Invoice } from '@chukta/core';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
+import { router } from 'expo-router';
 import { shareAsync } from 'expo-sharing';
 import { Linking } from 'react-native';
 
@@ -43,6 +44,19 @@ describe('the statement sheet', () => {
     await pressControl('Turn off links');
 
     expect(backend.listRequests('revokeStatementLinks')).toMatchObject([{ customerId: 'customer' }]);
+  });
+
+  it('explains the PDF in the demo, which has no server', async () => {
+    const backend = createBackend();
+    await backend.setUser(null);
+    await renderApp(backend, '/welcome');
+    await pressControl(/^Explore demo/);
+    await screen.findByText('Demo Traders');
+    act(() => router.push('/customers/tamarind-co-working-spaces'));
+
+    await pressControl('Statement');
+
+    expect(screen.getByText(/^With your own books/)).toBeOnTheScreen();
   });
 
   it('lets a Viewer share but not revoke', async () => {

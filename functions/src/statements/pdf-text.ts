@@ -4,7 +4,7 @@ import { sumBy } from 'es-toolkit';
 
 import { LIGHT_COLORS, type Colors } from '@/constants/colors';
 
-const DEVANAGARI_RUN_PATTERN = /((?:[\u0900-\u097F]\p{Join_Control}?)+)/u;
+const DEVANAGARI_RUN_PATTERN = /((?:[\u0900-\u097F]\p{Join_Control}? ?)+)/u;
 
 export interface TextStyle {
   size: number;
@@ -59,7 +59,10 @@ export function drawLine(
   // Without a line break, each call of `text` moves `pdf.x` to the end of its run.
   pdf.x = style.isRightAligned ? left + width - measureLine(pdf, line, style) : left;
   for (const run of listRuns(line)) {
+    // Shaping reorders and joins Devanagari glyphs, so a viewer needs the actual text to search or copy it.
+    if (run.script === 'devanagari') pdf.markContent('Span', { actual: run.text });
     selectFont(pdf, run, style).text(run.text, pdf.x, baseline, getTextOptions(style));
+    if (run.script === 'devanagari') pdf.endMarkedContent();
   }
 }
 
