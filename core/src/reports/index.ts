@@ -21,6 +21,7 @@ export { createLedgerReportQuery, type LedgerExport, type LedgerFilter, type Led
 export {
   getMonthPeriod,
   getPresetPeriod,
+  getTrailingPeriod,
   PERIOD_PRESETS,
   type PeriodPreset,
   shiftMonth,
