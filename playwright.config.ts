@@ -5,7 +5,10 @@ import { findChromium } from './dev/prerequisites';
 
 export default defineConfig({
   testDir: 'test',
-  testMatch: '**/*.spec.ts',
+  projects: [
+    { name: 'browser', testMatch: '**/*.spec.ts' },
+    { name: 'screenshots', testMatch: 'screens/screenshots.ts' },
+  ],
   fullyParallel: true,
   workers: 2,
   timeout: 120_000,

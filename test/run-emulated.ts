@@ -8,5 +8,5 @@ runScript(async () => {
   findChromium();
   await startBackend(LOOPBACK_HOST);
   await Promise.all([runProcess('vitest', ['run', '--project', 'integration']), serveWebBuild()]);
-  await runProcess('playwright', ['test']);
+  await runProcess('playwright', ['test', '--project', 'browser']);
 });
