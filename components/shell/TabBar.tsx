@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -16,8 +16,14 @@ import { TABS } from './tabs';
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  if (useIsWideLayout()) return null;
+  const isWide = useIsWideLayout();
 
+  // The tabs mount after their route's guards, by when the router has dropped the tab from the browser's address.
+  // Any change of the navigation state makes it write the address again.
+  const restoreAddress = useEffectEvent(() => navigation.setParams({}));
+  useEffect(() => restoreAddress(), []);
+
+  if (isWide) return null;
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <Row role="tablist">
