@@ -17,3 +17,9 @@ export function useIsTabScreen(): boolean {
 export function useContentColumn(): ViewStyle {
   return { alignSelf: 'center', width: '100%', maxWidth: useIsTabScreen() ? MAX_TABLE_WIDTH : MAX_CONTENT_WIDTH };
 }
+
+/** A tab's list has the room to show each row on one line, in columns. */
+export function useIsTableLayout(): boolean {
+  const isWide = useIsWideLayout();
+  return useIsTabScreen() && isWide;
+}

@@ -14,6 +14,7 @@ import { useCompany } from '@/db/company-scope';
 import type { CompanyOverview } from '@/db/summary';
 import { useIsWideLayout } from '@/hooks/use-layout';
 
+import { NeedsAttention } from './NeedsAttention';
 import { OverdueCard } from './OverdueCard';
 import { ProjectionCard } from './ProjectionCard';
 import { ReceivableCard } from './ReceivableCard';
@@ -27,7 +28,16 @@ export function Dashboard({ overview }: { overview: CompanyOverview }): ReactNod
         {hasCustomers && <OverdueCard overview={overview} />}
         <MonthStats overview={overview} />
       </CardGrid>
-      {hasCustomers ? <ProjectionCard projectedByDate={overview.totals.projectedByDate} /> : <FirstStepCard />}
+      {hasCustomers ? (
+        <CardGrid weights={[3, 2]}>
+          <ProjectionCard projectedByDate={overview.totals.projectedByDate} />
+          <Column gap="md">
+            <NeedsAttention />
+          </Column>
+        </CardGrid>
+      ) : (
+        <FirstStepCard />
+      )}
     </>
   );
 }

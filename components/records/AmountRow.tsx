@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import type { ColorName } from '@/components/ui/tone';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/theme';
+import { useIsTableLayout } from '@/hooks/use-layout';
 
 import { getPendingBadge, type BadgeProps } from './pending-badge';
 
@@ -39,37 +40,65 @@ export function AmountRow({
   ...props
 }: AmountRowProps): ReactNode {
   const { t } = useTranslation();
+  const isTable = useIsTableLayout();
   const badge = props.isPending ? getPendingBadge(t) : props.badge;
+
+  const titleCell = (
+    <Text weight="semibold" numberOfLines={2} style={styles.start}>
+      {title}
+    </Text>
+  );
+  const subtitleCell = (
+    <Text variant="secondary" color="textSecondary" numberOfLines={2} style={isTable ? styles.start : styles.subtitle}>
+      {subtitle}
+    </Text>
+  );
+  const amountCell = (
+    <Text weight="semibold" color={props.amountColor} isTabular>
+      {amountText}
+    </Text>
+  );
+  const noteCell = badge ? (
+    <Badge {...badge} />
+  ) : (
+    Boolean(note) && (
+      <Text variant="secondary" color="textSecondary" isTabular>
+        {note}
+      </Text>
+    )
+  );
+  const unconvertedCell = Boolean(unconvertedText) && (
+    <Text variant="secondary" color="warning">
+      {unconvertedText}
+    </Text>
+  );
 
   const content = (
     <Row gap="md" style={styles.row}>
       {props.leading}
-      <Column isFlexible gap="xs">
-        <Row canWrap align="flex-start" style={styles.line}>
-          <Text weight="semibold" numberOfLines={2} style={styles.start}>
-            {title}
-          </Text>
-          <Text weight="semibold" color={props.amountColor} isTabular>
-            {amountText}
-          </Text>
-        </Row>
-        <Row canWrap style={styles.line}>
-          <Text variant="secondary" color="textSecondary" numberOfLines={2} style={styles.subtitle}>
-            {subtitle}
-          </Text>
-          {badge && <Badge {...badge} />}
-          {!badge && Boolean(note) && (
-            <Text variant="secondary" color="textSecondary" isTabular>
-              {note}
-            </Text>
-          )}
-        </Row>
-        {Boolean(unconvertedText) && (
-          <Text variant="secondary" color="warning">
-            {unconvertedText}
-          </Text>
-        )}
-      </Column>
+      {isTable ? (
+        <>
+          {titleCell}
+          {subtitleCell}
+          <Row style={styles.fixedColumn}>{noteCell}</Row>
+          <Column align="flex-end" style={styles.fixedColumn}>
+            {amountCell}
+            {unconvertedCell}
+          </Column>
+        </>
+      ) : (
+        <Column isFlexible gap="xs">
+          <Row canWrap align="flex-start" style={styles.line}>
+            {titleCell}
+            {amountCell}
+          </Row>
+          <Row canWrap style={styles.line}>
+            {subtitleCell}
+            {noteCell}
+          </Row>
+          {unconvertedCell}
+        </Column>
+      )}
     </Row>
   );
 
@@ -89,4 +118,5 @@ const styles = StyleSheet.create({
   line: { columnGap: SPACING.sm, rowGap: 2 },
   start: { flexGrow: 1, flexBasis: 92 },
   subtitle: { flexGrow: 1 },
+  fixedColumn: { width: 144 },
 });
