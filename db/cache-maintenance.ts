@@ -14,7 +14,7 @@ import { useUserScope } from './user-scope';
 /** A first sync raises the revision several times a second. */
 const REFRESH_INTERVAL_MS = 1000;
 /** The prefetch waits for the open screen's own reads, and for a sync to settle. */
-const PREFETCH_DELAY_MS = 2000;
+export const PREFETCH_DELAY_MS = 2000;
 const PREFETCH_INTERVAL_MS = 10 * 60_000;
 
 /** Refreshes the active company's cached reads when its summary's revision or the date changes. */

@@ -1,6 +1,6 @@
 import { getCompanyPath, type DocumentPath, type Summary } from '@chukta/core';
 
-import { lockCompany } from '../companies/company-state';
+import { runAccountTransaction } from '../accounts/write-log';
 import type { Transaction } from './database';
 import type { Dependencies } from './dependencies';
 import { getExpiry, type Expiring } from './expiry';
@@ -32,8 +32,7 @@ export function runCommand<Response extends object>(
   command: Command,
   applyCommand: (transaction: Transaction, summary: Summary) => Response | Promise<Response>,
 ): Promise<Response> {
-  return database.runTransaction(async (transaction) => {
-    const summary = await lockCompany(transaction, command.companyId);
+  return runAccountTransaction(database, command.companyId, async (transaction, summary) => {
     const receipt = await transaction.getDocument(getReceiptPath<Response>(command));
     if (receipt) return receipt.response;
 
