@@ -1,6 +1,7 @@
 export * from './accounts';
 export * from './api';
 export * from './bookkeeping';
+export * from './chasing';
 export * from './contacts';
 export * from './customers';
 export * from './dates';
@@ -11,7 +12,9 @@ export * from './forecast';
 export * from './imports';
 export * from './matching';
 export * from './money';
+export * from './notifications';
 export * from './reminders';
 export * from './reports';
+export * from './statements';
 export * from './storage';
 export * from './sync';

@@ -3,6 +3,7 @@ import type { CallableName } from '@chukta/core';
 import * as auth from './auth/callables';
 import * as bank from './bank/callables';
 import * as bookkeeping from './bookkeeping/callables';
+import * as chasing from './chasing/callables';
 import * as companies from './companies/callables';
 import * as connector from './connector/callables';
 import * as customers from './customers/callables';
@@ -12,6 +13,7 @@ import * as profile from './profile/callables';
 import * as reminders from './reminders/callables';
 import * as reports from './reports/callables';
 import type { Callable } from './runtime/callable';
+import * as statements from './statements/callables';
 import * as team from './team/callables';
 
 /** The implementation of every callable that `api` in `@chukta/core` declares. */
@@ -19,6 +21,7 @@ export const callables: { [Name in CallableName]: Callable<Name> } = {
   ...auth,
   ...bank,
   ...bookkeeping,
+  ...chasing,
   ...companies,
   ...connector,
   ...customers,
@@ -27,5 +30,6 @@ export const callables: { [Name in CallableName]: Callable<Name> } = {
   ...profile,
   ...reminders,
   ...reports,
+  ...statements,
   ...team,
 };

@@ -5,10 +5,12 @@ import { createChannelsEndpoints } from './channels/endpoints';
 import { createCompaniesEndpoints } from './companies/endpoints';
 import { createConnectorEndpoints } from './connector/endpoints';
 import { createFollowupsEndpoints } from './followups/endpoints';
+import { createNotificationsEndpoints } from './notifications/endpoints';
 import { createRemindersEndpoints } from './reminders/endpoints';
 import type { Dependencies } from './runtime/dependencies';
 import { serveCallable } from './runtime/transport';
 import { createSchedulerEndpoints } from './scheduler/endpoints';
+import { createStatementsEndpoints } from './statements/endpoints';
 
 /** Defines every function. `createDependencies` runs on the first call, because secrets are not readable before. */
 export function createFunctions(createDependencies: () => Dependencies): Record<string, unknown> {
@@ -20,7 +22,9 @@ export function createFunctions(createDependencies: () => Dependencies): Record<
     ...createCompaniesEndpoints(getDependencies),
     ...createConnectorEndpoints(getDependencies),
     ...createFollowupsEndpoints(getDependencies),
+    ...createNotificationsEndpoints(getDependencies),
     ...createRemindersEndpoints(getDependencies),
     ...createSchedulerEndpoints(getDependencies),
+    ...createStatementsEndpoints(getDependencies),
   };
 }

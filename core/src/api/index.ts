@@ -2,6 +2,7 @@ import type { z } from 'zod';
 
 import { authApi, type AuthErrorReason } from './auth';
 import { bookkeepingApi, type BookkeepingErrorReason } from './bookkeeping';
+import { chasingApi, type ChasingErrorReason } from './chasing';
 import { companiesApi, type CompaniesErrorReason } from './companies';
 import { connectorApi, type ConnectorErrorReason } from './connector';
 import { customersApi, type CustomersErrorReason } from './customers';
@@ -10,10 +11,12 @@ import { importsApi, type ImportsErrorReason } from './imports';
 import { profileApi, type ProfileErrorReason } from './profile';
 import { remindersApi, type RemindersErrorReason } from './reminders';
 import { reportsApi, type ReportsErrorReason } from './reports';
+import { statementsApi, type StatementsErrorReason } from './statements';
 import { teamApi, type TeamErrorReason } from './team';
 
 export * from './auth';
 export * from './bookkeeping';
+export * from './chasing';
 export * from './companies';
 export * from './connector';
 export * from './customers';
@@ -23,12 +26,14 @@ export * from './imports';
 export * from './profile';
 export * from './reminders';
 export * from './reports';
+export * from './statements';
 export * from './team';
 
 /** The request and response schemas of every callable function, by its name. */
 export const api = {
   ...authApi,
   ...bookkeepingApi,
+  ...chasingApi,
   ...companiesApi,
   ...connectorApi,
   ...customersApi,
@@ -37,12 +42,14 @@ export const api = {
   ...profileApi,
   ...remindersApi,
   ...reportsApi,
+  ...statementsApi,
   ...teamApi,
 };
 
 export type ApiErrorReason =
   | AuthErrorReason
   | BookkeepingErrorReason
+  | ChasingErrorReason
   | CompaniesErrorReason
   | ConnectorErrorReason
   | CustomersErrorReason
@@ -51,6 +58,7 @@ export type ApiErrorReason =
   | ProfileErrorReason
   | RemindersErrorReason
   | ReportsErrorReason
+  | StatementsErrorReason
   | TeamErrorReason;
 
 export type CallableName = keyof typeof api;

@@ -1,2 +1,3 @@
 export * from './calendar-date';
+export * from './date-locales';
 export * from './time-zone';

@@ -1,3 +1,4 @@
 export * from './amounts';
 export * from './conversion';
 export * from './format';
+export * from './format-list';
