@@ -1,4 +1,4 @@
-import { getNotificationsPath, type CompanyNotification, type Instant, type Query } from '@chukta/core';
+import { addDays, getNotificationsPath, type CompanyNotification, type Instant, type Query } from '@chukta/core';
 import { useEffect, useState } from 'react';
 
 import { useCompany } from './company-scope';
@@ -17,8 +17,10 @@ function getSeenKey(companyId: string): QueryKey {
   return [getNotificationsPath(companyId), 'computed', 'seenUntil'];
 }
 
+/** On a device that has never shown the list, only the notifications since yesterday count as unseen. */
 function useSeenUntil(): Instant {
-  return useCachedRead<Instant>(getSeenKey(useCompany().companyId), null).data ?? '';
+  const { companyId, today } = useCompany();
+  return useCachedRead<Instant>(getSeenKey(companyId), null).data ?? new Date(addDays(today, -1)).toISOString();
 }
 
 function useNewestInstant(): Instant {
@@ -48,5 +50,6 @@ export function useNotificationList(): PagedLoadable<CompanyNotification> & { se
     if (newestListedInstant) queryClient.setQueryData(getSeenKey(companyId), newestListedInstant);
   }, [queryClient, companyId, newestListedInstant]);
 
-  return { ...notifications, seenUntil };
+  const isOutdatedEmptyList = newestInstant !== '' && notifications.data?.length === 0;
+  return { ...notifications, data: isOutdatedEmptyList ? undefined : notifications.data, seenUntil };
 }

@@ -6,6 +6,7 @@ import {
   getDefaultTemplateId,
   type CalendarDate,
   type Channel,
+  type Customer,
   type DeliveryOutcome,
   type FollowupStep,
   type Invoice,

@@ -1,46 +1,41 @@
 import { notificationKindSchema, PUSH_TEXTS, type Language, type PushDevice } from '@chukta/core';
 import { noop } from 'es-toolkit';
-import {
-  addNotificationResponseReceivedListener,
-  addPushTokenListener,
-  AndroidImportance,
-  clearLastNotificationResponse,
-  dismissAllNotificationsAsync,
-  getDevicePushTokenAsync,
-  getLastNotificationResponse,
-  getPermissionsAsync,
-  requestPermissionsAsync,
-  setNotificationChannelAsync,
-  setNotificationHandler,
-  unregisterForNotificationsAsync,
-  type NotificationPermissionsStatus,
-} from 'expo-notifications';
+import type * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import type { Unsubscribe } from '@/db/data-source';
 
-/** The functions below throw on the web. */
 export const IS_PUSH_SUPPORTED = Platform.OS !== 'web';
 export const PUSH_PLATFORM: PushDevice['platform'] = Platform.OS === 'ios' ? 'ios' : 'android';
 
 /** Only the phone's settings can change `denied`. */
 export type PushPermission = 'granted' | 'requestable' | 'denied';
 
-function toPushPermission({ granted, canAskAgain }: NotificationPermissionsStatus): PushPermission {
+/** The `require` behind the platform check keeps the package out of the web bundle. */
+function loadNotifications(): typeof Notifications {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  if (Platform.OS !== 'web') return require('expo-notifications') as typeof Notifications;
+  throw new Error('expo-notifications is not available when Platform.OS is web');
+}
+
+function toPushPermission({ granted, canAskAgain }: Notifications.NotificationPermissionsStatus): PushPermission {
   if (granted) return 'granted';
   return canAskAgain ? 'requestable' : 'denied';
 }
 
 export async function getPushPermission(): Promise<PushPermission> {
-  return toPushPermission(await getPermissionsAsync());
+  return toPushPermission(await loadNotifications().getPermissionsAsync());
 }
 
 export async function requestPushPermission(): Promise<PushPermission> {
-  return toPushPermission(await requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } }));
+  return toPushPermission(
+    await loadNotifications().requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } }),
+  );
 }
 
 /** Makes a message show while the app is open too, and gives each kind an Android channel named in `language`. */
 export async function configurePresentation(language: Language): Promise<void> {
+  const { AndroidImportance, setNotificationChannelAsync, setNotificationHandler } = loadNotifications();
   setNotificationHandler({
     handleNotification: () =>
       Promise.resolve({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: false, shouldSetBadge: false }),
@@ -56,28 +51,30 @@ export async function configurePresentation(language: Language): Promise<void> {
 
 /** Reports the phone's token and each later one, possibly more than once. Without a connection it may report none. */
 export function watchPushToken(listener: (token: string) => void): Unsubscribe {
-  const subscription = addPushTokenListener(({ data }) => listener(String(data)));
+  const subscription = loadNotifications().addPushTokenListener(({ data }) => listener(String(data)));
   // A phone without Google Play services has no token. It still has the list in the app.
-  getDevicePushTokenAsync().then(({ data }) => listener(String(data)), noop);
+  loadNotifications()
+    .getDevicePushTokenAsync()
+    .then(({ data }) => listener(String(data)), noop);
   return () => subscription.remove();
 }
 
 /** Removes the app's delivered messages and invalidates the phone's token. On Android that needs a connection. */
 export async function releasePushToken(): Promise<void> {
-  await dismissAllNotificationsAsync();
-  await unregisterForNotificationsAsync();
+  await loadNotifications().dismissAllNotificationsAsync();
+  await loadNotifications().unregisterForNotificationsAsync();
 }
 
 /** Reports the data of each tapped message, starting with the last one unless `clearLastTap` has been called since. */
 export function watchTaps(listener: (data: unknown) => void): Unsubscribe {
-  const lastResponse = getLastNotificationResponse();
+  const lastResponse = loadNotifications().getLastNotificationResponse();
   if (lastResponse) listener(lastResponse.notification.request.content.data);
-  const subscription = addNotificationResponseReceivedListener(({ notification }) =>
+  const subscription = loadNotifications().addNotificationResponseReceivedListener(({ notification }) =>
     listener(notification.request.content.data),
   );
   return () => subscription.remove();
 }
 
 export function clearLastTap(): void {
-  clearLastNotificationResponse();
+  loadNotifications().clearLastNotificationResponse();
 }

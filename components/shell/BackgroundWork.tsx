@@ -1,7 +1,7 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
 import { PushWork } from '@/components/notifications/PushWork';
-import { useMembershipEviction, usePrefetch, useRefreshOnChange } from '@/db/cache-maintenance';
+import { PREFETCH_DELAY_MS, useMembershipEviction, usePrefetch, useRefreshOnChange } from '@/db/cache-maintenance';
 import { useActiveMembership } from '@/db/membership';
 import { useMessageSetup } from '@/db/message-setup';
 import { useUserScope } from '@/db/user-scope';
@@ -23,9 +23,20 @@ export function BackgroundWork(): ReactNode {
   );
 }
 
-function CompanyWork({ companyId }: { companyId: string }): null {
+function CompanyWork({ companyId }: { companyId: string }): ReactNode {
+  const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
   useRefreshOnChange(companyId);
   usePrefetch(companyId);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setHasDelayElapsed(true), PREFETCH_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return hasDelayElapsed && <MessageSetupPrefetch companyId={companyId} />;
+}
+
+function MessageSetupPrefetch({ companyId }: { companyId: string }): null {
   useMessageSetup(companyId);
   return null;
 }

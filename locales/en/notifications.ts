@@ -5,7 +5,7 @@ export const notifications = {
   titleWithUnseen: 'Notifications, new ones waiting',
   subtitle: 'The last 30 days',
   unseen: 'New',
-  loadFailed: 'Could not load notifications',
+  loadFailed: 'Couldn’t load notifications',
   emptyTitle: 'Nothing new',
   emptyMessage: 'Payments that arrive, reminders that fail, missed promises and sync problems show here.',
 

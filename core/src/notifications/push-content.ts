@@ -25,7 +25,7 @@ export const PUSH_TEXTS: Record<NotificationKind, Record<Language, PushText>> = 
   },
   ConnectorStale: {
     en: { title: 'Your books have stopped syncing', body: 'No sync for a day. Check the computer with the connector.' },
-    hi: { title: 'खाते सिंक होना रुक गए हैं', body: 'एक दिन से सिंक नहीं हुआ। कनेक्टर वाला कंप्यूटर जाँचें।' },
+    hi: { title: 'बही-खाते का सिंक रुक गया है', body: 'एक दिन से सिंक नहीं हुआ। कनेक्टर वाला कंप्यूटर जाँचें।' },
   },
   BankDetailChanged: {
     en: { title: 'Bank details changed', body: 'If you did not change them, open Chukta now.' },
