@@ -1,4 +1,4 @@
-import { isRemindable, type Invoice } from '@chukta/core';
+import type { Invoice } from '@chukta/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -36,13 +36,15 @@ export function InvoiceDetail({
   const { canCollect, canRemind } = useCompany();
   const customer = useCustomer(invoice.customerId).data;
   const allocations = useAllocations('invoiceId', invoice.id);
+  const canEdit = canCollect && customer?.source === 'Manual';
+  const hasFooter = invoice.isOpen && (invoice.dispute ? canEdit : canRemind);
 
   return (
     <Screen
       title={invoice.number}
       source={source}
-      actions={canCollect && customer?.source === 'Manual' && !invoice.isVoid && <InvoiceMenu invoice={invoice} />}
-      footer={canRemind && isRemindable(invoice) && <InvoiceFooter invoice={invoice} customer={customer} />}
+      actions={canEdit && !invoice.isVoid && <InvoiceMenu invoice={invoice} />}
+      footer={hasFooter && <InvoiceFooter invoice={invoice} customer={customer} />}
     >
       <ScrollBody onRefresh={() => Promise.all([source.refresh(), allocations.refresh()])}>
         <InvoiceCard invoice={invoice} />

@@ -1,4 +1,5 @@
 import type { Customer, Invoice } from '@chukta/core';
+import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,7 +33,10 @@ export function InvoiceFooter({ invoice, customer }: { invoice: Invoice; custome
   return (
     <>
       <FooterButtons
-        buttons={canCollect && customer?.source === 'Manual' ? [paymentButton, reminderButton] : [reminderButton]}
+        buttons={compact([
+          canCollect && customer?.source === 'Manual' && paymentButton,
+          !invoice.dispute && reminderButton,
+        ])}
       />
       {isSheetOpen && <ReminderSheet invoice={invoice} onClose={() => setIsSheetOpen(false)} />}
     </>

@@ -65,6 +65,10 @@ test('a promise holds reminders, tops the worklist once missed, and a payment ta
 
   await test.step('a call ends in a promise', async () => {
     await getButton(page, /chase today/i).click();
+    // Chromium would ask which application opens `tel:`, and its prompt blocks all input to the page.
+    await page.evaluate(`navigation.addEventListener('navigate', (event) => {
+      if (event.destination.url === 'tel:+919876543210') event.preventDefault();
+    })`);
     await getButton(page, 'Call Kaveri Hardware').click();
     await getButton(page, /^Promised to pay/).click();
     await page.getByLabel('Will pay by').fill(addDays(firstDate, PROMISED_DAY));
