@@ -9,7 +9,7 @@ import type { PushClients } from '../notifications/push-clients';
 import type { Config } from './config';
 import { createDatabase, type Database } from './database';
 
-export interface RateLimits {
+interface RateLimits {
   codeIntervalSeconds: number;
   codesPerIdentifierPerHour: number;
   codesPerIpAddressPerHour: number;
