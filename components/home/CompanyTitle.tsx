@@ -34,7 +34,7 @@ export function CompanyTitle(): ReactNode {
     <>
       <Touchable label={t('companies.switchLabel', { name: company.name })} onPress={() => setIsSwitcherOpen(true)}>
         <Row gap="xs">
-          <Text variant="title" numberOfLines={1}>
+          <Text variant="title" numberOfLines={2}>
             {company.name}
           </Text>
           <Icon name="chevron-down" />

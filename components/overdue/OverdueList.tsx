@@ -9,7 +9,8 @@ import { StatusView } from '@/components/ui/StatusView';
 import type { OverdueInvoices } from '@/db/overdue';
 import { useReminderStateLookup } from '@/db/reminder';
 
-import { InvoiceButton, OverdueRow } from './OverdueRow';
+import { InvoiceButton } from './InvoiceButton';
+import { OverdueRow } from './OverdueRow';
 import type { InvoiceSelection } from './use-invoice-selection';
 
 interface OverdueListProps {
@@ -37,7 +38,7 @@ export function OverdueList({ invoices, selection, onRemind, onClearFilters }: O
             onPress={() => selection.toggleInvoice(invoice)}
           />
         ) : (
-          <OverdueRow invoice={invoice} reminderState={getReminderState(invoice)} onRemind={() => onRemind(invoice)} />
+          <OverdueRow invoice={invoice} reminderState={getReminderState(invoice)} onRemind={onRemind} />
         )
       }
       emptyView={
