@@ -16,6 +16,8 @@ export const allocationSchema = z.object({
   invoiceAmount: amountSchema,
   /** What it takes from the invoice's `balanceBase`; null while the invoice is unconverted. */
   invoiceAmountBase: amountSchema.nullable(),
+  /** The converted foreign invoice's `amountBase / amount`, from which both amounts above were derived. */
+  invoiceRate: z.number().nullish(),
   /** The later of the payment's and the invoice's dates. */
   date: calendarDateSchema,
   method: z.enum(['Auto', 'Manual']),
