@@ -3,6 +3,7 @@ import {
   createOpenInvoicesQuery,
   getCollectionPath,
   loadWorklistCandidates,
+  sumValues,
   type CalendarDate,
   type Customer,
   type Worklist,
@@ -22,8 +23,8 @@ import { MAX_REMINDABLE_INVOICE_COUNT } from './reminder';
 import { useUserScope, type UserScope } from './user-scope';
 
 const CANDIDATE_PAGE_SIZE = 30;
-/** The customers whose open invoices are cached too, so that Remind opens without signal. */
 const PREFETCHED_ACCOUNT_COUNT = 15;
+const MAX_PREFETCHED_OPEN_COUNT = 20;
 
 export interface LoadableWorklist extends Loadable<Worklist> {
   isTruncated: boolean;
@@ -78,18 +79,37 @@ export function useWorklist({ isEnabled = true } = {}): LoadableWorklist {
 }
 
 /** Caches the worklist for use without signal, and returns its customers' IDs. */
-export async function prefetchWorklist(
+export async function prefetchWorklist(scope: UserScope, companyId: string, today: CalendarDate): Promise<string[]> {
+  const options = createCandidateOptions(scope.dataSource, companyId, today);
+  const { customers } = await scope.queryClient.fetchQuery({ ...options, staleTime: Infinity });
+  await prefetchOpenInvoices(scope, companyId, customers);
+  return customers.map(({ id }) => id);
+}
+
+/** One query fills the cache that Remind reads, for the first customers whose accounts are small. */
+async function prefetchOpenInvoices(
   { dataSource, queryClient }: UserScope,
   companyId: string,
-  today: CalendarDate,
-): Promise<string[]> {
-  const options = createCandidateOptions(dataSource, companyId, today);
-  const { customers } = await queryClient.fetchQuery({ ...options, staleTime: Infinity });
-  await Promise.all(
-    customers.slice(0, PREFETCHED_ACCOUNT_COUNT).map(async ({ id }) => {
-      const query = { ...createOpenInvoicesQuery(companyId, id), limit: MAX_REMINDABLE_INVOICE_COUNT };
-      queryClient.setQueryData(getListKey(query), await dataSource.listDocuments(query));
-    }),
-  );
-  return customers.map(({ id }) => id);
+  customers: Customer[],
+): Promise<void> {
+  const ids = customers
+    .filter(({ totals }) => sumValues(totals.openCountByDueDate) <= MAX_PREFETCHED_OPEN_COUNT)
+    .slice(0, PREFETCHED_ACCOUNT_COUNT)
+    .map(({ id }) => id);
+  if (ids.length === 0) return;
+
+  const invoices = await dataSource.listDocuments({
+    path: getCollectionPath(companyId, 'invoices'),
+    filters: [
+      ['isOpen', '==', true],
+      ['customerId', 'in', ids],
+    ],
+    orderBy: [['dueDate', 'asc']],
+  });
+  for (const id of ids) {
+    queryClient.setQueryData(
+      getListKey({ ...createOpenInvoicesQuery(companyId, id), limit: MAX_REMINDABLE_INVOICE_COUNT }),
+      invoices.filter(({ customerId }) => customerId === id),
+    );
+  }
 }

@@ -1,7 +1,14 @@
+import '../support/emulator-environment';
+
 import { randomUUID } from 'node:crypto';
 
 import { addDays, getDefaultTemplateId, type ContactAddress } from '@chukta/core';
 import { expect } from '@playwright/test';
+
+import { PROJECT_ID } from '@/dev/addresses';
+import { createEmulatorDependencies, DEV_CONFIG } from '@/dev/functions/dependencies';
+import { startDailyRun } from '@/functions/src/followups/daily-run';
+import { fixClock } from '@/functions/src/runtime/dependencies';
 
 import { createEmail, getButton, getRelativeDate, getText, test, type Owner } from '../support/browser-fixtures';
 
@@ -58,8 +65,11 @@ test('a promise holds reminders, tops the worklist once missed, and a payment ta
     enabled: true,
   } as const;
 
+  const dependencies = createEmulatorDependencies(PROJECT_ID, DEV_CONFIG);
+
+  // The scheduler would move every test's company days ahead, so this starts only this company's run.
   async function runDay(day: number) {
-    await client.postRequest('runScheduledJobs', { now: `${addDays(firstDate, day)}T03:30:00Z`, companyId });
+    await startDailyRun(fixClock(dependencies, new Date(`${addDays(firstDate, day)}T03:30:00Z`)), companyId);
     await expect.poll(() => client.listMessages(lotusAddress)).toHaveLength(day);
   }
 

@@ -42,6 +42,15 @@ it('takes a customer off the worklist after a call that is logged offline', asyn
   expect(screen.queryByText('Kaveri Hardware')).toBeNull();
 });
 
+it('queues a reminder from the worklist offline', async () => {
+  await renderOffline('/chase');
+
+  await pressControl('Remind Kaveri Hardware');
+  await pressControl('Send e-mail');
+
+  expect(screen.getByText('1 of 2 done')).toBeOnTheScreen();
+});
+
 it('shows a Viewer the worklist without its actions', async () => {
   await renderApp(createBackend({ role: 'Viewer', accounts }), '/chase');
 
