@@ -1,4 +1,4 @@
-import { DEFAULT_TEMPLATES, listPlaceholders, type Template } from '@chukta/core';
+import { DEFAULT_TEMPLATE_IDS, listPlaceholders, type Template } from '@chukta/core';
 import { sortBy } from 'es-toolkit';
 
 import { useCompany } from './company-scope';
@@ -14,8 +14,8 @@ function applyCommand(templates: Template[], { name, request }: WaitingCommand):
 }
 
 function getSortIndex(template: Template): number {
-  const index = DEFAULT_TEMPLATES.findIndex(({ id }) => id === template.id);
-  return index === -1 ? DEFAULT_TEMPLATES.length : index;
+  const index = DEFAULT_TEMPLATE_IDS.indexOf(template.id);
+  return index === -1 ? DEFAULT_TEMPLATE_IDS.length : index;
 }
 
 /** Returns the defaults from gentle to firm and then the company's own, with the edits that wait in the outbox. */

@@ -1,4 +1,4 @@
-import { DomainError } from '@chukta/core';
+import { DomainError, type Language } from '@chukta/core';
 import { QueryClient } from '@tanstack/react-query';
 import { asyncNoop, noop } from 'es-toolkit';
 
@@ -9,8 +9,8 @@ import { createDemoSource, DEMO_USER_ID } from './demo-source';
 import { createDemoServer } from './demo-server';
 
 /** Creates the read-only sample workspace as of `now`. It uses neither the network nor the device's storage. */
-export function createDemoScope(now: Date): UserScope {
-  const dataSource = createDemoSource(now);
+export function createDemoScope(now: Date, language: Language): UserScope {
+  const dataSource = createDemoSource(now, language);
   return {
     userId: DEMO_USER_ID,
     isDemo: true,
@@ -20,7 +20,8 @@ export function createDemoScope(now: Date): UserScope {
       defaultOptions: { queries: { staleTime: Infinity, gcTime: Infinity, retry: false } },
     }),
     outbox: new Outbox({
-      readEntries: () => Promise.resolve([]),
+      listIds: () => Promise.resolve([]),
+      readEntry: (id) => Promise.resolve({ id, value: undefined, byteCount: 0 }),
       writeEntry: () => Promise.reject(new DomainError('permission-denied', 'the demo stores no command')),
       deleteEntries: asyncNoop,
     }),

@@ -16,6 +16,7 @@ import {
   UNPAIRED_CONNECTOR,
   type AccountContext,
   type CalendarDate,
+  type Language,
   type ReconciledAccount,
 } from '@chukta/core';
 import { subMonths } from 'date-fns/subMonths';
@@ -34,14 +35,17 @@ const COMPANY_NAME = 'Demo Traders';
 const BASE_CURRENCY = 'INR';
 
 /** Returns the documents that the server would hold after syncing the sample books at `now`. */
-export function createDemoSource(now: Date): MemorySource {
+export function createDemoSource(now: Date, language: Language = 'en'): MemorySource {
   const source = new MemorySource();
-  source.setDocuments([...listCompanyDocuments(DEMO_COMPANY_ID, now), ...listRecordDocuments(DEMO_COMPANY_ID, now)]);
+  source.setDocuments([
+    ...listCompanyDocuments(DEMO_COMPANY_ID, now, language),
+    ...listRecordDocuments(DEMO_COMPANY_ID, now, language),
+  ]);
   return source;
 }
 
 /** The demo's user is a Viewer, so no screen offers them an edit. */
-function listCompanyDocuments(companyId: string, now: Date): DocumentEntry[] {
+function listCompanyDocuments(companyId: string, now: Date, language: Language): DocumentEntry[] {
   const createdAt = subMonths(now, 6).toISOString();
   return [
     createEntry(getCompanyPath(companyId), {
@@ -70,7 +74,7 @@ function listCompanyDocuments(companyId: string, now: Date): DocumentEntry[] {
       pairedAt: createdAt,
       lastSyncAt: now.toISOString(),
     }),
-    createEntry(getSingletonPath(companyId, 'settings'), DEFAULT_SETTINGS),
+    createEntry(getSingletonPath(companyId, 'settings'), { ...DEFAULT_SETTINGS, messageLanguage: language }),
     createEntry(getSingletonPath(companyId, 'rates'), { rates: [] }),
     createEntry(getSingletonPath(companyId, 'activity'), EMPTY_ACTIVITY),
     createEntry(getSingletonPath(companyId, 'bankDetail'), {
@@ -82,7 +86,7 @@ function listCompanyDocuments(companyId: string, now: Date): DocumentEntry[] {
   ];
 }
 
-function listRecordDocuments(companyId: string, now: Date): DocumentEntry[] {
+function listRecordDocuments(companyId: string, now: Date, language: Language): DocumentEntry[] {
   const { timezone, defaultCreditDays } = DEFAULT_SETTINGS;
   const today = getDateInTimeZone(now, timezone);
   const context: AccountContext = { companyId, baseCurrency: BASE_CURRENCY, defaultCreditDays, rates: [], today };
@@ -102,6 +106,7 @@ function listRecordDocuments(companyId: string, now: Date): DocumentEntry[] {
       companyId,
       notedAccounts.map(({ account }) => account),
       { now, today },
+      language,
     ),
     ...notedAccounts
       .flatMap(({ notes }) => notes)
@@ -115,8 +120,9 @@ function listFollowedUpAccounts(
   companyId: string,
   accounts: ReconciledAccount[],
   time: { now: Date; today: CalendarDate },
+  language: Language,
 ): DocumentEntry[] {
-  const setup = listDefaultFollowupDocuments(companyId).map(([path, document]): [string, typeof document] => [
+  const setup = listDefaultFollowupDocuments(companyId, language).map(([path, document]): [string, typeof document] => [
     path,
     'offsetDays' in document ? { ...document, enabled: document.offsetDays > 0 } : document,
   ]);

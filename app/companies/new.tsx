@@ -17,12 +17,14 @@ import { callOnline } from '@/db/commands';
 import { useActiveMembership } from '@/db/membership';
 import { useUserScope } from '@/db/user-scope';
 import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useLanguage } from '@/store/language';
 import { selectCompany } from '@/store/session';
 
 export default function NewCompanyRoute(): ReactNode {
   const { t } = useTranslation();
   const { server } = useUserScope();
   const signOut = useSignOut();
+  const messageLanguage = useLanguage();
   const currencyOptions = useCurrencyOptions();
   const membership = useActiveMembership().data;
   const [requestId] = useState(randomUUID);
@@ -35,7 +37,12 @@ export default function NewCompanyRoute(): ReactNode {
     async onSubmit(fields) {
       // Rupee books keep India's time, which is the default, wherever the device is.
       const timezone = fields.baseCurrency === 'INR' ? undefined : (getCalendars()[0].timeZone ?? undefined);
-      const { companyId } = await callOnline(server, 'registerCompany', { ...fields, requestId, timezone });
+      const { companyId } = await callOnline(server, 'registerCompany', {
+        ...fields,
+        requestId,
+        timezone,
+        messageLanguage,
+      });
       selectCompany(companyId);
       setCreatedCompanyId(companyId);
     },

@@ -27,6 +27,7 @@ import { useCachedRead } from '@/db/reads';
 import { useUserScope } from '@/db/user-scope';
 import { useAction } from '@/hooks/use-action';
 import { playHaptic } from '@/services/haptics';
+import { useLanguage } from '@/store/language';
 import { showToast } from '@/store/toast';
 
 const COLLAPSED_ROW_COUNT = 3;
@@ -64,6 +65,7 @@ export function RemindManySheet({ invoices, onSent, onClose }: RemindManySheetPr
 
 function PlanSections({ messages, exclusions }: BulkReminderPlan): ReactNode {
   const { t } = useTranslation();
+  const language = useLanguage();
   return (
     <>
       <CollapsedRows
@@ -73,7 +75,7 @@ function PlanSections({ messages, exclusions }: BulkReminderPlan): ReactNode {
             key={customer.id}
             icon={CHANNEL_ICONS[channel]}
             title={customer.name}
-            subtitle={`${t(`reminders.channels.${channel}`)} · ${formatTotalBalance(invoices)}`}
+            subtitle={`${t(`reminders.channels.${channel}`)} · ${formatTotalBalance(invoices, language)}`}
           />
         ))}
       />

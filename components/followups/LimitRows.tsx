@@ -11,6 +11,7 @@ import { useFollowupSettings } from '@/db/followup';
 import { useChannelSetup } from '@/db/message-setup';
 
 import { describeQuietHours } from './followup-text';
+import { MessageLanguageRow } from './MessageLanguageRow';
 
 export function LimitRows({ templates }: { templates: Template[] }): ReactNode {
   const { t } = useTranslation();
@@ -59,6 +60,7 @@ export function LimitRows({ templates }: { templates: Template[] }): ReactNode {
           subtitle={t('templates.count', { count: templateCount })}
           onPress={() => router.push('/follow-ups/templates')}
         />
+        <MessageLanguageRow />
         {limitRows.map((row) => (
           <ListRow key={row.icon} {...row} tone="neutral" onPress={openLimits} />
         ))}

@@ -24,10 +24,11 @@ function countSampleSegments({ bank, ...content }: MessageContent): number {
 /** Shows `body` as a customer would receive it for a sample invoice. */
 export function TemplatePreview({ channel, body }: { channel: Channel; body: string }): ReactNode {
   const { t } = useTranslation();
-  const { companyId, company, today } = useCompany();
+  const { companyId, company, settings, today } = useCompany();
   const approvedTemplate = useChannelSetup().approvedTemplates[channel];
   const content = {
     channel,
+    language: settings.messageLanguage,
     templateBody: body,
     approvedTemplate,
     companyName: company.name,

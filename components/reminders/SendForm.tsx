@@ -40,7 +40,7 @@ interface SendFormProps {
 
 export function SendForm({ target, invoices, contacts, setup, phone, onClose }: SendFormProps): ReactNode {
   const { t } = useTranslation();
-  const { company, today } = useCompany();
+  const { company, settings, today } = useCompany();
   const { isDemo } = useUserScope();
   const method = useSendMethod(target.customerId, contacts, setup.channels);
   if (invoices.length === 0) return <Notice tone="primary" icon="check" message={t('reminders.nothingOverdue')} />;
@@ -51,7 +51,8 @@ export function SendForm({ target, invoices, contacts, setup, phone, onClose }: 
   const template = setup.templates.find(({ id }) => id === templateId);
   const content = {
     channel,
-    templateBody: getTemplateBody(template, channel),
+    language: settings.messageLanguage,
+    templateBody: getTemplateBody(template, channel, settings.messageLanguage),
     approvedTemplate: setup.approvedTemplates[channel],
     companyName: company.name,
     customerName: target.customerName,

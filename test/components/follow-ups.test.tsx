@@ -52,7 +52,7 @@ async function openScreen(
   { role = 'Owner' as Role, reminders = [] as Reminder[], preview = PREVIEW } = {},
 ) {
   backend = createBackend({ role, accounts: [account] });
-  backend.documents.setDocuments(listDefaultFollowupDocuments(COMPANY_ID));
+  backend.documents.setDocuments(listDefaultFollowupDocuments(COMPANY_ID, 'en'));
   backend.documents.setDocuments(
     reminders.map((reminder) => [getDocumentPath(COMPANY_ID, 'reminders', reminder.id), reminder]),
   );

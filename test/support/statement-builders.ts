@@ -10,6 +10,7 @@ export function buildStatement(draft: Partial<AccountDraft>): Statement {
     company: { id: context.companyId, name: 'Meridian Traders', taxId: null, baseCurrency: context.baseCurrency },
     customer,
     today: context.today,
+    language: 'en',
     openInvoices,
     dues: getDues(customer, openInvoices, context),
   };

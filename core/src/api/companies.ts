@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { timeZoneSchema } from '../dates/time-zone';
 import { taxIdSchema } from '../entities/company';
 import { idSchema, nameSchema } from '../entities/fields';
+import { languageSchema } from '../entities/language';
 import { DEFAULT_SETTINGS } from '../entities/settings';
 import { currencySchema } from '../money/amounts';
 import { companyRequestSchema, emptyResponseSchema, requestIdSchema } from './endpoint';
@@ -12,6 +13,7 @@ export const companyFieldsSchema = z.object({
   taxId: taxIdSchema.nullish(),
   baseCurrency: currencySchema.default('INR'),
   timezone: timeZoneSchema.default(DEFAULT_SETTINGS.timezone),
+  messageLanguage: languageSchema.default(DEFAULT_SETTINGS.messageLanguage),
 });
 
 export const companiesApi = {

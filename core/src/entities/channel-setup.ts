@@ -13,11 +13,14 @@ export const approvedTemplateSchema = z.object({
     .refine((names) => names.includes('company') || names.includes('message'), 'must include company or message'),
   maxParameterLength: z.int().min(10).optional(),
 });
-export type ApprovedTemplate = z.infer<typeof approvedTemplateSchema>;
+
+/** A Hindi version is approved separately, and can order its parameters differently. */
+export const approvedVersionsSchema = approvedTemplateSchema.extend({ hindi: approvedTemplateSchema.optional() });
+export type ApprovedTemplate = z.infer<typeof approvedVersionsSchema>;
 
 /** What the operator has configured. */
 export const channelSetupSchema = z.object({
   channels: z.array(channelSchema),
-  approvedTemplates: z.partialRecord(channelSchema, approvedTemplateSchema),
+  approvedTemplates: z.partialRecord(channelSchema, approvedVersionsSchema),
 });
 export type ChannelSetup = z.infer<typeof channelSetupSchema>;

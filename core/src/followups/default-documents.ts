@@ -1,8 +1,10 @@
 import type { FollowupStep } from '../entities/followup-step';
+import type { Language } from '../entities/language';
 import type { Channel } from '../entities/reminder';
 import type { Template } from '../entities/template';
-import { DEFAULT_TEMPLATES, getDefaultTemplateId, type TemplateTone } from '../reminders/default-templates';
+import { getDefaultTemplateId, listDefaultTemplates } from '../reminders/default-templates';
 import { listPlaceholders } from '../reminders/template';
+import type { TemplateTone } from '../reminders/template-wording';
 import { getDocumentPath } from '../storage/paths';
 
 const SUGGESTED_STEPS: { offsetDays: number; channel: Channel; tone: TemplateTone }[] = [
@@ -16,8 +18,8 @@ const SUGGESTED_STEPS: { offsetDays: number; channel: Channel; tone: TemplateTon
 type DefaultDocument = [path: string, document: Template | FollowupStep];
 
 /** Returns a new company's templates and its suggested schedule, whose steps are disabled. */
-export function listDefaultFollowupDocuments(companyId: string): DefaultDocument[] {
-  const templates = DEFAULT_TEMPLATES.map((template): DefaultDocument => [
+export function listDefaultFollowupDocuments(companyId: string, language: Language): DefaultDocument[] {
+  const templates = listDefaultTemplates(language).map((template): DefaultDocument => [
     getDocumentPath(companyId, 'templates', template.id),
     { ...template, companyId, placeholders: listPlaceholders(template.body) },
   ]);

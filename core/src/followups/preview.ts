@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { instantSchema } from '../dates/time-zone';
 import { idSchema } from '../entities/fields';
+import type { Language } from '../entities/language';
 import { channelSchema } from '../entities/reminder';
 import { DomainError } from '../errors';
 import { formatInvoiceNumbers, formatTotalBalance } from '../reminders/compose-message';
@@ -59,22 +60,24 @@ export async function previewFollowups(
     heldCount: heldPlans.length,
     isTruncated: Math.max(activePlans.length, heldPlans.length) > MAX_LISTED_CUSTOMER_COUNT,
     hasDefaultDueDates: accounts.some(({ invoices }) => invoices.some(({ isDueDateDefault }) => isDueDateDefault)),
-    messages: activePlans.slice(0, MAX_LISTED_CUSTOMER_COUNT).flatMap(describeMessages),
+    messages: activePlans
+      .slice(0, MAX_LISTED_CUSTOMER_COUNT)
+      .flatMap((plan) => describeMessages(plan, settings.messageLanguage)),
     holds: heldPlans
       .slice(0, MAX_LISTED_CUSTOMER_COUNT)
       .flatMap(({ customer, hold }) => (hold ? [{ customerId: customer.id, customerName: customer.name, hold }] : [])),
   };
 }
 
-function describeMessages({ customer, messages }: CustomerPlan): FollowupPreview['messages'] {
+function describeMessages({ customer, messages }: CustomerPlan, language: Language): FollowupPreview['messages'] {
   return messages.map(({ channel, templateId, invoices, isOverCap }) => ({
     customerId: customer.id,
     customerName: customer.name,
     channel,
     templateId,
     invoiceCount: invoices.length,
-    invoiceText: formatInvoiceNumbers(invoices),
-    amountText: formatTotalBalance(invoices),
+    invoiceText: formatInvoiceNumbers(invoices, language),
+    amountText: formatTotalBalance(invoices, language),
     isOverCap,
   }));
 }

@@ -1,12 +1,12 @@
 import type { ApprovedTemplate } from '../entities/channel-setup';
+import type { Language } from '../entities/language';
+import { MESSAGE_WORDINGS } from './message-wording';
 import { joinMessageParts, type MessagePart, type PlaceholderValues } from './template';
-
-/** Approved wording is fixed, so its `{bank}` line cannot be left out. */
-const MISSING_BANK_TEXT = 'our usual account';
 
 type ParameterName = ApprovedTemplate['parameters'][number];
 
 interface ParameterSources {
+  language: Language;
   values: PlaceholderValues;
   companyName: string;
   statementUrl: string;
@@ -21,6 +21,19 @@ export interface ComposedMessage {
 
 export function collapseWhitespace(text: string): string {
   return text.replace(/[\s\p{Cc}]+/gu, ' ');
+}
+
+export function selectApprovedVersion<Version>(
+  template: Version & { hindi?: NoInfer<Version> },
+  language: Language,
+): Version {
+  return language === 'hi' && template.hindi ? template.hindi : template;
+}
+
+/** Fixed wording that has no Hindi version takes English values, so that no sentence mixes the two. */
+export function getValueLanguage(template: ApprovedTemplate | undefined, language: Language): Language {
+  const isFixedInEnglish = template && !template.hindi && !template.parameters.includes('message');
+  return isFixedInEnglish ? 'en' : language;
 }
 
 export function fillApprovedTemplate(template: ApprovedTemplate, sources: ParameterSources): ComposedMessage {
@@ -38,6 +51,7 @@ function getParameterParts(name: ParameterName, sources: ParameterSources, maxLe
   if (name === 'message') return sources.messageParts.map((part) => ({ ...part, text: collapseWhitespace(part.text) }));
   if (name === 'company') return [{ text: shortenText(sources.companyName), placeholder: null }];
   if (name === 'statement') return [{ text: sources.statementUrl, placeholder: null }];
-  const text = sources.values[name] ?? MISSING_BANK_TEXT;
+  // Approved wording is fixed, so its `{bank}` line cannot be left out.
+  const text = sources.values[name] ?? MESSAGE_WORDINGS[sources.language].usualAccount;
   return [{ text: name === 'customer' || name === 'invoice' ? shortenText(text) : text, placeholder: name }];
 }

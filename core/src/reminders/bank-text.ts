@@ -1,7 +1,9 @@
 import { compact } from 'es-toolkit';
 
 import type { BankDetail } from '../entities/bank-detail';
+import type { Language } from '../entities/language';
 import type { Channel } from '../entities/reminder';
+import { MESSAGE_WORDINGS } from './message-wording';
 import { spellCharacters } from './speech';
 
 const IFSC_PATTERN = /^[A-Z]{4}0[A-Z\d]{6}$/;
@@ -20,13 +22,14 @@ export function isIfsc(bankCode: string): boolean {
 }
 
 /** Returns the value of `{bank}`. */
-export function formatBankText(bank: BankAccount, channel: Channel): string {
+export function formatBankText(bank: BankAccount, channel: Channel, language: Language): string {
+  const wording = MESSAGE_WORDINGS[language];
   const formatCode = (code: string): string => (channel === 'Call' ? spellCharacters(code) : code);
   const number = bank.accountNumber ? formatCode(bank.accountNumber) : formatMaskedNumber(bank);
   return compact([
     bank.accountName,
-    `${channel === 'Call' ? 'account number' : 'A/c'} ${number}`,
-    `${isIfsc(bank.bankCode) ? 'IFSC' : 'bank code'} ${formatCode(bank.bankCode)}`,
+    `${channel === 'Call' ? wording.spoken.accountNumber : wording.accountNumber} ${number}`,
+    `${isIfsc(bank.bankCode) ? 'IFSC' : wording.bankCode} ${formatCode(bank.bankCode)}`,
     bank.note?.replace(/\.$/, ''),
   ]).join(', ');
 }

@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 
-import { DEFAULT_TEMPLATES } from './default-templates';
+import { LANGUAGES } from '../entities/language';
+import { listDefaultTemplates } from './default-templates';
 import { countSmsSegments } from './sms-segments';
 import { formatSpokenMoney } from './speech';
 import { findTemplateError } from './template-errors';
@@ -23,7 +24,7 @@ it.each([
   [1_200_000_01, 'USD', '1 million 200 thousand US dollars and 1 cent'],
   [90_50, 'CHF', '90.5 C H F'],
 ])('speaks %i %s as %s', (amount, currency, expectedText) => {
-  expect(formatSpokenMoney(amount, currency)).toBe(expectedText);
+  expect(formatSpokenMoney(amount, currency, 'en')).toBe(expectedText);
 });
 
 it.each(['{name}', '{Amount}', '{{amount}}'])('names the unknown placeholder %s', (placeholder) => {
@@ -40,5 +41,7 @@ it.each([
 });
 
 it('accepts every default template', () => {
-  expect(DEFAULT_TEMPLATES.filter(({ body, channel }) => findTemplateError(body, channel))).toEqual([]);
+  expect(
+    LANGUAGES.flatMap(listDefaultTemplates).filter(({ body, channel }) => findTemplateError(body, channel)),
+  ).toEqual([]);
 });

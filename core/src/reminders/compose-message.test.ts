@@ -16,7 +16,9 @@ function composeBody(content: Partial<MessageContent>) {
     invoices: [buildInvoice('INV-1')],
     bank: null,
   };
-  return joinMessageParts(composeMessage({ channel: 'Email', templateBody: '', ...defaults, ...content }).parts);
+  return joinMessageParts(
+    composeMessage({ language: 'en', channel: 'Email', templateBody: '', ...defaults, ...content }).parts,
+  );
 }
 
 it('fills every placeholder and signs with the company’s name', () => {

@@ -1,42 +1,51 @@
 import type { CalendarDate } from '../dates/calendar-date';
+import { LANGUAGES, type Language } from '../entities/language';
 import { CHANNELS, type Channel } from '../entities/reminder';
 import type { Template } from '../entities/template';
+import { TEMPLATE_TONES, TEMPLATE_WORDINGS, type TemplateTone } from './template-wording';
 
-const TEMPLATE_TONES = ['upcoming', 'gentle', 'firm'] as const;
-export type TemplateTone = (typeof TEMPLATE_TONES)[number];
-
-const NAMES: Record<TemplateTone, string> = { upcoming: 'Coming up', gentle: 'Gentle reminder', firm: 'Firm reminder' };
-
-const REQUESTS: Record<TemplateTone, string> = {
-  upcoming: 'This is a friendly note that {amount} on invoice {invoice} falls due on {dueDate}.',
-  gentle: 'This is a gentle reminder that {amount} is outstanding on invoice {invoice}, due on {dueDate}.',
-  firm: '{amount} on invoice {invoice} has been due since {dueDate}. Please pay it today, or tell us when we can expect it.',
-};
-
-const BODY_BUILDERS: Record<Channel, (request: string) => string> = {
-  Email: (request) =>
-    `Dear {customer},\n\n${request}\nPlease pay to {bank}.\n\nIf you have already paid, thank you, and please ignore this message.`,
-  WhatsApp: (request) => `Hello {customer}.\n${request}\nPlease pay to {bank}.\nIf you have already paid, thank you.`,
-  SMS: (request) => `${request}\nPay to {bank}.`,
-  Call: (request) => `Hello, this is a message for {customer}.\n${request}\nIf you have already paid, thank you.`,
-};
+type TemplateText = Pick<Template, 'id' | 'name' | 'channel' | 'body'>;
 
 export function getDefaultTemplateId(channel: Channel, tone: TemplateTone): string {
   return `${channel.toLowerCase()}-${tone}`;
 }
 
+function getDefaultBody(channel: Channel, tone: TemplateTone, language: Language): string {
+  const { bodyBuilders, requests } = TEMPLATE_WORDINGS[language];
+  return bodyBuilders[channel](requests[tone]);
+}
+
 /** Every company starts with these, from gentle to firm. They can be edited but not deleted. */
-export const DEFAULT_TEMPLATES = CHANNELS.flatMap((channel) =>
-  TEMPLATE_TONES.map((tone) => ({
-    id: getDefaultTemplateId(channel, tone),
-    name: NAMES[tone],
-    channel,
-    body: BODY_BUILDERS[channel](REQUESTS[tone]),
-  })),
-);
+export function listDefaultTemplates(language: Language): TemplateText[] {
+  return CHANNELS.flatMap((channel) =>
+    TEMPLATE_TONES.map((tone) => ({
+      id: getDefaultTemplateId(channel, tone),
+      name: TEMPLATE_WORDINGS[language].names[tone],
+      channel,
+      body: getDefaultBody(channel, tone, language),
+    })),
+  );
+}
+
+/** They are the same in every language. */
+export const DEFAULT_TEMPLATE_IDS = listDefaultTemplates('en').map(({ id }) => id);
 
 export function isDefaultTemplate(templateId: string): boolean {
-  return DEFAULT_TEMPLATES.some(({ id }) => id === templateId);
+  return DEFAULT_TEMPLATE_IDS.includes(templateId);
+}
+
+/** Returns the name and body of `template` in `language`. A name or a body that the company wrote stays as it is. */
+export function translateTemplate(template: TemplateText, language: Language): Pick<Template, 'name' | 'body'> {
+  const findDefault = (defaultLanguage: Language): TemplateText | undefined =>
+    listDefaultTemplates(defaultLanguage).find(({ id }) => id === template.id);
+  const isUnedited = (field: 'name' | 'body'): boolean =>
+    LANGUAGES.some((defaultLanguage) => findDefault(defaultLanguage)?.[field] === template[field]);
+  const translation = findDefault(language) ?? template;
+
+  return {
+    name: isUnedited('name') ? translation.name : template.name,
+    body: isUnedited('body') ? translation.body : template.body,
+  };
 }
 
 export function getManualTemplateId(
@@ -48,6 +57,6 @@ export function getManualTemplateId(
 }
 
 /** A reminder whose template was deleted after it was queued takes the gentle default. */
-export function getTemplateBody(template: Template | null | undefined, channel: Channel): string {
-  return template?.body ?? BODY_BUILDERS[channel](REQUESTS.gentle);
+export function getTemplateBody(template: Template | null | undefined, channel: Channel, language: Language): string {
+  return template?.body ?? getDefaultBody(channel, 'gentle', language);
 }

@@ -3,6 +3,7 @@ import { expect, it } from 'vitest';
 
 import { hostileTextArbitrary } from '@/test/support/fuzz-input';
 
+import { LANGUAGES } from '../entities/language';
 import { CHANNELS } from '../entities/reminder';
 import { MAX_AMOUNT } from '../money/amounts';
 import { composeMessage } from './compose-message';
@@ -55,6 +56,7 @@ it('composes a signed message from any template, name and invoices', () => {
     currency: fc.constantFrom('INR', 'USD', 'JPY', 'KWD', 'ZZZ'),
   });
   const contentArbitrary = fc.record({
+    language: fc.constantFrom(...LANGUAGES),
     channel: channelArbitrary,
     templateBody: bodyArbitrary,
     customerName: hostileTextArbitrary.map((text) => text.slice(0, 200)),

@@ -3,6 +3,7 @@ export * from './bank-text';
 export * from './compose-message';
 export * from './default-templates';
 export * from './lifecycle';
+export * from './message-wording';
 export * from './phone-draft';
 export * from './recipients';
 export * from './sms-segments';

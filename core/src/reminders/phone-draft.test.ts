@@ -14,6 +14,7 @@ it.each([
 
 describe('composePhoneMessage', () => {
   const content: MessageContent = {
+    language: 'en',
     channel: 'SMS',
     templateBody: '{amount} is due.\nPay to {bank}.',
     companyName: 'Meridian Traders',

@@ -7,7 +7,7 @@ import type { Email } from '../mail/mailer';
 const WARNING = 'If you did not make this change, open Chukta now and correct it under Settings, Bank details.';
 
 export async function buildBankChangeEmail(to: string, companyName: string, detail: BankDetail): Promise<Email> {
-  const summary = `Reminders from ${companyName} now ask customers to pay to ${formatBankText(detail, 'Email')}.`;
+  const summary = `Reminders from ${companyName} now ask customers to pay to ${formatBankText(detail, 'Email', 'en')}.`;
   const content = html`<p>${summary}</p>
     <p><strong>${WARNING}</strong></p>`;
   return {

@@ -1,8 +1,9 @@
-import { composeMessage, joinMessageParts } from '@chukta/core';
+import { composeMessage, joinMessageParts, MESSAGE_WORDINGS } from '@chukta/core';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 import { runAccountTransaction } from '../accounts/write-log';
 import { loadMessage } from '../reminders/load-message';
+import { readMessageLanguage } from '../reminders/message-language';
 import type { Dependencies } from '../runtime/dependencies';
 import { fillPlaceholders } from './gateway';
 import { loadLinkedReminder } from './linked-reminder';
@@ -10,7 +11,6 @@ import { FORBIDDEN_RESPONSE, type WebhookRequest, type WebhookResponse } from '.
 
 /** The speech can hold the account number, so its link expires. */
 const LINK_LIFETIME_MINUTES = 60;
-const WITHDRAWN_TEXT = 'Sorry to disturb you. Please ignore this call.';
 
 /** Returns the speech document that a voice gateway fetches once the customer has answered. */
 export async function answerCall({ query }: WebhookRequest, dependencies: Dependencies): Promise<WebhookResponse> {
@@ -23,8 +23,12 @@ export async function answerCall({ query }: WebhookRequest, dependencies: Depend
   const message = await runAccountTransaction(dependencies.database, reminder.companyId, (transaction) =>
     loadMessage(transaction, dependencies, reminder),
   );
-  const text = 'skipCause' in message ? WITHDRAWN_TEXT : joinMessageParts(composeMessage(message.content).parts);
-  const document = fillPlaceholders(answer.bodyTemplate, { text });
+  const language = await readMessageLanguage(dependencies.database, reminder.companyId);
+  const text =
+    'skipCause' in message
+      ? MESSAGE_WORDINGS[language].spoken.withdrawn
+      : joinMessageParts(composeMessage(message.content).parts);
+  const document = fillPlaceholders(answer.bodyTemplate, { text, language });
   return {
     status: 200,
     contentType: answer.contentType,

@@ -31,11 +31,14 @@ export type GatewayProfile = z.infer<typeof gatewayProfileSchema>;
 
 const accountTemplateSchema = z.object({ id: z.string(), wording: z.string().includes('{{1}}') });
 
+const smsTemplateSchema = approvedTemplateSchema.extend({
+  id: z.string(),
+  maxParameterLength: z.int().min(10).default(30),
+});
+
 export const smsProfileSchema = gatewayProfileSchema.extend({
   entityId: z.string().optional(),
-  reminderTemplate: approvedTemplateSchema
-    .extend({ id: z.string(), maxParameterLength: z.int().min(10).default(30) })
-    .optional(),
+  reminderTemplate: smsTemplateSchema.extend({ hindi: smsTemplateSchema.optional() }).optional(),
   codeTemplate: accountTemplateSchema.optional(),
   bankChangeTemplate: accountTemplateSchema.optional(),
 });
@@ -45,6 +48,8 @@ export const voiceProfileSchema = gatewayProfileSchema.extend({
   answer: z.object({ contentType: z.string(), bodyTemplate: z.json() }).optional(),
 });
 
+const whatsappTemplateSchema = approvedTemplateSchema.extend({ name: z.string(), language: z.string() });
+
 export const whatsappConfigSchema = z.strictObject({
   graphUrl: httpUrlSchema.default('https://graph.facebook.com'),
   graphVersion: z.string().default('v26.0'),
@@ -52,6 +57,6 @@ export const whatsappConfigSchema = z.strictObject({
   accessToken: z.string(),
   appSecret: z.string().min(1),
   verifyToken: z.string().min(1),
-  template: approvedTemplateSchema.extend({ name: z.string(), language: z.string() }),
+  template: whatsappTemplateSchema.extend({ hindi: whatsappTemplateSchema.optional() }),
 });
 export type WhatsappConfig = z.infer<typeof whatsappConfigSchema>;

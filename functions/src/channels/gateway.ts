@@ -1,6 +1,6 @@
 import { stringify, type ParsedUrlQueryInput } from 'node:querystring';
 
-import { needsUnicode, type DeliveryOutcome } from '@chukta/core';
+import { needsUnicode, type DeliveryOutcome, type Language } from '@chukta/core';
 import { escape, isNil, isPlainObject, mapValues, omitBy } from 'es-toolkit';
 import { get, toString } from 'es-toolkit/compat';
 
@@ -11,6 +11,8 @@ import { callProvider, classifyHttpStatus, type ProviderResponse } from './provi
 interface GatewayMessage {
   to?: string;
   text: string;
+  /** Lets a voice gateway choose its speech synthesis. */
+  language?: Language;
   /** The registered template's ID, its sender's entity ID and its values, where the regulator requires them. */
   templateId?: string;
   entityId?: string;

@@ -1,8 +1,9 @@
 import {
-  approvedTemplateSchema,
+  approvedVersionsSchema,
   CHANNELS,
   composeMessage,
   joinMessageParts,
+  selectApprovedVersion,
   type Channel,
   type ChannelSetup,
   type Contact,
@@ -45,8 +46,8 @@ export function getChannelSetup({ config, senders }: { config: Config; senders: 
   return {
     channels: CHANNELS.filter((channel) => senders[channel]),
     approvedTemplates: {
-      ...(config.whatsapp && { WhatsApp: approvedTemplateSchema.parse(config.whatsapp.template) }),
-      ...(config.sms?.reminderTemplate && { SMS: approvedTemplateSchema.parse(config.sms.reminderTemplate) }),
+      ...(config.whatsapp && { WhatsApp: approvedVersionsSchema.parse(config.whatsapp.template) }),
+      ...(config.sms?.reminderTemplate && { SMS: approvedVersionsSchema.parse(config.sms.reminderTemplate) }),
     },
   };
 }
@@ -66,7 +67,8 @@ function createWhatsappSender(config: Config, whatsapp: WhatsappConfig): Sender 
       parameters: composeMessage(content).parameters,
       reportToken: createLinkToken(config, 'reportDelivery', reminder),
     };
-    return sendWhatsappMessage(whatsapp, message, config.providerTimeoutSeconds);
+    const template = selectApprovedVersion(whatsapp.template, content.language);
+    return sendWhatsappMessage({ ...whatsapp, template }, message, config.providerTimeoutSeconds);
   };
 }
 
@@ -76,7 +78,8 @@ function createGatewaySender(config: Config, profile: SmsProfile): Sender {
     const message = {
       to: recipient.value,
       text: joinMessageParts(parts),
-      templateId: profile.reminderTemplate?.id,
+      language: content.language,
+      templateId: profile.reminderTemplate && selectApprovedVersion(profile.reminderTemplate, content.language).id,
       entityId: profile.entityId,
       variables: parameters,
       callbackUrl: createSignedUrl(config, 'reportDelivery', reminder),

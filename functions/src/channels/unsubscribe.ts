@@ -1,9 +1,11 @@
-import { getCompanyPath, getDocumentPath, type Contact } from '@chukta/core';
+import { getCompanyPath, getDocumentPath, type Contact, type Language } from '@chukta/core';
 import { html } from 'hono/html';
 
 import { applyAccountChanges } from '../accounts/apply-account-changes';
 import { BUTTON_STYLE, renderEmailLayout, type Markup } from '../mail/email-layout';
+import { readMessageLanguage } from '../reminders/message-language';
 import type { Dependencies } from '../runtime/dependencies';
+import { WORDINGS } from '../statements/wording';
 import { readLinkToken } from './signed-links';
 import { FORBIDDEN_RESPONSE, type WebhookRequest, type WebhookResponse } from './webhook';
 
@@ -15,23 +17,25 @@ export async function unsubscribe(
   const { config, database } = dependencies;
   const target = readLinkToken(config, 'unsubscribe', query.token);
   if (!target) return FORBIDDEN_RESPONSE;
-  const [company, contact] = await Promise.all([
+  const [company, contact, language] = await Promise.all([
     database.getDocument(getCompanyPath(target.companyId)),
     database.getDocument(getDocumentPath(target.companyId, 'contacts', target.id)),
+    readMessageLanguage(database, target.companyId),
   ]);
   const heading = company?.name ?? 'Chukta';
+  const wording = WORDINGS[language];
 
   if (contact && !contact.isUnsubscribed) {
     if (method !== 'POST') {
       const form = html`<form method="post">
-        <p>Stop payment reminders to ${contact.value}?</p>
-        <button style="${BUTTON_STYLE}">Unsubscribe</button>
+        <p>${wording.unsubscribe.question(contact.value)}</p>
+        <button style="${BUTTON_STYLE}">${wording.email.unsubscribe}</button>
       </form>`;
-      return renderPage(heading, form);
+      return renderPage(language, heading, form);
     }
     await markUnsubscribed(dependencies, target.companyId, contact);
   }
-  return renderPage(heading, html`<p>You will get no more payment reminders from us at this address.</p>`);
+  return renderPage(language, heading, html`<p>${wording.unsubscribe.done}</p>`);
 }
 
 async function markUnsubscribed(
@@ -55,7 +59,7 @@ async function markUnsubscribed(
   );
 }
 
-async function renderPage(heading: string, content: Markup): Promise<WebhookResponse> {
-  const body = await renderEmailLayout({ heading, content, footer: 'Reminders are sent by Chukta.' });
+async function renderPage(language: Language, heading: string, content: Markup): Promise<WebhookResponse> {
+  const body = await renderEmailLayout({ language, heading, content, footer: WORDINGS[language].unsubscribe.footer });
   return { status: 200, contentType: 'text/html', body };
 }

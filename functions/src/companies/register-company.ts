@@ -24,7 +24,8 @@ export const registerCompany = defineUserCallable('registerCompany', async (requ
   await database.runTransaction(async (transaction) => {
     if (await transaction.getDocument(getCompanyPath(companyId))) return;
     const user = await requireProfile(transaction, userId);
-    const settings = { ...DEFAULT_SETTINGS, timezone: request.timezone, replyTo: user.email };
+    const { timezone, messageLanguage } = request;
+    const settings = { ...DEFAULT_SETTINGS, timezone, messageLanguage, replyTo: user.email };
 
     transaction.setDocument(getCompanyPath(companyId), {
       id: companyId,
@@ -50,7 +51,9 @@ export const registerCompany = defineUserCallable('registerCompany', async (requ
     transaction.setDocument(getSingletonPath(companyId, 'connector'), UNPAIRED_CONNECTOR);
     transaction.setDocument(getSingletonPath(companyId, 'rates'), { rates: [] });
     transaction.setDocument(getSingletonPath(companyId, 'activity'), EMPTY_ACTIVITY);
-    for (const [path, document] of listDefaultFollowupDocuments(companyId)) transaction.setDocument(path, document);
+    for (const [path, document] of listDefaultFollowupDocuments(companyId, messageLanguage)) {
+      transaction.setDocument(path, document);
+    }
   });
   return { companyId };
 });

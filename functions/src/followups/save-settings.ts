@@ -1,9 +1,18 @@
-import { getCollectionPath, getCompanyPath, getNextRunAt, getSingletonPath } from '@chukta/core';
+import {
+  getCollectionPath,
+  getCompanyPath,
+  getDocumentPath,
+  getNextRunAt,
+  getSingletonPath,
+  translateTemplate,
+  type Language,
+} from '@chukta/core';
 
 import { reconcileCustomers } from '../accounts/reconcile-customers';
 import { readCompanyState } from '../companies/company-state';
 import { defineCompanyCallable } from '../runtime/callable';
 import { runCommand } from '../runtime/command';
+import type { Transaction } from '../runtime/database';
 
 export const saveFollowupSettings = defineCompanyCallable(
   'saveFollowupSettings',
@@ -14,6 +23,9 @@ export const saveFollowupSettings = defineCompanyCallable(
       const now = context.getNow();
       const state = await readCompanyState(transaction, companyId, now);
       const settings = { ...state.settings, ...request.settings };
+      if (settings.messageLanguage !== state.settings.messageLanguage) {
+        await translateTemplates(transaction, companyId, settings.messageLanguage);
+      }
       transaction.setDocument(getSingletonPath(companyId, 'settings'), settings);
       // A run that is already due stays due.
       if (state.company.nextRunAt > now.toISOString()) {
@@ -34,3 +46,13 @@ export const saveFollowupSettings = defineCompanyCallable(
     return {};
   },
 );
+
+async function translateTemplates(transaction: Transaction, companyId: string, language: Language): Promise<void> {
+  const templates = await transaction.listDocuments({ path: getCollectionPath(companyId, 'templates') });
+  for (const template of templates) {
+    transaction.updateDocument(
+      getDocumentPath(companyId, 'templates', template.id),
+      translateTemplate(template, language),
+    );
+  }
+}

@@ -1,3 +1,4 @@
+import type { Language } from '@chukta/core';
 import { html } from 'hono/html';
 
 import { LIGHT_COLORS as colors } from '@/constants/colors';
@@ -8,15 +9,16 @@ export const BUTTON_STYLE = `padding: 14px 24px; border: 0; border-radius: 12px;
 export type Markup = ReturnType<typeof html>;
 
 interface EmailLayout {
+  language?: Language;
   heading: string;
   content: Markup;
   footer: Markup | string;
 }
 
 /** Mail clients ignore style sheets and flex layout, so this uses tables and inline styles. */
-export async function renderEmailLayout({ heading, content, footer }: EmailLayout): Promise<string> {
+export async function renderEmailLayout({ language = 'en', heading, content, footer }: EmailLayout): Promise<string> {
   const page = await html`<!doctype html>
-    <html lang="en">
+    <html lang="${language}">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />

@@ -40,7 +40,8 @@ export async function loadMessage(
 
   const content = {
     channel,
-    templateBody: getTemplateBody(template, channel),
+    language: settings.messageLanguage,
+    templateBody: getTemplateBody(template, channel, settings.messageLanguage),
     approvedTemplate: getChannelSetup(dependencies).approvedTemplates[channel],
     companyName: company.name,
     customerName,

@@ -1,6 +1,5 @@
 import {
   composeMessage,
-  formatCalendarDate,
   formatExactMoney,
   formatInvoiceNumbers,
   formatTotalBalance,
@@ -16,7 +15,7 @@ import { LIGHT_COLORS as colors } from '@/constants/colors';
 
 import { BUTTON_STYLE, renderEmailLayout, type Markup } from '../mail/email-layout';
 import type { Email } from '../mail/mailer';
-import { WORDING } from '../statements/wording';
+import { WORDINGS, type Wording } from '../statements/wording';
 
 const MAX_LISTED_INVOICE_COUNT = 100;
 const CELL_STYLE = `padding: 10px 0; border-bottom: 1px solid ${colors.border}`;
@@ -33,49 +32,55 @@ export async function buildReminderEmail(
   addresses: Pick<Email, 'to' | 'replyTo'>,
   unsubscribeUrl: string,
 ): Promise<Email> {
+  const wording = WORDINGS[content.language];
   const invoices = sortBy(content.invoices, ['dueDate']);
   const { parts } = composeMessage(content);
   const { statementUrl } = content;
   const textSections = compact([
     joinMessageParts(parts),
-    invoices.length > 1 && formatInvoiceList(invoices),
-    statementUrl && WORDING.email.statementLine(statementUrl),
+    invoices.length > 1 && formatInvoiceList(invoices, wording),
+    statementUrl && wording.email.statementLine(statementUrl),
   ]);
   return {
     ...addresses,
     senderName: content.companyName,
-    subject: WORDING.email.subject(content.companyName, formatInvoiceNumbers(invoices)),
+    subject: wording.email.subject(content.companyName, formatInvoiceNumbers(invoices, content.language)),
     headers: { 'List-Unsubscribe': `<${unsubscribeUrl}>`, 'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click' },
-    text: [...textSections, `${WORDING.email.unsubscribe}: ${unsubscribeUrl}`].join('\n\n'),
+    text: [...textSections, `${wording.email.unsubscribe}: ${unsubscribeUrl}`].join('\n\n'),
     html: await renderEmailLayout({
+      language: content.language,
       heading: content.companyName,
       content: html`<div>${parts.map(renderMessagePart)}</div>
-        ${renderInvoiceTable(invoices)} ${statementUrl && renderStatementButton(statementUrl)}`,
-      footer: html`${WORDING.email.footer(content.companyName)}
-        <a href="${unsubscribeUrl}" style="color: inherit">${WORDING.email.unsubscribe}</a>`,
+        ${renderInvoiceTable(invoices, wording)} ${statementUrl && renderStatementButton(statementUrl, wording)}`,
+      footer: html`${wording.email.footer(content.companyName)}
+        <a href="${unsubscribeUrl}" style="color: inherit">${wording.email.unsubscribe}</a>`,
     }),
   };
 }
 
-function listInvoiceRows(invoices: RemindedInvoice[]): InvoiceRow[] {
+function listInvoiceRows(invoices: RemindedInvoice[], wording: Wording): InvoiceRow[] {
   const rows = invoices.slice(0, MAX_LISTED_INVOICE_COUNT).map(({ number, dueDate, balance, currency }) => ({
     label: number,
-    dueDate: formatCalendarDate(dueDate),
+    dueDate: wording.formatDate(dueDate),
     amount: formatExactMoney(balance, currency),
   }));
   const unlisted = invoices.slice(MAX_LISTED_INVOICE_COUNT);
   if (unlisted.length === 0) return rows;
   return [
     ...rows,
-    { label: WORDING.email.unlisted(unlisted.length), dueDate: null, amount: formatTotalBalance(unlisted) },
+    {
+      label: wording.email.unlisted(unlisted.length),
+      dueDate: null,
+      amount: formatTotalBalance(unlisted, wording.language),
+    },
   ];
 }
 
-function formatInvoiceList(invoices: RemindedInvoice[]): string {
-  const lines = listInvoiceRows(invoices).map(({ label, dueDate, amount }) =>
-    dueDate ? WORDING.email.invoiceLine(label, dueDate, amount) : `${label}: ${amount}`,
+function formatInvoiceList(invoices: RemindedInvoice[], wording: Wording): string {
+  const lines = listInvoiceRows(invoices, wording).map(({ label, dueDate, amount }) =>
+    dueDate ? wording.email.invoiceLine(label, dueDate, amount) : `${label}: ${amount}`,
   );
-  return [...lines, WORDING.email.totalLine(formatTotalBalance(invoices))].join('\n');
+  return [...lines, wording.email.totalLine(formatTotalBalance(invoices, wording.language))].join('\n');
 }
 
 function renderMessagePart({ text, placeholder }: MessagePart): Markup {
@@ -83,28 +88,28 @@ function renderMessagePart({ text, placeholder }: MessagePart): Markup {
   return placeholder && placeholder !== 'customer' ? html`<strong>${lines}</strong>` : html`${lines}`;
 }
 
-function renderStatementButton(statementUrl: string): Markup {
+function renderStatementButton(statementUrl: string, wording: Wording): Markup {
   return html`<a
       href="${statementUrl}"
       style="${BUTTON_STYLE}; display: block; margin-top: 24px; text-align: center; text-decoration: none"
-      >${WORDING.email.statementButton}</a
+      >${wording.email.statementButton}</a
     >
     <p style="margin: 8px 0 0; color: ${colors.textSecondary}; font-size: 13px; text-align: center">
-      ${WORDING.email.statementHint}
+      ${wording.email.statementHint}
     </p>`;
 }
 
-function renderInvoiceTable(invoices: RemindedInvoice[]): Markup {
+function renderInvoiceTable(invoices: RemindedInvoice[], wording: Wording): Markup {
   return html`<table cellpadding="0" cellspacing="0" style="width: 100%; margin-top: 24px; font-size: 14px">
     <tr style="color: ${colors.textSecondary}; font-size: 12px">
-      <th align="left" style="${CELL_STYLE}">${WORDING.columns.invoice}</th>
-      <th align="left" style="${CELL_STYLE}">${WORDING.columns.dueDate}</th>
-      <th align="right" style="${CELL_STYLE}">${WORDING.columns.balance}</th>
+      <th align="left" style="${CELL_STYLE}">${wording.columns.invoice}</th>
+      <th align="left" style="${CELL_STYLE}">${wording.columns.dueDate}</th>
+      <th align="right" style="${CELL_STYLE}">${wording.columns.balance}</th>
     </tr>
-    ${listInvoiceRows(invoices).map(renderInvoiceRow)}
+    ${listInvoiceRows(invoices, wording).map(renderInvoiceRow)}
     <tr style="font-size: 16px">
-      <th align="left" colspan="2" style="padding-top: 12px">${WORDING.email.totalDue}</th>
-      <th align="right" style="padding-top: 12px">${formatTotalBalance(invoices)}</th>
+      <th align="left" colspan="2" style="padding-top: 12px">${wording.email.totalDue}</th>
+      <th align="right" style="padding-top: 12px">${formatTotalBalance(invoices, wording.language)}</th>
     </tr>
   </table>`;
 }

@@ -20,11 +20,11 @@ export { draftPhoneReminder, recordPhoneReminder } from './phone-reminders';
 export const getStatementPdf = defineCompanyCallable('getStatementPdf', 'read', async (request, context) => {
   const { companyId, customerId, startDate } = request;
   const content = await runAccountTransaction(context.database, companyId, async (transaction) => {
-    const { company, today } = await readCompanyState(transaction, companyId, context.getNow());
+    const { company, settings, today } = await readCompanyState(transaction, companyId, context.getNow());
     const customer = await requireCustomer(transaction, companyId, customerId);
 
     const [statement, ledger, bank] = await Promise.all([
-      readStatement(transaction, { company, customer, today }),
+      readStatement(transaction, { company, customer, today }, settings.messageLanguage),
       readStatementLedger(transaction, { company, customer, today }, startDate),
       transaction.getDocument(getSingletonPath(companyId, 'bankDetail')),
     ]);

@@ -13,7 +13,7 @@ import { recordNote } from '../chasing/record-note';
 import type { Transaction } from '../runtime/database';
 import { createRandomId } from '../runtime/hashing';
 import { readRateCounter } from '../runtime/rate-counter';
-import { WORDING } from './wording';
+import { WORDINGS, type Wording } from './wording';
 
 /** For one customer, over all of their links. */
 const MAX_REPLIES_PER_DAY = 5;
@@ -38,15 +38,17 @@ export async function recordReply(
   reply: Reply,
   now: Date,
 ): Promise<Refusal | null> {
+  const wording = WORDINGS[statement.language];
   const { companyId, id: customerId } = statement.customer;
   if (isRepeatedPromise(statement, reply)) return null;
-  const message = reply.kind === 'Promise' ? findPromiseError(statement, reply.value) : findQueryError(reply.value);
+  const message =
+    reply.kind === 'Promise' ? findPromiseError(statement, reply.value) : findQueryError(reply.value, wording);
   if (message) return { ...reply, message };
 
   const key = `statementReplies/${companyId}/${customerId}`;
   const counter = await readRateCounter(transaction, { key, windowHours: 24, now });
   if (counter.count >= MAX_REPLIES_PER_DAY) {
-    return { ...reply, message: WORDING.page.limitReached(MAX_REPLIES_PER_DAY) };
+    return { ...reply, message: wording.page.limitReached(MAX_REPLIES_PER_DAY) };
   }
 
   await recordNote(transaction, {
@@ -67,16 +69,17 @@ function isRepeatedPromise({ customer }: Statement, { kind, value }: Reply): boo
 }
 
 function findPromiseError(statement: Statement, date: string): string | null {
-  if (!getPromiseOffer(statement)) return WORDING.promise.unavailable;
+  const wording = WORDINGS[statement.language];
+  if (!getPromiseOffer(statement)) return wording.promise.unavailable;
   const isAllowed =
     calendarDateSchema.safeParse(date).success &&
     isPromiseDateAllowed(date, statement.today, MAX_CUSTOMER_PROMISE_DAYS);
-  return isAllowed ? null : WORDING.promise.dateInvalid(MAX_CUSTOMER_PROMISE_DAYS);
+  return isAllowed ? null : wording.promise.dateInvalid(MAX_CUSTOMER_PROMISE_DAYS);
 }
 
-function findQueryError(text: string): string | null {
-  if (text === '') return WORDING.query.empty;
-  return text.length > MAX_NOTE_LENGTH ? WORDING.query.tooLong(MAX_NOTE_LENGTH) : null;
+function findQueryError(text: string, wording: Wording): string | null {
+  if (text === '') return wording.query.empty;
+  return text.length > MAX_NOTE_LENGTH ? wording.query.tooLong(MAX_NOTE_LENGTH) : null;
 }
 
 function getNoteContent(statement: Statement, { kind, value }: Reply): Pick<Note, 'kind' | 'text' | 'promise'> {

@@ -1,5 +1,4 @@
 import {
-  formatCalendarDate,
   formatExactMoney,
   getPromiseStatus,
   type BankAccount,
@@ -21,7 +20,7 @@ import {
   listTotalLines,
   type LabeledText,
 } from './statement-text';
-import { WORDING } from './wording';
+import { WORDINGS, type Wording } from './wording';
 
 const MAX_LISTED_INVOICE_COUNT = 200;
 
@@ -33,72 +32,74 @@ interface PageContent {
 }
 
 export function renderStatementPage({ statement, bank, refusal, isQuerySent }: PageContent): Markup {
+  const wording = WORDINGS[statement.language];
   const { company, customer, today } = statement;
   const headline = getHeadline(statement);
 
   return html`<header>
       <h1>${company.name}</h1>
-      <p class="textSecondary">${WORDING.statementFor(customer.name)}</p>
+      <p class="textSecondary">${wording.statementFor(customer.name)}</p>
     </header>
     <main>
-      ${refusal && html`<p class="notice danger" role="alert">${WORDING.page.refused(refusal.message)}</p>`}
-      ${isQuerySent && html`<p class="notice" role="status">${WORDING.query.received}</p>`}
-      ${renderOpenPromise(statement)}
+      ${refusal && html`<p class="notice danger" role="alert">${wording.page.refused(refusal.message)}</p>`}
+      ${isQuerySent && html`<p class="notice" role="status">${wording.query.received}</p>`}
+      ${renderOpenPromise(statement, wording)}
       <section class="hero">
-        <p>${headline.label} · ${formatCalendarDate(today)}</p>
+        <p>${headline.label} · ${wording.formatDate(today)}</p>
         <strong>${headline.text}</strong>
         ${describeDues(statement).map((sentence) => html`<p>${sentence}</p>`)}
       </section>
-      ${renderInvoices(statement)} ${bank && renderBankDetails(bank)} ${renderPromiseForm(statement, refusal)}
-      ${renderQueryForm(refusal)}
+      ${renderInvoices(statement)} ${bank && renderBankDetails(bank, wording)} ${renderPromiseForm(statement, refusal)}
+      ${renderQueryForm(refusal, wording)}
     </main>
     <footer>
-      <small>${WORDING.page.footer(company.name)}</small>
+      <small>${wording.page.footer(company.name)}</small>
     </footer>`;
 }
 
-function renderOpenPromise({ customer, today }: Statement): Markup | null {
+function renderOpenPromise({ customer, today }: Statement, wording: Wording): Markup | null {
   if (!customer.promise || getPromiseStatus(customer, today) !== 'Open') return null;
   // It names no amount, because a payment or a dispute since then may have lowered what is owed.
   return html`<p class="notice info" role="status">
-    ${WORDING.promise.received(formatCalendarDate(customer.promise.date))}
+    ${wording.promise.received(wording.formatDate(customer.promise.date))}
   </p>`;
 }
 
 function renderInvoices(statement: Statement): Markup {
+  const wording = WORDINGS[statement.language];
   const { invoices, note } = listOldestInvoices(statement, MAX_LISTED_INVOICE_COUNT);
 
   return html`<section class="amounts">
-    <h2>${WORDING.invoices.heading}</h2>
+    <h2>${wording.invoices.heading}</h2>
     <ul class="card rows">
-      ${invoices.map((invoice) => renderInvoice(invoice, statement.today))}
+      ${invoices.map((invoice) => renderInvoice(invoice, statement.today, wording))}
       ${note && html`<li class="textSecondary">${note}</li>`}
     </ul>
     <dl class="card rows">${listTotalLines(statement).map(renderPair)}</dl>
-    <small>${WORDING.recentPayments}</small>
+    <small>${wording.recentPayments}</small>
   </section>`;
 }
 
-function renderInvoice(invoice: Invoice, today: CalendarDate): Markup {
+function renderInvoice(invoice: Invoice, today: CalendarDate, wording: Wording): Markup {
   const { number, dueDate, amount, balance, currency } = invoice;
-  const status = describeInvoiceStatus(invoice, today);
+  const status = describeInvoiceStatus(invoice, today, wording);
 
   return html`<li>
     <div class="pair"><strong>${number}</strong> <strong>${formatExactMoney(balance, currency)}</strong></div>
     <div class="pair">
       <small
-        >${WORDING.invoices.due(formatCalendarDate(dueDate))} ·
+        >${wording.invoices.due(wording.formatDate(dueDate))} ·
         <span class="${status.color}">${status.text}</span></small
       >
-      <small>${balance < amount && WORDING.invoices.ofAmount(formatExactMoney(amount, currency))}</small>
+      <small>${balance < amount && wording.invoices.ofAmount(formatExactMoney(amount, currency))}</small>
     </div>
   </li>`;
 }
 
-function renderBankDetails(bank: BankAccount): Markup {
+function renderBankDetails(bank: BankAccount, wording: Wording): Markup {
   return html`<section>
-    <h2>${WORDING.bank.heading}</h2>
-    <dl class="card rows copyable">${listBankLines(bank).map(renderPair)}</dl>
+    <h2>${wording.bank.heading}</h2>
+    <dl class="card rows copyable">${listBankLines(bank, wording).map(renderPair)}</dl>
   </section>`;
 }
 

@@ -1,6 +1,5 @@
 import {
   addDays,
-  formatCalendarDate,
   formatExactMoney,
   getPromiseOffer,
   MAX_CUSTOMER_PROMISE_DAYS,
@@ -11,18 +10,19 @@ import { html } from 'hono/html';
 
 import type { Markup } from '../mail/email-layout';
 import type { Refusal } from './customer-reply';
-import { WORDING } from './wording';
+import { WORDINGS, type Wording } from './wording';
 
 export function renderPromiseForm(statement: Statement, refusal: Refusal | null): Markup | null {
+  const wording = WORDINGS[statement.language];
   const offer = getPromiseOffer(statement);
   if (!offer) return null;
   const lastDate = addDays(statement.today, MAX_CUSTOMER_PROMISE_DAYS);
   const refused = refusal?.kind === 'Promise' ? refusal : null;
 
   return html`<section class="reply">
-    <h2>${WORDING.promise.heading}</h2>
+    <h2>${wording.promise.heading}</h2>
     <form method="post" class="card">
-      <label for="date">${WORDING.promise.label(formatExactMoney(offer.amount, offer.currency))}</label>
+      <label for="date">${wording.promise.label(formatExactMoney(offer.amount, offer.currency))}</label>
       <input
         id="date"
         name="value"
@@ -34,19 +34,19 @@ export function renderPromiseForm(statement: Statement, refusal: Refusal | null)
         aria-describedby="date-hint"
         aria-invalid="${String(refused !== null)}"
       />
-      ${renderHint('date-hint', WORDING.promise.hint(formatCalendarDate(lastDate)), refused)}
-      <button name="kind" value="Promise">${WORDING.promise.submit}</button>
+      ${renderHint('date-hint', wording.promise.hint(wording.formatDate(lastDate)), refused)}
+      <button name="kind" value="Promise">${wording.promise.submit}</button>
     </form>
   </section>`;
 }
 
-export function renderQueryForm(refusal: Refusal | null): Markup {
+export function renderQueryForm(refusal: Refusal | null, wording: Wording): Markup {
   const refused = refusal?.kind === 'Query' ? refusal : null;
 
   return html`<section class="reply">
-    <h2>${WORDING.query.heading}</h2>
+    <h2>${wording.query.heading}</h2>
     <form method="post" class="card">
-      <label for="query">${WORDING.query.label}</label>
+      <label for="query">${wording.query.label}</label>
       <textarea
         id="query"
         name="value"
@@ -57,8 +57,8 @@ export function renderQueryForm(refusal: Refusal | null): Markup {
         aria-invalid="${String(refused !== null)}"
       >
 ${refused?.value}</textarea>
-      ${renderHint('query-hint', WORDING.query.hint, refused)}
-      <button name="kind" value="Query" class="soft">${WORDING.query.submit}</button>
+      ${renderHint('query-hint', wording.query.hint, refused)}
+      <button name="kind" value="Query" class="soft">${wording.query.submit}</button>
     </form>
   </section>`;
 }

@@ -5,7 +5,7 @@ import { html, raw } from 'hono/html';
 import type { WebhookResponse } from '../channels/webhook';
 import type { Markup } from '../mail/email-layout';
 import { PAGE_STYLE } from './page-style';
-import { WORDING } from './wording';
+import type { Wording } from './wording';
 
 const STYLE_HASH = createHash('sha256').update(PAGE_STYLE).digest('base64');
 
@@ -18,14 +18,14 @@ const PAGE_HEADERS = {
 };
 
 /** The title names nobody, because a messenger shows it as the link's preview. */
-export async function createPageResponse(status: number, content: Markup): Promise<WebhookResponse> {
+export async function createPageResponse(status: number, content: Markup, wording: Wording): Promise<WebhookResponse> {
   const page = await html`<!doctype html>
-    <html lang="en">
+    <html lang="${wording.language}">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <meta name="format-detection" content="telephone=no" />
-        <title>${WORDING.title}</title>
+        <title>${wording.title}</title>
         ${raw(`<style>${PAGE_STYLE}</style>`)}
       </head>
       <body>
@@ -35,13 +35,19 @@ export async function createPageResponse(status: number, content: Markup): Promi
   return { status, contentType: 'text/html', headers: PAGE_HEADERS, body: page.toString() };
 }
 
-export function createMessageResponse(status: number, title: string, message: string): Promise<WebhookResponse> {
+export function createMessageResponse(
+  status: number,
+  title: string,
+  message: string,
+  wording: Wording,
+): Promise<WebhookResponse> {
   return createPageResponse(
     status,
     html`<main class="card message">
       <h1>${title}</h1>
       <p class="textSecondary">${message}</p>
     </main>`,
+    wording,
   );
 }
 

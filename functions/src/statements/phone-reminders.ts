@@ -49,7 +49,8 @@ export const draftPhoneReminder = defineCompanyCallable('draftPhoneReminder', 'c
     draftCounter.incrementCount();
     const parts = composePhoneMessage({
       channel,
-      templateBody: getTemplateBody(template, channel),
+      language: state.settings.messageLanguage,
+      templateBody: getTemplateBody(template, channel, state.settings.messageLanguage),
       companyName: state.company.name,
       customerName: state.customer.name,
       invoices,

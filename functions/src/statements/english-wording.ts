@@ -1,0 +1,113 @@
+import { formatDateInLanguage, type CalendarDate, type Language } from '@chukta/core';
+
+import { vouchers } from '@/locales/en/vouchers';
+
+/** What a customer reads on the statement page, in the PDF, and around the message in a reminder e-mail. */
+export const ENGLISH_WORDING = {
+  language: 'en' as Language,
+  formatDate: (date: CalendarDate, pattern?: string): string => formatDateInLanguage(date, 'en', pattern),
+  voucherTypes: vouchers,
+  title: 'Statement of account',
+  statementFor: (customer: string) => `Statement for ${customer}`,
+  recentPayments: 'A payment made in the last few days may not show yet.',
+  dues: {
+    balance: 'Balance',
+    inCredit: 'In your favour',
+    overdue: (amount: string) => `${amount} is overdue.`,
+    nothingOverdue: 'Nothing is overdue.',
+    disputed: (amount: string) => `${amount} is under review and need not be paid now.`,
+    credit: 'Received, not yet set against an invoice',
+    booksDifference: 'Other entries in our books',
+  },
+  invoices: {
+    heading: 'Open invoices',
+    none: 'No invoice is open.',
+    partial: (listedCount: number, openCount: number) =>
+      `These are the oldest ${listedCount} of ${openCount}. The balance covers all of them.`,
+    disputed: 'Under review',
+    late: (dayCount: number) => (dayCount === 1 ? '1 day late' : `${dayCount} days late`),
+    dueToday: 'Due today',
+    notDue: 'Not yet due',
+    due: (date: string) => `Due ${date}`,
+    ofAmount: (amount: string) => `of ${amount}`,
+  },
+  columns: {
+    invoice: 'Invoice',
+    date: 'Date',
+    dueDate: 'Due date',
+    status: 'Status',
+    amount: 'Amount',
+    unpaid: 'Unpaid',
+    particulars: 'Particulars',
+    debit: 'Debit',
+    credit: 'Credit',
+    balance: 'Balance',
+  },
+  bank: {
+    heading: 'Our bank account',
+    accountName: 'Account name',
+    accountNumber: 'Account number',
+    ifsc: 'IFSC',
+    bankCode: 'Bank code',
+    note: 'Note',
+    masked: 'Please ask us if you need the full number.',
+  },
+  pdf: {
+    addressee: 'For',
+    taxId: (taxId: string) => `Tax ID ${taxId}`,
+    ledger: 'Ledger',
+    openingBalance: 'Balance brought forward',
+    closingBalance: 'Closing balance',
+    asOf: (date: string) => `As of ${date}.`,
+    pageNumber: (pageNumber: number, pageCount: number) => `Page ${pageNumber} of ${pageCount}`,
+  },
+  page: {
+    footer: (company: string) =>
+      `Sent for ${company} by Chukta. This page takes no payment and never asks for a PIN or a code.`,
+    endedTitle: 'This link no longer works',
+    endedMessage: 'Open the link in your latest reminder, or ask the sender for a new one.',
+    updatingTitle: 'Your statement is being updated',
+    updatingMessage: 'Please reload this page in a few minutes.',
+    invalidTitle: 'That wasn’t sent',
+    invalidMessage: 'Please go back and try again.',
+    refused: (cause: string) => `That wasn’t sent. ${cause}`,
+    limitReached: (limit: number) => `You can send ${limit} replies a day here. Please call us, or try again tomorrow.`,
+  },
+  promise: {
+    heading: 'Tell us when you will pay',
+    label: (amount: string) => `I will pay ${amount} by`,
+    hint: (lastDate: string) => `Any day up to ${lastDate}. Automatic reminders stop until the day you choose.`,
+    submit: 'Confirm date',
+    received: (date: string) => `Thank you. We expect your payment by ${date}.`,
+    unavailable: 'We can’t take a new date here. Please send us a message instead.',
+    dateInvalid: (dayCount: number) => `Choose today or one of the next ${dayCount} days.`,
+  },
+  query: {
+    heading: 'Already paid, or is something wrong?',
+    label: 'Your message',
+    hint: 'An invoice number or a payment reference helps us find it.',
+    submit: 'Send message',
+    received: 'We have your message and will look into it.',
+    empty: 'Write your message first.',
+    tooLong: (maxLength: number) => `Shorten your message to ${maxLength} characters.`,
+  },
+  email: {
+    subject: (company: string, invoices: string) => `Payment reminder from ${company}: ${invoices}`,
+    invoiceLine: (number: string, dueDate: string, amount: string) => `${number}, due ${dueDate}: ${amount}`,
+    unlisted: (invoiceCount: number) => `and ${invoiceCount} more`,
+    totalLine: (amount: string) => `Total: ${amount}`,
+    totalDue: 'Total due',
+    statementLine: (url: string) => `Your statement: ${url}`,
+    statementButton: 'View your statement',
+    statementHint: 'See your balance as it stands today, and reply to us there.',
+    footer: (company: string) => `Sent for ${company} by Chukta.`,
+    unsubscribe: 'Unsubscribe',
+  },
+  unsubscribe: {
+    question: (address: string): string => `Stop payment reminders to ${address}?`,
+    done: 'You will get no more payment reminders from us at this address.',
+    footer: 'Reminders are sent by Chukta.',
+  },
+};
+
+export type Wording = typeof ENGLISH_WORDING;
