@@ -1,4 +1,4 @@
-import { parseRequest } from '@chukta/core';
+import { COMPANIES_PATH, parseRequest, type Company } from '@chukta/core';
 import { z } from 'zod';
 
 import { createFunctions } from '@/functions/src/create-functions';
@@ -27,10 +27,14 @@ const dependencies: Dependencies = {
 
 const jobRequestSchema = z.object({ now: z.coerce.date().default(() => new Date()), companyId: z.string().optional() });
 
-/** Keeps a test's future `now` from expiring the delivery claims of the tests that run beside it. */
-function limitGroupQueries(database: Database, companyId: string): Database {
+/** Keeps a test's future `now` from starting the daily runs or expiring the claims of the tests that run beside it. */
+function limitToCompany(database: Database, companyId: string): Database {
   return {
     ...database,
+    listDocuments: async (query) =>
+      (await database.listDocuments(query)).filter(
+        (document) => query.path !== COMPANIES_PATH || (document as Company).id === companyId,
+      ),
     listGroupDocuments: async (query) =>
       (await database.listGroupDocuments(query)).filter((entry) => entry.companyId === companyId),
   };
@@ -39,7 +43,7 @@ function limitGroupQueries(database: Database, companyId: string): Database {
 /** The emulator never fires a schedule, so this runs the jobs on request, as of `now`. */
 const runJobsOnRequest: JsonHandler = async ({ body }) => {
   const { now, companyId } = parseRequest(jobRequestSchema, body);
-  const database = companyId ? limitGroupQueries(dependencies.database, companyId) : dependencies.database;
+  const database = companyId ? limitToCompany(dependencies.database, companyId) : dependencies.database;
   await runScheduledJobs(fixClock({ ...dependencies, database }, now));
   return {};
 };

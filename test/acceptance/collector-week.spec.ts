@@ -67,7 +67,7 @@ test('a promise holds reminders, tops the worklist once missed, and a payment ta
 
   const dependencies = createEmulatorDependencies(PROJECT_ID, DEV_CONFIG);
 
-  // The scheduler would move every test's company days ahead, so this starts only this company's run.
+  // It creates this company's run as the scheduler does, and the run's trigger executes it.
   async function runDay(day: number) {
     await startDailyRun(fixClock(dependencies, new Date(`${addDays(firstDate, day)}T03:30:00Z`)), companyId);
     await expect.poll(() => client.listMessages(lotusAddress)).toHaveLength(day);
