@@ -1,4 +1,11 @@
-import { getMembershipId, MEMBERSHIPS_PATH, type DocumentPath, type Membership, type User } from '@chukta/core';
+import {
+  getMembershipId,
+  getMembershipPath,
+  MEMBERSHIPS_PATH,
+  type DocumentPath,
+  type Membership,
+  type User,
+} from '@chukta/core';
 
 import type { Transaction } from '../runtime/database';
 
@@ -16,10 +23,15 @@ export async function activateInvitations(transaction: Transaction, user: User):
       ['status', '==', 'Invited'],
     ],
   });
+  const memberships = await transaction.getDocuments(
+    invitations.map(({ companyId }) => getMembershipPath(companyId, user.id)),
+  );
 
   for (const invitation of invitations) {
     const id = getMembershipId(invitation.companyId, user.id);
     transaction.deleteDocument(getMembershipPathById(invitation.id));
+    // An Owner who signed up by mobile number can have invited their own address.
+    if (memberships.some((membership) => membership.id === id && membership.status === 'Active')) continue;
     transaction.setDocument(getMembershipPathById(id), { ...invitation, id, userId: user.id, status: 'Active' });
   }
 }
