@@ -48,6 +48,23 @@ describe('verifyEmail', () => {
     ]);
   });
 
+  it('keeps the role of an Owner who invited their own address', async () => {
+    const { companyId } = await server.callFunction(
+      'registerCompany',
+      { requestId: 'register', name: 'Nila' },
+      USER_ID,
+    );
+    await server.callFunction(
+      'inviteMember',
+      { requestId: 'invite', companyId, email: EMAIL, role: 'Viewer' },
+      USER_ID,
+    );
+
+    await verifyEmail(await requestEmailCode());
+
+    expect(await listMemberships(server, 'userId', USER_ID)).toMatchObject([{ role: 'Owner' }]);
+  });
+
   it('refuses another user’s address', async () => {
     const code = await requestEmailCode('owner@example.com');
 
@@ -78,6 +95,12 @@ describe('deleteAccount', () => {
     await server.callFunction('deleteAccount', { code: readLatestCode(server), ownedCompanyIds }, userId);
     await resumeDeletions(server.dependencies);
   }
+
+  it('says in the e-mail what the code is for', async () => {
+    await server.callFunction('requestDeletionCode', {}, OWNER_ID);
+
+    expect(server.messages.at(-1)?.text).toContain('permanently delete your Chukta account');
+  });
 
   it('removes the Auth user', async () => {
     await server.dependencies.auth.createUser({ uid: OWNER_ID });

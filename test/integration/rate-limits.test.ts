@@ -10,7 +10,7 @@ import { startTestServer } from '../support/test-server';
 
 it('refuses an IP address’s 101st sign-in code in an hour', async () => {
   const server = await startTestServer();
-  for (const index of range(100)) await issueCode(server.createContext(), `user-${index}@example.com`);
+  for (const index of range(100)) await issueCode(server.createContext(), `user-${index}@example.com`, 'sign-in');
 
   await expect(server.callFunction('requestCode', { email: 'last@example.com' })).rejects.toMatchObject({
     reason: 'rate-limited',

@@ -37,11 +37,7 @@ function getChallengePath(identifier: string): DocumentPath<Challenge> {
 }
 
 /** Stores the hash of a new code for `identifier`, which replaces any earlier one, and returns the code. */
-export async function issueCode(
-  context: RequestContext,
-  identifier: string,
-  purpose: CodePurpose = 'sign-in',
-): Promise<string> {
+export async function issueCode(context: RequestContext, identifier: string, purpose: CodePurpose): Promise<string> {
   const now = context.getNow();
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
 

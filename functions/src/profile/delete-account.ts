@@ -2,7 +2,7 @@ import { DomainError, getSignUpIdentifier, getUserPath, MEMBERSHIPS_PATH } from 
 import { difference } from 'es-toolkit';
 
 import { deliverCode } from '../auth/deliver-code';
-import { consumeCode, issueCode } from '../auth/one-time-code';
+import { consumeCode } from '../auth/one-time-code';
 import { startCompanyDeletions } from '../companies/delete-company';
 import { createDeletionJob } from '../companies/deletion-jobs';
 import { defineUserCallable } from '../runtime/callable';
@@ -11,7 +11,7 @@ import { requireProfile } from './require-profile';
 
 export const requestDeletionCode = defineUserCallable('requestDeletionCode', async (_request, context) => {
   const identifier = getSignUpIdentifier(await requireProfile(context.database, context.userId));
-  await deliverCode(context, identifier, await issueCode(context, identifier, 'delete-account'));
+  await deliverCode(context, identifier, 'delete-account');
   return {};
 });
 

@@ -1,7 +1,7 @@
 import { DomainError, getUserPath, USERS_PATH, type User } from '@chukta/core';
 
 import { deliverCode } from '../auth/deliver-code';
-import { consumeCode, issueCode } from '../auth/one-time-code';
+import { consumeCode } from '../auth/one-time-code';
 import { defineUserCallable } from '../runtime/callable';
 import type { Reader } from '../runtime/database';
 import { activateInvitations } from '../team/invitations';
@@ -9,7 +9,7 @@ import { requireProfile } from './require-profile';
 
 export const requestEmailCode = defineUserCallable('requestEmailCode', async ({ email }, context) => {
   await requireProfileWithoutEmail(context.database, context.userId);
-  await deliverCode(context, email, await issueCode(context, email, 'verify-email'));
+  await deliverCode(context, email, 'verify-email');
   return {};
 });
 
