@@ -64,6 +64,17 @@ describe('unpairing', () => {
     await expect(company.ingestBatch({})).rejects.toMatchObject({ reason: 'unauthenticated' });
   });
 
+  it.each([
+    [false, { status: 'Stale', lastSyncAt: '2027-01-08T06:00:00.000Z' }],
+    [true, { status: 'Never', lastSyncAt: null }],
+  ])('counts only a finished sync (hasMore %s)', async (hasMore, expected) => {
+    await company.ingestBatch({ hasMore });
+
+    await company.callFunction('unpairConnector', {});
+
+    expect(await company.getSingleton('connector')).toMatchObject({ ...expected, isSyncing: false });
+  });
+
   it('is refused to a Collector', async () => {
     const unpairing = company.callFunction('unpairConnector', {}, await company.addMember('Collector'));
 

@@ -46,6 +46,15 @@ describe('send', () => {
     expect(requests.map(({ body }) => body.hasMore)).toEqual([true, false]);
   });
 
+  it('says that reminders wait when only a part was sent', async () => {
+    const { sendRows, replies } = await setUpPairedConnector();
+    replies.push('default', ...Array(4).fill('disconnect'));
+
+    const { errorLines } = await sendRows(range(1001).map((index) => buildSaleXml({ GUID: `v${index}` })));
+
+    expect(errorLines).toEqual([expect.stringContaining('reminders wait until you send again')]);
+  });
+
   it("keeps a batch's ID across retries", async () => {
     const { sendRows, requests, replies } = await setUpPairedConnector();
     replies.push('disconnect', { status: 503, body: '' });

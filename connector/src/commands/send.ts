@@ -48,9 +48,18 @@ export async function sendFiles(
 /** Prints each batch's rejections at once, so that a later failure does not hide them. */
 async function deliverBatches(outbox: Outbox, { writeOutput }: ConnectorDependencies): Promise<RejectedRecord[]> {
   const allRejected: RejectedRecord[] = [];
-  for await (const { batch, rejected } of outbox.deliverBatches()) {
-    for (const line of describeRejections(batch, rejected)) writeOutput(line);
-    allRejected.push(...rejected);
+  let isPartlySent = false;
+  try {
+    for await (const { batch, rejected } of outbox.deliverBatches()) {
+      isPartlySent = true;
+      for (const line of describeRejections(batch, rejected)) writeOutput(line);
+      allRejected.push(...rejected);
+    }
+  } catch (error) {
+    if (!isPartlySent || !(error instanceof ConnectorError)) throw error;
+    throw new ConnectorError(
+      `${error.message} Only a part was sent, so automatic reminders wait until you send again.`,
+    );
   }
   return allRejected;
 }

@@ -24,6 +24,10 @@ export function extendDeadline(transaction: Transaction, companyId: string, sync
   transaction.setDocument(getDeadlinePath(companyId), { companyId, staleAt });
 }
 
+export function deleteDeadline(transaction: Transaction, companyId: string): void {
+  transaction.deleteDocument(getDeadlinePath(companyId));
+}
+
 /** Sets each connector without a sync for 24 hours to Stale, and returns the IDs of their companies. */
 export async function markStaleConnectors({ database, getNow }: Dependencies): Promise<string[]> {
   const now = getNow().toISOString();
@@ -43,7 +47,7 @@ async function markStale(transaction: Transaction, companyId: string, now: Insta
   if (!summary || !deadline || deadline.staleAt > now) return false;
   const connector = await transaction.getDocument(getSingletonPath(companyId, 'connector'));
 
-  transaction.deleteDocument(getDeadlinePath(companyId));
+  deleteDeadline(transaction, companyId);
   transaction.updateDocument(getSingletonPath(companyId, 'connector'), { status: 'Stale' });
   // An unpaired connector has no `deviceName`, and nobody expects it to sync.
   if (connector?.deviceName) {

@@ -6,6 +6,7 @@ import type { Database } from '../runtime/database';
 import type { Dependencies } from '../runtime/dependencies';
 import type { JsonRequest } from '../runtime/transport';
 import { authenticateDevice, getCredentialsPath, getDeviceTokenPath } from './credentials';
+import { deleteDeadline } from './mark-stale-connectors';
 
 /** The Owner ends the pairing in the app. */
 export const unpairConnector = defineCompanyCallable(
@@ -30,10 +31,14 @@ function endPairing(database: Database, companyId: string): Promise<void> {
     const connector = await transaction.getDocument(getSingletonPath(companyId, 'connector'));
     if (!credentials?.deviceTokenHash) return;
 
+    // An unfinished sync can lack payments. Without `lastSyncAt`, reminders to synced customers stay on hold.
+    const lastSyncAt = connector?.isSyncing ? null : (connector?.lastSyncAt ?? null);
+    deleteDeadline(transaction, companyId);
     transaction.deleteDocument(getDeviceTokenPath(credentials.deviceTokenHash));
     transaction.updateDocument(getCredentialsPath(companyId), { deviceTokenHash: null });
     transaction.updateDocument(getSingletonPath(companyId, 'connector'), {
-      status: connector?.lastSyncAt ? 'Stale' : 'Never',
+      status: lastSyncAt ? 'Stale' : 'Never',
+      lastSyncAt,
       deviceName: null,
       pairedAt: null,
       lastError: null,
