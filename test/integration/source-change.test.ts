@@ -91,6 +91,40 @@ describe('a live customer that a file gave first', () => {
   });
 });
 
+it.each([
+  ['a live sync to a spreadsheet', { origin: 'Live' }, { origin: 'File', externalRef: 'Customer|kaveri' }],
+  ['Tally XML to a spreadsheet', { origin: 'File' }, { origin: 'File', externalRef: 'Customer|kaveri' }],
+  [
+    'one Tally company to another',
+    { origin: 'Live', booksId: 'old' },
+    { origin: 'Live', externalRef: 'new', booksId: 'new' },
+  ],
+])('keeps a customer’s pause in a change from %s', async (_change, formerSource, nextSource) => {
+  const syncCustomer = ({ origin, ...fields }) =>
+    company.ingestBatch({
+      origin,
+      replacesAccounts: origin === 'Live',
+      customers: [buildSyncCustomer(fields)],
+    });
+  await syncCustomer(formerSource);
+  await company.callFunction('setAutomationPaused', { customerId, automationPaused: true });
+
+  await syncCustomer(nextSource);
+
+  expect(await company.listDocuments('customers')).toMatchObject([{ ...nextSource, automationPaused: true }]);
+});
+
+it('keeps two customers of one name in the same books apart', async () => {
+  for (const externalRef of ['first', 'second']) {
+    await company.ingestBatch({
+      replacesAccounts: true,
+      customers: [buildSyncCustomer({ externalRef, booksId: 'books' })],
+    });
+  }
+
+  expect(await company.listDocuments('customers')).toHaveLength(2);
+});
+
 it('keeps two live customers of one name apart', async () => {
   await syncLiveCustomer('first');
   await syncLiveCustomer('second');

@@ -12,6 +12,7 @@ import {
 import type { SentItem } from '../state/sent-state';
 import { hashValue } from '../sync/hash';
 import { createBookItem, type BookItem } from '../sync/plan-sync';
+import type { OpenCompany } from './find-company';
 import type { VoucherVersion } from './voucher-pages';
 
 export function createVoucherItem(voucher: TallyVoucher, chart: Chart, today: CalendarDate): BookItem {
@@ -49,7 +50,7 @@ export function isFromEarlierYear({ date }: SentItem, booksFrom: CalendarDate): 
 /** Returns the item of each customer and of its opening balance, by key. */
 export function createCustomerItems(
   customers: KnownLedger[],
-  booksFrom: CalendarDate,
+  { guid, booksFrom }: OpenCompany,
   sentItems: SentItem[],
 ): [string, BookItem][] {
   const carriedBalances = sumBalances(sentItems.filter((item) => isFromEarlierYear(item, booksFrom)));
@@ -59,7 +60,10 @@ export function createCustomerItems(
       carriedBalance === undefined
         ? mapOpening(customer, booksFrom)
         : mapOpeningDifference(customer, booksFrom, carriedBalance);
-    const records = { ...createEmptySyncRecords(), customers: [mapCustomer(customer)] };
+    const records = {
+      ...createEmptySyncRecords(),
+      customers: [{ ...mapCustomer(customer), booksId: guid || undefined }],
+    };
     return [
       [`customer/${customer.externalRef}`, createBookItem(records, { hash: hashValue(records) })],
       [`opening/${booksFrom}/${customer.externalRef}`, createDatedItem(openingRecords, booksFrom)],

@@ -19,7 +19,7 @@ export function planUpdate(changes: Changes, state: SentState, isConsistent: boo
     return item.voucher !== undefined && (!isConsistent || !allGuids || allGuids.has(key));
   }
 
-  const customerItems = createCustomerItems(customers, booksFrom, Object.values(state.items));
+  const customerItems = createCustomerItems(customers, changes.company, Object.values(state.items));
   const plan = planSync(new Map([...customerItems, ...changes.voucherItems]), state.items, isRetained);
   const deletedRefs = new Set(
     plan.records.customers.flatMap((record) => ('deleted' in record ? record.externalRef : [])),

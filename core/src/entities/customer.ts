@@ -19,6 +19,8 @@ const customerInputSchema = z.object({
   source: z.enum(['Sync', 'Manual']),
   /** How the customer arrived: by a live sync, in a file that the connector sent, by an import in the app, or typed. */
   origin: z.enum(['Live', 'File', 'Import', 'Entry']),
+  /** Identifies the company in the accounting software that a Live customer comes from. */
+  booksId: z.string().optional(),
   /** The balance in the books, negative for a credit. Null when the books did not state it. */
   closingBalance: z.int().nullable(),
 });

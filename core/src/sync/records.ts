@@ -31,6 +31,7 @@ export const syncRecordSchemas = {
     /** Each is checked against `contactAddressSchema` later, so that an invalid one does not reject its customer. */
     contacts: z.array(z.unknown()).nullish(),
     closingBalance: signedDecimalSchema.nullish(),
+    booksId: externalRefSchema.nullish(),
   }),
   invoices: z.object({
     externalRef: externalRefSchema,

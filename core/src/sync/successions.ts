@@ -3,7 +3,8 @@ import { pick } from 'es-toolkit';
 import type { Account } from '../accounts/account';
 import type { AccountChange } from '../accounts/account-changes';
 import type { Contact } from '../entities/contact';
-import { CHASE_STATE_FIELDS } from '../entities/customer';
+import { CHASE_STATE_FIELDS, type CustomerInput } from '../entities/customer';
+import { getKeyLabel } from '../imports/record-keys';
 import { getContactRef, type SyncContext } from './to-account-changes';
 
 /** An incoming customer whose records replace those of a stored one. The two IDs may be equal. */
@@ -19,6 +20,16 @@ interface SuccessionContext extends Pick<SyncContext, 'createId'> {
   accounts: Account[];
   /** The changes of the whole batch. A stored record that they state again stays, with its manual allocations. */
   batchChanges: AccountChange[];
+}
+
+/**
+ * Whether a synced `successor` replaces a stored `former` customer of the same name. Within one source, two customers
+ * of one name are two businesses. Spreadsheets and Tally XML are two sources, since they key records differently.
+ */
+export function canAdoptCustomer(successor: CustomerInput, former: CustomerInput): boolean {
+  if (former.origin !== successor.origin) return former.origin !== 'Entry';
+  if (former.origin === 'File') return getKeyLabel(former.externalRef) !== getKeyLabel(successor.externalRef);
+  return successor.booksId !== undefined && former.booksId !== successor.booksId;
 }
 
 /** Returns `changes` with those that end the former records and move the contacts and the pause to the successors. */

@@ -54,6 +54,7 @@ function toCustomer(source: SyncCustomer, id: string, context: SyncContext): Cus
     name: source.name,
     source: context.source,
     origin: context.origin,
+    ...(source.booksId && { booksId: source.booksId }),
     closingBalance: toOptionalHundredths(source.closingBalance),
   };
 }

@@ -1,4 +1,5 @@
 import {
+  canAdoptCustomer,
   createCustomerRecordsQuery,
   getCollectionPath,
   getDocumentPath,
@@ -16,57 +17,66 @@ import { chunk } from 'es-toolkit';
 import { lockCompany } from '../companies/company-state';
 import type { Database, Reader } from '../runtime/database';
 
-const ADOPTABLE_ORIGINS: Customer['origin'][] = ['File', 'Import'];
+const FILE_ORIGINS: Customer['origin'][] = ['File', 'Import'];
 const HISTORY_COLLECTIONS = ['reminders', 'notes'] as const;
 
-/**
- * Finds the stored accounts that the customers among `changes` replace: their own with `replacesAccounts`, and for a
- * Live customer one that came from a file under the same ID or name. With nothing to adopt, it costs one query.
- */
+type SyncTarget = Pick<SyncContext, 'companyId' | 'origin'> & Pick<SyncMessage, 'replacesAccounts'>;
+
+/** Finds the stored accounts that the customers among `changes` replace. A routine live sync costs one query. */
 export async function findSuccessions(
   reader: Reader,
-  target: Pick<SyncContext, 'companyId' | 'origin'> & Pick<SyncMessage, 'replacesAccounts'>,
+  target: SyncTarget,
   changes: AccountChange[],
 ): Promise<Succession[]> {
   const { companyId, origin, replacesAccounts } = target;
   const incoming = changes.flatMap((change) => (change.collection === 'customers' ? (change.record ?? []) : []));
-  const canAdopt = origin === 'Live' && incoming.length > 0 && (await hasAdoptableCustomer(reader, companyId));
-  if (!canAdopt && !replacesAccounts) return [];
+  if (incoming.length === 0) return [];
+  if (origin === 'Live' && !replacesAccounts && !(await hasFileCustomer(reader, companyId))) return [];
 
+  const successions = await Promise.all([
+    findReplacements(reader, target, incoming),
+    findAdoptions(reader, companyId, incoming),
+  ]);
+  return successions.flat();
+}
+
+async function hasFileCustomer(reader: Reader, companyId: string): Promise<boolean> {
+  const path = getCollectionPath(companyId, 'customers');
+  const customers = await reader.listDocuments({ path, filters: [['origin', 'in', FILE_ORIGINS]], limit: 1 });
+  return customers.length > 0;
+}
+
+/** Finds the accounts that are replaced under their own ID. A file may hold a part of the books, so it only adds. */
+async function findReplacements(
+  reader: Reader,
+  { companyId, origin, replacesAccounts }: SyncTarget,
+  incoming: CustomerInput[],
+): Promise<Succession[]> {
+  if (origin !== 'Live' && !replacesAccounts) return [];
   const stored = await reader.getDocuments(incoming.map(({ id }) => getDocumentPath(companyId, 'customers', id)));
-  const replaced = stored.filter((customer) => replacesAccounts || isAdoptable(customer));
-  const replacements = await Promise.all(
+  const replaced = stored.filter((customer) => replacesAccounts || FILE_ORIGINS.includes(customer.origin));
+  return Promise.all(
     replaced.map(async ({ id }) => {
       const entries = await reader.listDocuments(createCustomerRecordsQuery(companyId, 'ledgerEntries', id));
       return { customerId: id, formerId: id, formerLedgerEntryIds: entries.map((entry) => entry.id) };
     }),
   );
-  return canAdopt ? [...replacements, ...(await findAdoptions(reader, companyId, incoming))] : replacements;
 }
 
-function isAdoptable({ origin }: Customer): boolean {
-  return ADOPTABLE_ORIGINS.includes(origin);
-}
-
-async function hasAdoptableCustomer(reader: Reader, companyId: string): Promise<boolean> {
-  const path = getCollectionPath(companyId, 'customers');
-  const customers = await reader.listDocuments({ path, filters: [['origin', 'in', ADOPTABLE_ORIGINS]], limit: 1 });
-  return customers.length > 0;
-}
-
+/** Finds the customers of another source that have the name of one among `incoming`. */
 async function findAdoptions(reader: Reader, companyId: string, incoming: CustomerInput[]): Promise<Succession[]> {
   const path = getCollectionPath(companyId, 'customers');
-  const idsByName = new Map(incoming.map(({ id, name }) => [normalizeName(name), id]));
+  const incomingByName = new Map(incoming.map((customer) => [normalizeName(customer.name), customer]));
   const incomingIds = new Set(incoming.map(({ id }) => id));
   const pages = await Promise.all(
-    chunk([...idsByName.keys()], MAX_IN_VALUE_COUNT).map((names) =>
+    chunk([...incomingByName.keys()], MAX_IN_VALUE_COUNT).map((names) =>
       reader.listDocuments({ path, filters: [['normalizedName', 'in', names]] }),
     ),
   );
   return pages.flat().flatMap((former) => {
-    const customerId = idsByName.get(former.normalizedName);
-    if (!customerId || !isAdoptable(former) || incomingIds.has(former.id)) return [];
-    return { customerId, formerId: former.id, formerLedgerEntryIds: [] };
+    const successor = incomingByName.get(former.normalizedName);
+    if (!successor || incomingIds.has(former.id) || !canAdoptCustomer(successor, former)) return [];
+    return { customerId: successor.id, formerId: former.id, formerLedgerEntryIds: [] };
   });
 }
 
