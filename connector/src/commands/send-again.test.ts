@@ -14,6 +14,7 @@ import { setUpPairedConnector } from '@/test/support/tally-connector';
 const SALE_DELETION = { externalRef: 'Sales/0/0', deleted: true };
 const REPORT_BILL_DELETION = { externalRef: `${CUSTOMER}/report/2026-06-01/INV-1`, deleted: true };
 const CANCELLED_SALE = buildSaleXml({ ISCANCELLED: 'Yes', 'ALLLEDGERENTRIES.LIST': [{}] });
+const SALE_CSV = `Customer Name,Invoice Number,Invoice Date,Total\n${CUSTOMER},INV-1,2026-06-01,5000`;
 const OUTAGE = Array(4).fill('disconnect');
 
 describe('a second send', () => {
@@ -85,6 +86,24 @@ describe('a second send', () => {
     await sendRows([buildSaleXml()]);
 
     expect(requests[1].body.invoices).toMatchObject([{ kind: 'Sale' }, REPORT_BILL_DELETION]);
+  });
+
+  it('refuses a spreadsheet that repeats a customer of Tally XML', async () => {
+    const { runCommand, writeFile, sendRows } = await setUpPairedConnector();
+    await sendRows([buildSaleXml()]);
+
+    const { errorLines } = await runCommand(['send', writeFile('sales.csv', SALE_CSV)]);
+
+    expect(errorLines).toEqual([expect.stringContaining('would count twice')]);
+  });
+
+  it('changes from Tally XML to a complete spreadsheet', async () => {
+    const { runCommand, writeFile, sendRows, requests } = await setUpPairedConnector();
+    await sendRows([buildSaleXml()]);
+
+    await runCommand(['send', writeFile('sales.csv', SALE_CSV), '--complete']);
+
+    expect(requests[1].body.invoices).toMatchObject([{ number: 'INV-1' }, SALE_DELETION]);
   });
 
   it('deletes what an unanswered send may have stored', async () => {

@@ -44,13 +44,13 @@ export class DirectoryReader implements SourceReader {
     const mapping = pick(this.source, ['dateOrder', 'decimalMark']);
     const options = { history: state.history, mapping, shouldSettleUnlisted: true };
     const books = convertErrors('file-unreadable', () => readBooks(filePaths, options, this.dependencies.getNow()));
+    const fileVersions = Object.fromEntries(files.map((file) => [file.filePath, getVersion(file)]));
+    const update = convertErrors('file-unreadable', () => planFileUpdate(books, { ...state, fileVersions }, false));
+
     this.rereadsAll = false;
     status.addActivity(`${formatCount(filePaths.length, 'file')} read`);
     status.addWarning(`${formatCount(books.notes.length, 'note')} about the files`, books.notes);
-
-    const fileVersions = Object.fromEntries(files.map((file) => [file.filePath, getVersion(file)]));
-    const readAt = new Date(newestFile.mtimeMs).toISOString();
-    return { ...planFileUpdate(books, { ...state, fileVersions }, false), readAt };
+    return { ...update, readAt: new Date(newestFile.mtimeMs).toISOString() };
   }
 }
 
