@@ -50,3 +50,17 @@ it('refuses to rename a synced customer', async () => {
 
   await expect(renaming).rejects.toMatchObject({ reason: 'customer-synced' });
 });
+
+it('keeps the notes of a customer added again when the removal is replayed', async () => {
+  const company = await createTestCompany();
+  const customer = { customerId: 'new', name: 'Lotus Interiors' };
+  const removal = { requestId: 'removal', customerId: 'new' };
+  await company.callFunction('saveCustomer', customer);
+  await company.callFunction('removeCustomer', removal);
+  await company.callFunction('saveCustomer', customer);
+  await company.callFunction('addNote', { customerId: 'new', noteId: 'note', kind: 'Note', text: 'Pays on Fridays' });
+
+  await company.callFunction('removeCustomer', removal);
+
+  expect(await company.listDocuments('notes')).toMatchObject([{ text: 'Pays on Fridays' }]);
+});

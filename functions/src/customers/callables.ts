@@ -1,5 +1,6 @@
 import {
   getCollectionPath,
+  getDocumentPath,
   planAutomationPause,
   planRemoveContact,
   planRemoveCustomer,
@@ -17,10 +18,13 @@ export const saveCustomer = defineCompanyCallable('saveCustomer', 'collect', (re
 );
 
 export const removeCustomer = defineCompanyCallable('removeCustomer', 'collect', async (request, context) => {
+  const { companyId, customerId } = request;
   await editAccount(context, request, planRemoveCustomer);
+  // A repeated `requestId` removes nothing, and the customer may have been added again since.
+  if (await context.database.getDocument(getDocumentPath(companyId, 'customers', customerId))) return {};
   await context.database.deleteDocuments({
-    path: getCollectionPath(request.companyId, 'notes'),
-    filters: [['customerId', '==', request.customerId]],
+    path: getCollectionPath(companyId, 'notes'),
+    filters: [['customerId', '==', customerId]],
   });
   return {};
 });
