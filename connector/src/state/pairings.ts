@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { normalizeName, pairingResponseSchema } from '@chukta/core';
+import { DATE_ORDERS, DECIMAL_MARKS, normalizeName, pairingResponseSchema } from '@chukta/core';
 import { z } from 'zod';
 
 import { ConnectorError } from '../connector-error';
@@ -24,8 +24,8 @@ export const directorySourceSchema = z.object({
   kind: z.literal('Directory'),
   path: z.string(),
   /** For files whose values fit both readings. */
-  dateOrder: z.enum(['DayFirst', 'MonthFirst']).optional(),
-  decimalMark: z.enum(['Point', 'Comma']).optional(),
+  dateOrder: z.enum(DATE_ORDERS).optional(),
+  decimalMark: z.enum(DECIMAL_MARKS).optional(),
 });
 export type DirectorySource = z.infer<typeof directorySourceSchema>;
 

@@ -1,10 +1,10 @@
 import type { Account } from '../accounts/account';
 import type { AccountEdit } from '../accounts/account-changes';
 import { subtractTotals } from '../accounts/totals';
+import { requireInvoice } from '../bookkeeping/edit-invoices';
 import type { Customer } from '../entities/customer';
 import type { Dispute, Invoice } from '../entities/invoice';
 import type { Totals } from '../entities/summary';
-import { DomainError } from '../errors';
 
 /** A disputed invoice stays in every total and is in no reminder. */
 export function isRemindable({ isOpen, dispute }: Invoice): boolean {
@@ -17,9 +17,7 @@ export function getUndisputedTotals({ totals, disputedTotals }: Customer): Total
 
 /** A null `dispute` resolves the invoice's dispute. */
 export function planDispute(account: Account, invoiceId: string, dispute: Dispute | null): AccountEdit {
-  if (!account.invoices.some(({ id }) => id === invoiceId)) {
-    throw new DomainError('invoice-not-found', `customer ${account.customer.id} has no invoice ${invoiceId}`);
-  }
+  requireInvoice(account.invoices, invoiceId);
   const invoices = account.invoices.map((invoice) => (invoice.id === invoiceId ? { ...invoice, dispute } : invoice));
   return { account: { ...account, invoices }, shouldMatch: false };
 }

@@ -6,7 +6,6 @@ import {
   getFirstCountedDate,
   getNoteChanges,
   getPromiseStatus,
-  getUserPath,
   isPromiseDateAllowed,
   MAX_PROMISE_DAYS,
   settlePromise,
@@ -17,13 +16,12 @@ import {
 } from '@chukta/core';
 
 import { lockCompany, readCompanyState } from '../companies/company-state';
+import { requireProfile } from '../profile/require-profile';
 import type { Reader, Transaction } from '../runtime/database';
 import { raiseRevision } from './raise-revision';
 
 export async function loadAuthor(reader: Reader, userId: string): Promise<NonNullable<Note['author']>> {
-  const user = await reader.getDocument(getUserPath(userId));
-  if (!user) throw new DomainError('unauthenticated', `user ${userId} has no profile`);
-  return { userId, name: getAuthorName(user) };
+  return { userId, name: getAuthorName(await requireProfile(reader, userId)) };
 }
 
 /** Stores `note` with its effect on the customer. It reads first, so it must precede the transaction's other writes. */
