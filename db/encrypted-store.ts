@@ -1,7 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fromByteArray, toByteArray } from 'base64-js';
 
+import { watchStorageKeys } from '@/services/browser-tabs';
 import type { Cipher } from '@/services/keystore/keystore';
+
+import type { Unsubscribe } from './data-source';
 
 export interface StoredEntry {
   id: string;
@@ -45,7 +48,14 @@ export class EncryptedStore {
     await this.deleteEntries(await this.listIds());
   }
 
-  private async readEntry(id: string): Promise<StoredEntry> {
+  /** Reports the ID of each entry that another browser tab writes or deletes. */
+  watchEntries(listener: (id: string) => void): Unsubscribe {
+    return watchStorageKeys((key) => {
+      if (key.startsWith(this.prefix)) listener(key.slice(this.prefix.length));
+    });
+  }
+
+  async readEntry(id: string): Promise<StoredEntry> {
     try {
       const text = (await AsyncStorage.getItem(this.prefix + id)) ?? '';
       const value: unknown = JSON.parse(new TextDecoder().decode(await this.cipher.decryptBytes(toByteArray(text))));

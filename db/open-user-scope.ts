@@ -1,6 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
 import { noop, withTimeout } from 'es-toolkit';
 
+import { reportError } from '@/services/crash-reports';
 import type { Services } from '@/services/services';
 
 import { EncryptedStore } from './encrypted-store';
@@ -40,7 +41,12 @@ export async function openUserScope({ dataSource, server, keystore }: Services, 
     outbox,
     startBackgroundWork() {
       queryClient.mount();
-      const subscriptions = [persister.startMirroring(), sender.startSending(), (): void => queryClient.unmount()];
+      const subscriptions = [
+        persister.startMirroring(),
+        sender.startSending(),
+        outboxStore.watchEntries((id) => void outbox.loadItems(id).catch(reportError)),
+        (): void => queryClient.unmount(),
+      ];
       return () => subscriptions.forEach((unsubscribe) => unsubscribe());
     },
     async clearDeviceData() {

@@ -4,6 +4,7 @@ import { phoneKeystore } from '@/services/keystore/phone-keystore';
 
 import { EncryptedStore } from '../encrypted-store';
 import { Outbox } from './outbox';
+import type { OutboxCommandName } from './outbox-item';
 import { OutboxSender } from './outbox-sender';
 
 const server = { callFunction: jest.fn(), updateDocument: jest.fn() };
@@ -32,6 +33,10 @@ async function runSender(durationMs: number) {
 
 function buildError(reason: ErrorReason) {
   return new DomainError(reason, reason);
+}
+
+function addCommand(name: OutboxCommandName, requestId: string, customerId: string) {
+  return outbox.addItem({ name, request: { requestId, companyId: 'company', customerId }, label: { title: name } });
 }
 
 function listSentIds() {
@@ -91,4 +96,43 @@ it('keeps an item of an unknown format version in storage', async () => {
   await runSender(0);
 
   expect(await store.listIds()).toEqual(['future']);
+});
+
+it.each([
+  ['after a later payment of its customer', 'kaveri', ['payment', 'reminder']],
+  ['before a later payment of another customer', 'lotus', ['reminder', 'payment']],
+])('sends a reminder %s', async (_description, payerId, expectedIds) => {
+  await addCommand('sendReminder', 'reminder', 'kaveri');
+  await addCommand('savePayment', 'payment', payerId);
+
+  await runSender(0);
+
+  expect(listSentIds()).toEqual(['first', 'second', ...expectedIds]);
+});
+
+it('decrypts each item of a long queue once', async () => {
+  const readEntry = jest.spyOn(store, 'readEntry');
+  for (let index = 0; index < 50; index++) await addCommand('sendReminder', `reminder-${index}`, `customer-${index}`);
+
+  await runSender(0);
+
+  expect(readEntry).toHaveBeenCalledTimes(50);
+});
+
+describe('with a second browser tab', () => {
+  it('does not send an item that the other tab discarded', async () => {
+    await new Outbox(store).removeItem('first');
+
+    await runSender(0);
+
+    expect(listSentIds()).toEqual(['second']);
+  });
+
+  it('reloads an item that the other tab changed', async () => {
+    await new Outbox(store).updateItem('first', { failure: { reason: 'no-contact', parameters: {} } });
+
+    const [item] = await outbox.loadItems('first');
+
+    expect(item?.failure?.reason).toBe('no-contact');
+  });
 });

@@ -1,12 +1,14 @@
 import { DomainError, type CallableRequest, type CommandName, type ErrorReason } from '@chukta/core';
 import { onlineManager } from '@tanstack/react-query';
 
+import { runWithTabLock } from '@/services/browser-tabs';
 import { reportError } from '@/services/crash-reports';
 import type { Server } from '@/services/services';
 
 import type { Unsubscribe } from '../data-source';
 import type { Outbox } from './outbox';
 import type { OutboxItem, OutboxRequests } from './outbox-item';
+import { findNextItem } from './send-order';
 
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
@@ -49,15 +51,17 @@ export class OutboxSender {
 
   private sendItems(): void {
     if (this.isSending) return;
+    this.isSending = true;
     clearTimeout(this.retryTimer);
-    this.drainOutbox().catch(reportError);
+    runWithTabLock('chukta/outbox', () => this.drainOutbox()).catch(reportError);
   }
 
   private async drainOutbox(): Promise<void> {
-    this.isSending = true;
     try {
       while (this.isStarted && onlineManager.isOnline()) {
-        const item = (await this.outbox.loadItems()).find(({ failure }) => !failure);
+        await this.outbox.loadItems();
+        // `state` is read in the tick that clears `isSending`, so an item cannot arrive unnoticed in between.
+        const item = findNextItem(this.outbox.state.getState().items);
         if (!item) return;
         if (!(await this.attemptItem(item))) return this.scheduleRetry();
         this.failedAttemptCount = 0;

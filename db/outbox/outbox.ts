@@ -11,16 +11,16 @@ export class Outbox {
   readonly state = createStore<{ items: OutboxItem[] }>(() => ({ items: [] }));
   private readonly mutex = new Mutex();
 
-  constructor(private readonly store: Pick<EncryptedStore, 'readEntries' | 'writeEntry' | 'deleteEntries'>) {}
+  constructor(private readonly store: Pick<EncryptedStore, 'listIds' | 'readEntry' | 'writeEntry' | 'deleteEntries'>) {}
 
-  /** An entry that cannot be read stays in storage: it may be from a later release. */
-  loadItems(): Promise<OutboxItem[]> {
-    return this.changeItems((items) => Promise.resolve(items));
+  /** Returns the stored items. It decrypts only those that `state` lacks, and `changedId`. */
+  loadItems(changedId?: string): Promise<OutboxItem[]> {
+    return this.runInOrder(() => this.refreshState(changedId));
   }
 
   /** Stores `newItem` and returns it, or returns the waiting item that it repeats. */
   addItem(newItem: NewItem): Promise<OutboxItem> {
-    return this.changeItems(async (items) => {
+    return this.changeItem(newItem.request.requestId, async (items) => {
       const repeatedItem = findRepeatedItem(items, newItem);
       if (repeatedItem) return repeatedItem;
 
@@ -38,31 +38,41 @@ export class Outbox {
   }
 
   updateItem(id: string, fields: Partial<Pick<OutboxItem, 'failure' | 'request'>>): Promise<void> {
-    return this.changeItems(async (items) => {
+    return this.changeItem(id, async (items) => {
       const item = items.find((candidate) => candidate.id === id);
       if (item) await this.store.writeEntry(id, { ...item, ...fields });
     });
   }
 
   removeItem(id: string): Promise<void> {
-    return this.changeItems(() => this.store.deleteEntries([id]));
+    return this.changeItem(id, () => this.store.deleteEntries([id]));
   }
 
-  private async changeItems<T>(change: (items: OutboxItem[]) => Promise<T>): Promise<T> {
-    await this.mutex.acquire();
-    try {
-      const result = await change(await this.readItems());
-      const items = await this.readItems();
-      if (!isEqual(items, this.state.getState().items)) this.state.setState({ items });
+  private changeItem<T>(id: string, change: (items: OutboxItem[]) => Promise<T>): Promise<T> {
+    return this.runInOrder(async () => {
+      const result = await change(await this.refreshState());
+      await this.refreshState(id);
       return result;
-    } finally {
-      this.mutex.release();
-    }
+    });
   }
 
-  private async readItems(): Promise<OutboxItem[]> {
-    const entries = await this.store.readEntries();
-    return sortBy(entries.map(({ value }) => value).filter(isOutboxItem), ['sequence', 'createdAt']);
+  private async runInOrder<T>(task: () => Promise<T>): Promise<T> {
+    await this.mutex.acquire();
+    return task().finally(() => this.mutex.release());
+  }
+
+  /** An entry that cannot be read stays in storage: it may be from a later release. */
+  private async refreshState(changedId?: string): Promise<OutboxItem[]> {
+    const previousItems = this.state.getState().items;
+    const unchangedItems = new Map(previousItems.filter(({ id }) => id !== changedId).map((item) => [item.id, item]));
+    const ids = await this.store.listIds();
+    const values = await Promise.all(
+      ids.map(async (id) => unchangedItems.get(id) ?? (await this.store.readEntry(id)).value),
+    );
+
+    const items = sortBy(values.filter(isOutboxItem), ['sequence', 'createdAt']);
+    if (!isEqual(items, previousItems)) this.state.setState({ items });
+    return items;
   }
 }
 
