@@ -10,6 +10,7 @@ import { Input } from '@/components/ui/Input';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useDecimalKeyboard } from '@/components/ui/use-decimal-keyboard';
 import { FONTS, SPACING } from '@/constants/theme';
 
 interface AssignmentRowProps {
@@ -35,6 +36,7 @@ export function AssignmentRow({
 }: AssignmentRowProps): ReactNode {
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
+  const keyboardProps = useDecimalKeyboard();
   const isChecked = text !== '';
   const subtitle = t('payments.amountOpen', { amount: openAmountText });
 
@@ -74,7 +76,7 @@ export function AssignmentRow({
               onFocus={() => setIsFocused(true)}
               onBlur={() => setIsFocused(false)}
               placeholder="0"
-              inputMode="decimal"
+              {...keyboardProps}
               returnKeyType="done"
               maxLength={24}
               style={styles.input}

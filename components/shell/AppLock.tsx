@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { ConfirmationHost } from '@/components/ui/ConfirmationHost';
 import { Column } from '@/components/ui/Stack';
 import { StatusView } from '@/components/ui/StatusView';
 import { useColors } from '@/hooks/use-theme';
@@ -20,6 +21,8 @@ export function AppLock({ children }: PropsWithChildren): ReactNode {
       <Column isFlexible aria-hidden={isLocked}>
         {children}
       </Column>
+      {/* A dialog is a native window, which the lock screen cannot cover. */}
+      {!isLocked && <ConfirmationHost />}
       {isLocked && (
         <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.surface }]}>
           <StatusView icon="lock" title={t('shell.lockedTitle')} message={t('shell.lockedMessage')}>

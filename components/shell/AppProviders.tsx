@@ -7,7 +7,6 @@ import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
-import { ConfirmationHost } from '@/components/ui/ConfirmationHost';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { useColors, useIsDarkTheme } from '@/hooks/use-theme';
 
@@ -36,7 +35,6 @@ export function AppProviders({ children }: PropsWithChildren): ReactNode {
           <AppLock>
             <UserScopeProvider>{children}</UserScopeProvider>
             <ToastHost />
-            <ConfirmationHost />
           </AppLock>
         </ThemeProvider>
       </KeyboardProvider>

@@ -4,7 +4,6 @@ import { AppState, Keyboard } from 'react-native';
 
 import { reportError } from '@/services/crash-reports';
 import { authenticateOwner, IS_APP_LOCK_SUPPORTED, setAppSwitcherPrivacy } from '@/services/device-lock';
-import { answerConfirmation } from '@/store/confirmation';
 import { usePreferences } from '@/store/preferences';
 import { useSession } from '@/store/session';
 
@@ -32,8 +31,7 @@ export function useAppLock(): { isLocked: boolean; requestUnlock: () => void } {
     if (state === 'active' && isPromptDueRef.current) requestUnlock();
     if (state !== 'background' || isPromptOpenRef.current) return;
     isPromptDueRef.current = true;
-    // A dialog and the keyboard are native views, which would stay above the lock screen.
-    answerConfirmation(false);
+    // The keyboard would stay above the lock screen.
     Keyboard.dismiss();
     setIsLocked(true);
   });

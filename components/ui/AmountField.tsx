@@ -2,7 +2,6 @@ import { getCurrencyPrefix } from '@chukta/core';
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { useCurrencyOptions } from '@/components/companies/use-currency-options';
 
@@ -12,6 +11,7 @@ import { Row } from './Stack';
 import { Text } from './Text';
 import { TextField } from './TextField';
 import { Touchable } from './Touchable';
+import { useDecimalKeyboard } from './use-decimal-keyboard';
 
 type AmountFieldProps<Values extends FieldValues, Output> = ComponentProps<typeof TextField<Values, Output>> & {
   currency: string;
@@ -27,7 +27,7 @@ export function AmountField<Values extends FieldValues, Output>({
 }: AmountFieldProps<Values, Output>): ReactNode {
   return (
     <TextField
-      inputMode="decimal"
+      {...useDecimalKeyboard()}
       placeholder="0"
       maxLength={24}
       leading={
@@ -47,14 +47,9 @@ function CurrencyButton({ value, onChange }: { value: string; onChange: (currenc
   const [isOpen, setIsOpen] = useState(false);
   const label = t('bookkeeping.currency');
 
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   return (
     <>
-      <Touchable label={`${label}, ${value}`} onPress={openSheet}>
+      <Touchable label={`${label}, ${value}`} onPress={() => setIsOpen(true)}>
         <Row gap="xs">
           <Text>{value}</Text>
           <Icon name="chevron-down" size={18} />

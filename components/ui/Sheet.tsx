@@ -1,7 +1,7 @@
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/theme';
@@ -22,9 +22,11 @@ interface SheetProps extends PropsWithChildren {
   onClose: () => void;
 }
 
-/** A bottom sheet, or a dialog in a wide window. It is open for as long as it is mounted. */
+/** A bottom sheet, or a dialog in a wide browser window. It is open for as long as it is mounted. */
 export function Sheet({ title, subtitle, onClose, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
+  // On a tablet a dialog is a native window: it would lie above the app lock, and iOS presents no second one.
+  const isDialog = useIsWideLayout() && Platform.OS === 'web';
   const content = (
     <>
       <Row gap="sm">
@@ -44,7 +46,7 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
     </>
   );
 
-  return useIsWideLayout() ? (
+  return isDialog ? (
     <Dialog label={title} maxWidth={520} onClose={onClose}>
       {content}
     </Dialog>
@@ -57,11 +59,14 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
 
 function SlidingSheet({ title, onClose, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
 
   useEffect(() => {
     const modal = modalRef.current;
     hideToast();
+    // The sheet rises above the keyboard only for its own inputs.
+    Keyboard.dismiss();
     modal?.present();
     return () => modal?.dismiss();
   }, []);
@@ -85,7 +90,8 @@ function SlidingSheet({ title, onClose, children }: SheetProps): ReactNode {
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
-      style={styles.sheet}
+      // Yoga ignores `auto` margins on an absolutely positioned view.
+      style={{ marginHorizontal: Math.max(width - MAX_CONTENT_WIDTH, 0) / 2 }}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <Column
@@ -103,6 +109,5 @@ function SlidingSheet({ title, onClose, children }: SheetProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  sheet: { maxWidth: MAX_CONTENT_WIDTH, marginHorizontal: 'auto' },
   content: { paddingHorizontal: SPACING.lg },
 });

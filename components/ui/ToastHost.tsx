@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -18,6 +19,8 @@ const BOTTOM_OFFSET = 84;
 export function ToastHost(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const bottom = Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET;
   const { toast } = useToast();
 
   useEffect(() => {
@@ -35,7 +38,7 @@ export function ToastHost(): ReactNode {
   }
 
   return (
-    <View style={[styles.layer, !toast.action && styles.inertLayer, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <View style={[styles.layer, !toast.action && styles.inertLayer, { bottom }]} testID="toast-layer">
       <Animated.View role="status" entering={FadeInDown.duration(180)} style={styles.toast}>
         <Text color="surface" style={styles.message}>
           {toast.message}

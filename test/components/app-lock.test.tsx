@@ -1,12 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 import { authenticateAsync } from 'expo-local-authentication';
 import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
-import { AppState, Platform, type AppStateStatus } from 'react-native';
+import { AppState, Modal, Platform, type AppStateStatus } from 'react-native';
 
+import { requestConfirmation } from '@/store/confirmation';
 import { usePreferences } from '@/store/preferences';
 import { useSession } from '@/store/session';
 
-import { advanceTime, createBackend, renderApp } from '../support/render-app';
+import { advanceTime, createBackend, pressControl, renderApp } from '../support/render-app';
 
 jest.mock('expo-local-authentication', () => ({
   SecurityLevel: { NONE: 0 },
@@ -50,6 +51,18 @@ it('hides the figures on start until the owner is recognized', async () => {
 
   expect(screen.getByText('Chukta is locked')).toBeOnTheScreen();
   expect(screen.queryByText('Total receivable')).not.toBeOnTheScreen();
+});
+
+it('holds a dialog back until the app is unlocked', async () => {
+  setPromptResult(false);
+  await renderApp(createBackend());
+
+  act(() => void requestConfirmation({ title: 'Delete Kaveri Hardware?', message: '', confirmLabel: 'Delete' }));
+  expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
+
+  setPromptResult(true);
+  await pressControl('Unlock');
+  expect(screen.getByText('Delete Kaveri Hardware?')).toBeOnTheScreen();
 });
 
 describe('after unlocking', () => {
