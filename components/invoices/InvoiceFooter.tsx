@@ -1,4 +1,4 @@
-import type { Customer, Invoice } from '@chukta/core';
+import { getDateInTimeZone, type Customer, type Invoice } from '@chukta/core';
 import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
@@ -8,13 +8,25 @@ import { FooterButtons, type FooterButton } from '@/components/records/FooterBut
 import { ReminderSheet } from '@/components/reminders/ReminderSheet';
 import { useHasGatewayChannel, useSendReminder } from '@/components/reminders/use-send-reminder';
 import { useCompany } from '@/db/company-scope';
+import { useReminderStateLookup } from '@/db/reminder';
 
-/** Send reminder takes one tap. It opens the sheet only where nothing can be sent: without a contact, or in the demo. */
+function useIsRemindedToday(invoice: Invoice): boolean {
+  const { settings, today } = useCompany();
+  const state = useReminderStateLookup()(invoice);
+  if (!state || state.status === 'Failed' || state.status === 'Skipped') return false;
+  return state.status === 'Queued' || getDateInTimeZone(state.createdAt, settings.timezone) === today;
+}
+
+/**
+ * Send reminder takes one tap. It opens the sheet instead without a contact, in the demo, and after today's first
+ * reminder, so that a repeated tap sends no second message.
+ */
 export function InvoiceFooter({ invoice, customer }: { invoice: Invoice; customer?: Customer | null }): ReactNode {
   const { t } = useTranslation();
   const { canCollect } = useCompany();
   const send = useSendReminder(invoice);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isRemindedToday = useIsRemindedToday(invoice);
   const canSend = useHasGatewayChannel(invoice.customerId) && canCollect && customer?.hasContact !== false;
 
   const paymentButton: FooterButton = {
@@ -27,7 +39,7 @@ export function InvoiceFooter({ invoice, customer }: { invoice: Invoice; custome
     icon: 'send',
     label: t('invoices.sendReminder'),
     isLoading: send.isRunning,
-    onPress: canSend ? send.start : () => setIsSheetOpen(true),
+    onPress: canSend && !isRemindedToday ? send.start : () => setIsSheetOpen(true),
   };
 
   return (

@@ -3,7 +3,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { buildAccount, buildInvoice, buildPayment } from '../support/builders';
+import { buildAccount, buildContact, buildInvoice, buildPayment } from '../support/builders';
 import { createBackend, enterText, pressControl, renderApp } from '../support/render-app';
 
 async function pickDate(label: string, date: string) {
@@ -79,6 +79,18 @@ describe('the invoice', () => {
     await pressControl('Send reminder');
 
     expect(backend.listRequests('sendReminder')).toMatchObject([{ invoiceId: 'INV-1' }]);
+  });
+
+  it('opens the sheet in place of a second message on the same day', async () => {
+    const lastReminder = { id: 'reminder', status: 'Sent', createdAt: '2027-01-08T05:59:59.000Z' } as const;
+    const account = buildAccount({ contacts: [buildContact()], invoices: [buildInvoice({ lastReminder })] });
+    const backend = createBackend({ accounts: [account] });
+    await renderApp(backend, '/invoices/INV-1');
+
+    await pressControl('Send reminder');
+
+    expect(await screen.findByRole('button', { name: 'Send e-mail' })).toBeOnTheScreen();
+    expect(backend.listRequests('sendReminder')).toEqual([]);
   });
 
   it('opens offline from the cached Overdue list', async () => {
