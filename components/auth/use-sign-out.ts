@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { dismissScreens } from '@/components/shell/DismissRedirect';
+import { usePendingSignIn } from '@/db/auth';
 import { removePushDevice } from '@/db/device';
 import { useUserScope } from '@/db/user-scope';
 import { useAction, type Action } from '@/hooks/use-action';
@@ -19,6 +20,7 @@ function useEndSession(): () => Promise<void> {
     await clearDeviceData();
     deleteSharedFiles();
     hideToast();
+    usePendingSignIn.setState({ identifier: null });
     usePreferences.setState({ isAppLockEnabled: false });
     dismissScreens();
     await authenticator.signOut();

@@ -5,7 +5,7 @@ import { getFirestore, type Firestore } from 'firebase/firestore';
 import { getFunctions, type Functions } from 'firebase/functions';
 import { Platform } from 'react-native';
 
-import { keychainStorage } from '../keychain';
+import { phoneSessionStorage } from './session-storage';
 
 export interface FirebaseClient {
   auth: Auth;
@@ -15,7 +15,8 @@ export interface FirebaseClient {
 
 export function createFirebaseClient(options: FirebaseOptions): FirebaseClient {
   const app = initializeApp(options);
-  const persistence = Platform.OS === 'web' ? indexedDBLocalPersistence : getReactNativePersistence(keychainStorage);
+  const persistence =
+    Platform.OS === 'web' ? indexedDBLocalPersistence : getReactNativePersistence(phoneSessionStorage);
   return {
     auth: initializeAuth(app, { persistence }),
     firestore: getFirestore(app),

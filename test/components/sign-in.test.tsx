@@ -1,8 +1,9 @@
 import { DomainError, getUserPath } from '@chukta/core';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import type { FakeBackend } from '../fakes/app-backend';
-import { createBackend, enterText, pressControl, renderApp } from '../support/render-app';
+import { advanceTime, createBackend, enterText, pressControl, renderApp } from '../support/render-app';
 
 let backend: FakeBackend;
 
@@ -62,4 +63,18 @@ it.each([
   await enterText('One-time code', '482917');
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it('does not show the last user’s address after a sign-out', async () => {
+  backend.handlers.verifyCode = () => ({ token: 'user' });
+  await submitEmail();
+  await enterText('One-time code', '482917');
+  await pressControl('Settings');
+  await pressControl('Sign out');
+  await pressControl('Sign out');
+
+  act(() => router.push('/verify'));
+  await advanceTime(100);
+
+  expect(screen.queryByText('owner@example.com')).not.toBeOnTheScreen();
 });
