@@ -38,6 +38,7 @@ describe('from Welcome', () => {
     ['/reminders', /Coral Coast/],
     ['/follow-ups', /WhatsApp/],
     ['/follow-ups/preview', /^Sending \([1-9]/],
+    ['/settings', /^Language$/],
     ['/settings/bank', /6789/],
     ...['ageing', 'collections', 'forecast', 'health', 'ledger', 'projection', 'reminders', 'sales'].map(
       (name): [string, RegExp] => [`/reports/${name}`, /₹[1-9]/],
