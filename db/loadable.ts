@@ -1,3 +1,5 @@
+import { noop } from 'es-toolkit';
+
 /** The result of a read. After a failed refresh, `data` keeps its last value. */
 export interface Loadable<T> {
   data: T | undefined;
@@ -12,6 +14,11 @@ export interface PagedLoadable<T> extends Loadable<T[]> {
   hasNextPage: boolean;
   isLoadingNextPage: boolean;
   loadNextPage: () => void;
+}
+
+/** Gives a list that is read whole the interface of a paged one. A paged `loadable` stays as it is. */
+export function toPagedLoadable<T>(loadable: Loadable<T[]>): PagedLoadable<T> {
+  return { hasNextPage: false, isLoadingNextPage: false, loadNextPage: noop, ...loadable };
 }
 
 export function mapLoadable<T, Result>(loadable: Loadable<T>, mapData: (data: T) => Result): Loadable<Result> {

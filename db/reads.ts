@@ -1,5 +1,11 @@
 import { getCursor, type Cursor, type DocumentPath, type Query } from '@chukta/core';
-import { skipToken, useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  skipToken,
+  useInfiniteQuery,
+  useQuery,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { uniqBy } from 'es-toolkit';
 import { useMemo } from 'react';
 
@@ -32,6 +38,17 @@ export function useLoadable<T>(
     updatedAt: result.dataUpdatedAt,
     // An offline refetch would wait for the connection, and a pull-to-refresh spinner with it.
     refresh: () => (isOnline ? result.refetch() : Promise.resolve()),
+  };
+}
+
+export function usePagedLoadable<T>(result: UseInfiniteQueryResult, rows: T[] | undefined): PagedLoadable<T> {
+  return {
+    ...useLoadable(result, rows),
+    hasNextPage: result.hasNextPage,
+    isLoadingNextPage: result.isFetchingNextPage,
+    loadNextPage() {
+      if (result.hasNextPage && !result.isFetching) void result.fetchNextPage();
+    },
   };
 }
 
@@ -85,12 +102,5 @@ export function usePagedDocuments<T extends { id: string }>(
   // A document that moved between two page reads can be in both.
   const documents = useMemo(() => result.data && uniqBy(result.data.pages.flat(), ({ id }) => id), [result.data]);
 
-  return {
-    ...useLoadable(result, documents),
-    hasNextPage: result.hasNextPage,
-    isLoadingNextPage: result.isFetchingNextPage,
-    loadNextPage() {
-      if (result.hasNextPage && !result.isFetching) void result.fetchNextPage();
-    },
-  };
+  return usePagedLoadable(result, documents);
 }

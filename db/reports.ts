@@ -27,7 +27,7 @@ import { callOnline } from './commands';
 import { useCompany } from './company-scope';
 import type { Loadable, PagedLoadable } from './loadable';
 import type { QueryKey } from './query-keys';
-import { useCachedRead, useDocuments, useLoadable, usePagedDocuments } from './reads';
+import { useCachedRead, useDocuments, usePagedDocuments, usePagedLoadable } from './reads';
 import { useOverview } from './summary';
 import { useUserScope } from './user-scope';
 
@@ -179,13 +179,5 @@ function usePagedTable<Table extends ReportTable>(
     [pages],
   );
 
-  return {
-    ...useLoadable(result, rows),
-    total: pages?.[0]?.total,
-    hasNextPage: result.hasNextPage,
-    isLoadingNextPage: result.isFetchingNextPage,
-    loadNextPage() {
-      if (result.hasNextPage && !result.isFetching) void result.fetchNextPage();
-    },
-  };
+  return { ...usePagedLoadable(result, rows), total: pages?.[0]?.total };
 }

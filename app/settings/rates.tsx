@@ -1,5 +1,4 @@
 import { formatMoneyList, MAX_RATE_AGE_DAYS } from '@chukta/core';
-import { noop } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +11,7 @@ import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { StatusView } from '@/components/ui/StatusView';
 import { useCompany } from '@/db/company-scope';
+import { toPagedLoadable } from '@/db/loadable';
 import { useMissingRate, useRates } from '@/db/rates';
 import { useOverview } from '@/db/summary';
 
@@ -34,7 +34,7 @@ export default function RatesRoute(): ReactNode {
         footer={<Button icon="plus" label={t('rates.add')} onPress={() => router.push('/settings/rate')} />}
       >
         <PagedList
-          source={{ ...rates, hasNextPage: false, isLoadingNextPage: false, loadNextPage: noop }}
+          source={toPagedLoadable(rates)}
           errorTitle={t('rates.loadFailed')}
           renderRow={(rate) => <RateRow {...rate} />}
           emptyView={

@@ -3,34 +3,32 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useSubmitEdit } from '@/components/records/use-submit-edit';
 import { Card, RowCard } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { ListRow } from '@/components/ui/ListRow';
 import { navigateBack } from '@/components/ui/navigation';
 import { Text } from '@/components/ui/Text';
-import { useCommands } from '@/db/commands';
 import { useSchemaForm } from '@/hooks/use-schema-form';
-import { showToast } from '@/store/toast';
 
 import { CompanyFields, companyFormSchema } from './CompanyFields';
 import { useCurrencyOptions } from './use-currency-options';
 
 export function EditCompanyForm({ company }: { company: Company }): ReactNode {
   const { t } = useTranslation();
-  const { submitCommand } = useCommands();
+  const submitEdit = useSubmitEdit();
   const currency = useCurrencyOptions().find(({ value }) => value === company.baseCurrency);
 
   const form = useSchemaForm({
     schema: companyFormSchema,
     defaultValues: { name: company.name, taxId: company.taxId ?? '', baseCurrency: company.baseCurrency },
     async onSubmit({ name, taxId }) {
-      const outcome = await submitCommand(
+      await submitEdit(
         'updateDocument',
         { path: getCompanyPath(company.id), fields: { name, taxId: taxId || null } },
-        { title: t('companies.detailsChange'), subtitle: name },
+        { title: t('companies.detailsChange'), subtitle: name, appliedMessage: t('companies.saved') },
       );
-      showToast(t(outcome === 'applied' ? 'companies.saved' : 'common.savedOffline'));
       navigateBack();
     },
   });

@@ -3,29 +3,27 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useSubmitEdit } from '@/components/records/use-submit-edit';
 import { Card, RowCard } from '@/components/ui/Card';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { ListRow } from '@/components/ui/ListRow';
 import { navigateBack } from '@/components/ui/navigation';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { TextField } from '@/components/ui/TextField';
-import { useCommands } from '@/db/commands';
 import { useSchemaForm } from '@/hooks/use-schema-form';
-import { showToast } from '@/store/toast';
 
 const schema = userSchema.pick({ name: true });
 
 export function ProfileForm({ user }: { user: User }): ReactNode {
   const { t } = useTranslation();
-  const { submitCommand } = useCommands();
+  const submitEdit = useSubmitEdit();
 
   const form = useSchemaForm({
     schema,
     defaultValues: { name: user.name },
     async onSubmit(fields) {
-      const label = { title: t('profile.nameChange'), subtitle: fields.name };
-      const outcome = await submitCommand('updateDocument', { path: getUserPath(user.id), fields }, label);
-      showToast(t(outcome === 'applied' ? 'profile.saved' : 'common.savedOffline'));
+      const texts = { title: t('profile.nameChange'), subtitle: fields.name, appliedMessage: t('profile.saved') };
+      await submitEdit('updateDocument', { path: getUserPath(user.id), fields }, texts);
       navigateBack();
     },
   });

@@ -13,10 +13,11 @@ import { CompanyScopeContext } from '@/db/company-scope';
 import { useIsWideLayout } from '@/hooks/use-layout';
 import { createStyles } from '@/hooks/use-theme';
 
+import { dismissScreens } from './DismissRedirect';
 import { TABS } from './tabs';
 
 function openTab(href: Href): void {
-  if (router.canDismiss()) router.dismissAll();
+  dismissScreens();
   router.navigate(href);
 }
 

@@ -27,8 +27,6 @@ interface ButtonProps {
   variant?: Variant;
   icon?: IconName;
   isCompact?: boolean;
-  /** Shares a row's width equally with its siblings. */
-  isFlexible?: boolean;
   isLoading?: boolean;
   isDisabled?: boolean;
 }
@@ -41,18 +39,18 @@ export function Button({
   isCompact,
   isLoading,
   isDisabled,
-  ...props
+  accessibilityLabel = label,
 }: ButtonProps): ReactNode {
   const colors = useColors();
   const { foreground, background } = VARIANT_COLORS[variant];
 
   return (
     <Touchable
-      label={props.accessibilityLabel ?? label}
+      label={accessibilityLabel}
       onPress={onPress}
       disabled={isDisabled || isLoading}
       aria-busy={isLoading}
-      style={[props.isFlexible && styles.flexible, isDisabled && styles.disabled]}
+      style={isDisabled && styles.disabled}
     >
       <Row
         justify="center"
@@ -77,6 +75,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
   },
   compact: { minHeight: 32, gap: 6, paddingHorizontal: 10, borderRadius: RADIUS.tile },
-  flexible: { flex: 1 },
   disabled: { opacity: 0.45 },
 });

@@ -1,8 +1,7 @@
-import { noop } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
 import type { EmptyMessageProps } from '@/components/records/DetailParts';
-import { mapLoadable, type Loadable, type PagedLoadable } from '@/db/loadable';
+import { mapLoadable, toPagedLoadable, type Loadable, type PagedLoadable } from '@/db/loadable';
 
 /** What one tab of Customer detail lists. */
 export interface Section {
@@ -19,5 +18,5 @@ export function createSection<T extends { id: string }>(
   fields: Omit<Section, 'rows'>,
 ): Section {
   const rows = mapLoadable(source, (items) => items.map((item) => ({ id: item.id, content: renderRow(item) })));
-  return { ...fields, rows: { hasNextPage: false, isLoadingNextPage: false, loadNextPage: noop, ...rows } };
+  return { ...fields, rows: toPagedLoadable(rows) };
 }
