@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { createHashedId } from '@/functions/src/runtime/hashing';
 
 import { buildInvoiceFields, buildPaymentFields } from '../support/account-edits';
-import { buildSyncCustomer, buildSyncInvoice, buildSyncPayment } from '../support/sync-builders';
+import { buildSyncCustomer, buildSyncInvoice, buildSyncLedgerEntry, buildSyncPayment } from '../support/sync-builders';
 import { createTestCompany } from '../support/test-company';
 
 const customerId = 'customer';
@@ -69,6 +69,18 @@ describe('manual entry', () => {
     await company.callFunction('savePayment', buildPaymentFields());
 
     expect((await company.getSingleton('activity')).lastPaymentEnteredAt).toBe(company.server.now.toISOString());
+  });
+
+  it('refuses the ID of a synced ledger entry', async () => {
+    const company = await createCompanyWithInvoice();
+    await company.ingestBatch({
+      customers: [buildSyncCustomer()],
+      ledger: [buildSyncLedgerEntry({ externalRef: 'entry' })],
+    });
+
+    const saving = company.callFunction('savePayment', buildPaymentFields({ paymentId: createHashedId('entry') }));
+
+    await expect(saving).rejects.toMatchObject({ reason: 'invalid-request' });
   });
 
   it('deletes a customer with its records', async () => {

@@ -4,15 +4,18 @@ import { editAccount, type AccountPlanner } from '../customers/edit-account';
 import type { Command } from '../runtime/command';
 import type { Dependencies } from '../runtime/dependencies';
 
-/** Saving under the ID of another customer's record would move that record, which may belong to the books. */
+/** Saving under the ID of another customer's record or ledger entry would move it, and it may belong to the books. */
 export async function assertRecordOwner(
   { database }: Dependencies,
   { companyId, customerId }: { companyId: string; customerId: string },
   collection: 'invoices' | 'payments',
   id: string,
 ): Promise<void> {
-  const record = await database.getDocument(getDocumentPath(companyId, collection, id));
-  if (record && record.customerId !== customerId) {
+  const records = await database.getDocuments<{ customerId: string | null }>([
+    getDocumentPath(companyId, collection, id),
+    getDocumentPath(companyId, 'ledgerEntries', id),
+  ]);
+  if (records.some((record) => record.customerId !== customerId)) {
     throw new DomainError('invalid-request', `${collection}/${id} does not belong to customer ${customerId}`);
   }
 }
