@@ -49,6 +49,15 @@ describe('a live customer that a file gave first', () => {
     expect(await company.listDocuments('contacts')).toMatchObject([{ ...EMAIL, customerId: id }]);
   });
 
+  it('keeps the contact ID that unsubscribe links name', async () => {
+    const [{ id }] = await company.listDocuments('contacts');
+
+    await syncLiveCustomer('guid', [EMAIL]);
+    await syncLiveCustomer('guid', [EMAIL]);
+
+    expect(await company.listDocuments('contacts')).toMatchObject([{ id }]);
+  });
+
   it('does not restore an address that a user corrected', async () => {
     const address = { ...EMAIL, value: 'ravi@example.com' };
     await company.callFunction('saveContact', {

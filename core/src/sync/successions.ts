@@ -5,7 +5,7 @@ import type { AccountChange } from '../accounts/account-changes';
 import type { Contact } from '../entities/contact';
 import { CHASE_STATE_FIELDS, type CustomerInput } from '../entities/customer';
 import { getKeyLabel } from '../imports/record-keys';
-import { getContactRef, type SyncContext } from './to-account-changes';
+import type { SyncContext } from './to-account-changes';
 
 /** An incoming customer whose records replace those of a stored one. The two IDs may be equal. */
 export interface Succession {
@@ -57,7 +57,7 @@ export function planSuccessions(changes: AccountChange[], context: SuccessionCon
     result.push(
       { collection: 'customers', id: formerId, record: null },
       { collection: 'customers', id: customerId, record },
-      ...former.contacts.map((contact) => moveContact(contact, customerId, successor.syncedContacts ?? [], context)),
+      ...former.contacts.flatMap((contact) => moveContact(contact, customerId, successor.syncedContacts ?? [])),
     );
   }
   return result;
@@ -86,19 +86,14 @@ function listDeletions({ invoices, payments }: Account, ledgerEntryIds: string[]
 }
 
 /**
- * The contact takes the place of the synced one with its present or its original value, so that an edit, a removal
- * or an unsubscription stays. One that the books lack becomes Manual, so that the next sync does not drop it.
+ * The contact replaces the synced one with its value, so that a removal or an unsubscription stays. It keeps its ID,
+ * which the unsubscribe links of earlier e-mails name. One that the books lack becomes Manual, so no sync drops it.
  */
-function moveContact(
-  contact: Contact,
-  customerId: string,
-  syncedContacts: Contact[],
-  { createId }: SuccessionContext,
-): AccountChange {
-  const synced = syncedContacts.find(
-    ({ value }) => value === contact.value || createId(getContactRef(contact.customerId, value)) === contact.id,
-  );
-  const id = synced?.id ?? contact.id;
-  const source = synced ? contact.source : 'Manual';
-  return { collection: 'contacts', id, record: { ...contact, id, customerId, source } };
+function moveContact(contact: Contact, customerId: string, syncedContacts: Contact[]): AccountChange[] {
+  const synced = syncedContacts.filter(({ value }) => value === contact.value);
+  const source = synced.length > 0 ? contact.source : 'Manual';
+  return [
+    ...synced.map(({ id }): AccountChange => ({ collection: 'contacts', id, record: null })),
+    { collection: 'contacts', id: contact.id, record: { ...contact, customerId, source } },
+  ];
 }

@@ -59,17 +59,13 @@ function toCustomer(source: SyncCustomer, id: string, context: SyncContext): Cus
   };
 }
 
-export function getContactRef(customerId: string, value: string): string {
-  return `${customerId}/${value}`;
-}
-
 function toContacts(source: SyncCustomer, { createId }: SyncContext): Contact[] | undefined {
   const customerId = createId(source.externalRef);
   return source.contacts
     ?.flatMap((value) => contactAddressSchema.safeParse(value).data ?? [])
     .slice(0, MAX_SYNCED_CONTACT_COUNT)
     .map((address) =>
-      createContact({ ...address, id: createId(getContactRef(customerId, address.value)), customerId, source: 'Sync' }),
+      createContact({ ...address, id: createId(`${customerId}/${address.value}`), customerId, source: 'Sync' }),
     );
 }
 
