@@ -61,6 +61,26 @@ async function readBalances(company: TestCompany) {
   return Object.fromEntries((await company.listDocuments('invoices')).map(({ number, balance }) => [number, balance]));
 }
 
+describe('a known invoice number under another date', () => {
+  const redatedRow = 'Kaveri Hardware,INV-1,2026-12-03,1000,600';
+
+  it('is the same invoice when the file spans the earlier date', async () => {
+    const company = await createCompanyWith(invoiceList);
+
+    await importFile(company, buildInvoiceList('Kaveri Hardware,INV-0,2026-11-20,50,50', redatedRow));
+
+    expect(await company.listDocuments('customers')).toMatchObject([{ balance: 650_00 }]);
+  });
+
+  it('is another invoice in the file of a later period', async () => {
+    const company = await createCompanyWith(invoiceList);
+
+    await importFile(company, buildInvoiceList(redatedRow));
+
+    expect(await company.listDocuments('customers')).toMatchObject([{ balance: 1200_00 }]);
+  });
+});
+
 describe('the preview', () => {
   it('gives the counts and totals, and writes nothing', async () => {
     const company = await createTestCompany();

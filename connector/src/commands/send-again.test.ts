@@ -88,6 +88,16 @@ describe('a second send', () => {
     expect(requests[1].body.invoices).toMatchObject([{ kind: 'Sale' }, REPORT_BILL_DELETION]);
   });
 
+  it('deletes an invoice that a spreadsheet gives under a corrected date', async () => {
+    const { runCommand, writeFile, store } = await setUpPairedConnector();
+    const csv = `${SALE_CSV}\n${CUSTOMER},INV-0,2026-05-20,100`;
+    await runCommand(['send', writeFile('sales.csv', csv)]);
+
+    await runCommand(['send', writeFile('sales.csv', csv.replace('2026-06-01', '2026-06-03'))]);
+
+    expect(store.listRecords('invoices')).toMatchObject([{ date: '2026-05-20' }, { date: '2026-06-03' }]);
+  });
+
   it('refuses a spreadsheet that repeats a customer of Tally XML', async () => {
     const { runCommand, writeFile, sendRows } = await setUpPairedConnector();
     await sendRows([buildSaleXml()]);

@@ -26,7 +26,7 @@ export function planInvoices(
   account: StoredRecords,
   rules: ImportRules,
 ): RecordPlan<InvoiceInput> & { unlisted: Invoice[] } {
-  const pairs = pairInvoices(file.invoices, account.invoices);
+  const pairs = pairInvoices(file.invoices, account.invoices, rules);
   const paired = new Set(pairs.values());
   const absent = account.invoices.filter((stored) => !paired.has(stored) && stored.externalRef !== null);
   const isWithdrawn = ({ externalRef }: Invoice): boolean => file.withdrawnRefs.has(externalRef ?? '');
@@ -77,7 +77,7 @@ export function planPayments(
   account: StoredRecords,
   rules: ImportRules,
 ): RecordPlan<PaymentInput> {
-  const pairs = pairPayments(file.payments, account.payments);
+  const pairs = pairPayments(file.payments, account.payments, rules);
   const paired = new Set(pairs.values());
   const absent = account.payments.filter((stored) => !paired.has(stored));
   const listed = file.payments.flatMap((payment) => {

@@ -62,11 +62,19 @@ export function readSheet({ table, delimiter }: OpenedTable, options: SheetOptio
   }
   const facts = {
     fileDate: options.fileDate,
+    period: getPeriod(result),
     isOutstandingReport: kind === 'Outstanding' && result.recordsByKey.size > 0,
     hasInvoiceTotals: (columns.amount ?? columns.lineAmount ?? columns.debit) !== undefined,
     rejectedNumbers: log.rejectedNumbers,
   };
   return { ...result, layout, facts, omittedRows: log.listRows() };
+}
+
+function getPeriod({ recordsByKey }: SheetRecords): SheetFacts['period'] {
+  const records = [...recordsByKey.values()].flatMap(({ invoices, payments }) => invoices[0] ?? payments[0] ?? []);
+  const dates = [...new Set(records.map(({ date }) => date))].sort();
+  const [firstDate, lastDate] = [dates[0], dates.at(-1)];
+  return firstDate && lastDate ? { firstDate, lastDate } : undefined;
 }
 
 function readContacts(table: Table, { layout, format, log, customers }: ReadContext): void {

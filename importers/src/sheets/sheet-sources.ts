@@ -1,8 +1,10 @@
 import {
   createEmptySyncRecords,
+  isRedated,
   isReportCredit,
   isUnlisted,
   REPORT_CREDIT_LABEL,
+  splitNumberedKey,
   type SheetFacts,
   type SyncInvoice,
   type SyncRecords,
@@ -28,6 +30,7 @@ export class SheetSources {
   }
 
   addRecords(recordsByKey: Map<string, SyncRecords>, facts: SheetFacts): void {
+    this.clearRedatedInvoices(recordsByKey, facts);
     for (const [key, records] of recordsByKey) {
       const [credit] = records.payments.filter(isReportCredit);
       if (credit) {
@@ -52,6 +55,17 @@ export class SheetSources {
       this.setSource(invoice.externalRef, { ...records, invoices: [{ ...invoice, statedBalance }] });
     }
     return unlisted;
+  }
+
+  /** Ends each earlier invoice that the sheet gives under a corrected date, and so under a new key. */
+  private clearRedatedInvoices(recordsByKey: Map<string, SyncRecords>, facts: SheetFacts): void {
+    const absentKeys = [...this.invoicesByRef.keys()].filter((key) => !recordsByKey.has(key));
+    const absentKeysByPrefix = new Map(absentKeys.map((key) => [splitNumberedKey(key)?.prefix, key]));
+    for (const [key, { invoices }] of recordsByKey) {
+      if (invoices.length === 0 || this.invoicesByRef.has(key)) continue;
+      const earlierKey = absentKeysByPrefix.get(splitNumberedKey(key)?.prefix);
+      if (earlierKey && isRedated(earlierKey, key, facts)) this.setSource(earlierKey, createEmptySyncRecords());
+    }
   }
 
   private setSource(key: string, records: SyncRecords): void {
