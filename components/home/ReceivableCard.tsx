@@ -1,7 +1,8 @@
-import { formatMoney, formatMoneyList } from '@chukta/core';
+import { formatMoney } from '@chukta/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { formatUnassigned } from '@/components/customers/balance-text';
 import { DisplayAmount } from '@/components/ui/DisplayAmount';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Text } from '@/components/ui/Text';
@@ -12,10 +13,7 @@ import type { CompanyOverview } from '@/db/summary';
 export function ReceivableCard({ overview: { receivable, totals } }: { overview: CompanyOverview }): ReactNode {
   const { t } = useTranslation();
   const { baseCurrency } = useCompany().company;
-  const unallocatedText = formatMoneyList({
-    [baseCurrency]: totals.unallocated,
-    ...totals.unconvertedCreditByCurrency,
-  });
+  const unallocatedText = formatUnassigned(totals, baseCurrency);
 
   return (
     <HeroCard accessible testID="receivable-card">
