@@ -41,7 +41,7 @@ export function MessageLanguageRow(): ReactNode {
         icon="type"
         tone="neutral"
         title={t('language.messages.title')}
-        subtitle={t(`language.names.${settings.messageLanguage}`)}
+        subtitle={changeLanguage.isRunning ? t('common.loading') : t(`language.names.${settings.messageLanguage}`)}
         onPress={canAdminister ? () => setIsOpen(true) : undefined}
       />
       {isOpen && (
