@@ -6,7 +6,7 @@ const holds: Record<Hold, string> = {
   'says-paid': 'They say they have paid. Follow-ups resume after 3 days if no payment shows.',
   'no-contact':
     'No contact can receive your steps. Add an e-mail address or a mobile number, or record their WhatsApp consent.',
-  'sync-unfinished': 'A sync hasn’t finished. Keep the connector running.',
+  'sync-unfinished': 'A sync hasn’t finished. Keep the connector running, or send the files again.',
   'import-unfinished': 'An import hasn’t finished. Import the file again.',
   reconciling: 'We’re still matching their payments. This ends by itself.',
   'unallocated-money': 'A payment isn’t assigned to an invoice. Assign it under Payments.',
