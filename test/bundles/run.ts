@@ -4,11 +4,12 @@ import path from 'node:path';
 
 import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../../dev/addresses';
 import { runProcess, runScript } from '../../dev/processes';
+import { exportProductionPhones, exportProductionWeb } from '../../dev/exports';
 
 const OUTPUT_DIRECTORIES = [
-  'dist/_expo/static/js/ios',
-  'dist/_expo/static/js/android',
-  'dist/_expo/static/js/web',
+  'dist/phones/_expo/static/js/ios',
+  'dist/phones/_expo/static/js/android',
+  'dist/web/_expo/static/js/web',
   'functions/dist',
   'connector/dist',
 ];
@@ -38,10 +39,7 @@ function listProblems(directory: string): string[] {
 }
 
 runScript(async () => {
-  // Without bytecode the bundles can be searched, and the export also runs on Arm.
-  await runProcess('expo', ['export', '--platform', 'all', '--source-maps', '--no-bytecode'], {
-    env: { CHUKTA_FIREBASE_API_KEY: 'example-key', CHUKTA_FIREBASE_PROJECT_ID: 'example-project' },
-  });
+  await Promise.all([exportProductionPhones(), exportProductionWeb()]);
   await runProcess('npm', ['run', 'build', '--workspace', 'functions', '--workspace', 'connector']);
 
   const problems = OUTPUT_DIRECTORIES.flatMap((directory) =>
