@@ -29,13 +29,11 @@ export interface Observation {
 
 export type Hazard = (day: DayNumber, dueDay: DayNumber) => number;
 
-interface ExposureDay {
-  day: DayNumber;
-  dueDay: DayNumber;
-  weight: number;
-  /** `weight` on the day of payment, and 0 on other days. */
-  paidWeight: number;
-}
+/**
+ * `paidWeight` is `weight` on the day of payment, and 0 on other days. It takes no object, because allocating one for
+ * each of millions of days makes the forecast several times slower.
+ */
+type DayVisitor = (day: DayNumber, dueDay: DayNumber, weight: number, paidWeight: number) => void;
 
 export function fitCompanyHazard(observations: Observation[]): Hazard {
   return fitOffsetHazard(observations, () => DEFAULT_HAZARD, DEFAULT_PRIOR_WEIGHT);
@@ -52,7 +50,7 @@ export function fitCustomerHazard(observations: Observation[], companyHazard: Ha
 function fitOffsetHazard(observations: Observation[], priorHazard: Hazard, priorWeight: number): Hazard {
   const exposures = OFFSETS.map(() => 0);
   const paidWeights = OFFSETS.map(() => 0);
-  visitExposureDays(observations, ({ day, dueDay, weight, paidWeight }) => {
+  visitExposureDays(observations, (day, dueDay, weight, paidWeight) => {
     addToBin(exposures, getOffsetIndex(day - dueDay), weight);
     addToBin(paidWeights, getOffsetIndex(day - dueDay), paidWeight);
   });
@@ -70,7 +68,7 @@ function fitOffsetHazard(observations: Observation[], priorHazard: Hazard, prior
 function applyCalendarFactor(observations: Observation[], hazard: Hazard, getBin: (day: DayNumber) => number): Hazard {
   const observedWeights: number[] = [];
   const expectedWeights: number[] = [];
-  visitExposureDays(observations, ({ day, dueDay, weight, paidWeight }) => {
+  visitExposureDays(observations, (day, dueDay, weight, paidWeight) => {
     addToBin(observedWeights, getBin(day), paidWeight);
     addToBin(expectedWeights, getBin(day), weight * hazard(day, dueDay));
   });
@@ -83,12 +81,12 @@ function applyCalendarFactor(observations: Observation[], hazard: Hazard, getBin
 }
 
 /** An invoice's weight is the square root of its amount, scaled to a mean of 1 over `observations`. */
-function visitExposureDays(observations: Observation[], visitDay: (exposureDay: ExposureDay) => void): void {
+function visitExposureDays(observations: Observation[], visitDay: DayVisitor): void {
   const meanRoot = meanBy(observations, ({ amount }) => Math.sqrt(amount));
   for (const { amount, dueDay, firstDay, lastDay, isPaid } of observations) {
     const weight = Math.sqrt(amount) / meanRoot;
     for (let day = firstDay; day <= lastDay; day++) {
-      visitDay({ day, dueDay, weight, paidWeight: isPaid && day === lastDay ? weight : 0 });
+      visitDay(day, dueDay, weight, isPaid && day === lastDay ? weight : 0);
     }
   }
 }

@@ -6,13 +6,16 @@ import { getCompanyPath, getSingletonPath } from '../storage/paths';
 import type { DocumentReader } from '../storage/query';
 import { readAgeingReport } from './ageing-report';
 import { readCollectionsReport } from './collections-report';
-import { readFigureRecords } from './figure-records';
+import { isFigureCacheable, readFigureRecords, type FigureRecords } from './figure-records';
 import { readForecastReport } from './forecast-report';
 import { readCustomerHealth } from './health-report';
 import { readLedgerExport, readLedgerTotals } from './ledger-report';
 import { readRemindersReport } from './reminders-report';
 import type { ReportCache, ReportContext } from './report-context';
 import { assertExportable } from './row-limit';
+
+/** A figure can have more records than one cache entry holds, so its pages are cached in blocks of this many rows. */
+const BLOCK_ROW_COUNT = 5000;
 
 interface ReportSource {
   reader: DocumentReader;
@@ -34,8 +37,7 @@ const REPORT_COMPUTATIONS: ReportComputations = {
   getLedgerTotals: ({ filter }, context) =>
     context.readCached(['ledger', filter], () => readLedgerTotals(context, filter)),
   getRemindersReport: ({ dayCount }, context) => readRemindersReport(context, dayCount),
-  listFigureRecords: async ({ figure, rowRange }, context) =>
-    sliceRows(await readFigureRecords(context, figure), rowRange),
+  listFigureRecords,
   exportLedger: ({ filter }, context) => readLedgerExport(context, filter),
   exportCustomerHealth: async (_request, context) => sliceRows({ rows: await readCustomerHealth(context) }, null),
 };
@@ -73,6 +75,20 @@ async function readContext({ reader, now, cache }: ReportSource, companyId: stri
     today,
     readCached: (key, computeResult) => (cache ? cache([today, ...key], computeResult) : computeResult()),
   };
+}
+
+async function listFigureRecords(
+  { figure, rowRange }: ParsedRequest<'listFigureRecords'>,
+  context: ReportContext,
+): Promise<FigureRecords> {
+  if (!rowRange || !isFigureCacheable(figure)) return sliceRows(await readFigureRecords(context, figure), rowRange);
+
+  const offsetInBlock = rowRange.offset % BLOCK_ROW_COUNT;
+  const blockRange = { offset: rowRange.offset - offsetInBlock, limit: BLOCK_ROW_COUNT + rowRange.limit };
+  const block = await context.readCached(['records', figure, blockRange], async () =>
+    sliceRows(await readFigureRecords(context, figure), blockRange),
+  );
+  return sliceRows(block, { ...rowRange, offset: offsetInBlock });
 }
 
 function sliceRows<Table extends { rows: unknown[] }>(table: Table, rowRange: RowRange): Table {

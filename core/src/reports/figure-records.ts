@@ -49,16 +49,16 @@ export const figureRecordsSchema = z.object({
 });
 export type FigureRecords = z.infer<typeof figureRecordsSchema>;
 
+/** A reminder's status changes without a new revision of the summary, which a cached result would miss. */
+export function isFigureCacheable({ type }: ReportFigure): boolean {
+  return type !== 'reminders' && type !== 'paidAfterReminder';
+}
+
 /** Reads the records that add up to `figure`. */
 export async function readFigureRecords(context: ReportContext, figure: ReportFigure): Promise<FigureRecords> {
   if (figure.type === 'open' && figure.customerId) await readCustomer(context, figure.customerId);
 
-  // A reminder's status changes without a new revision of the summary, which a cached result would miss.
-  const dependsOnReminders = figure.type === 'reminders' || figure.type === 'paidAfterReminder';
-  const records = await (dependsOnReminders
-    ? readRecords(context, figure)
-    : context.readCached(['records', figure], () => readRecords(context, figure)));
-
+  const records = await readRecords(context, figure);
   const amountsByCurrency = sumAmountsByCurrency(records, ({ amount }) => amount ?? 0);
   return {
     total: { recordCount: records.length, amountsByCurrency },
