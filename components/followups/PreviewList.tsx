@@ -1,5 +1,5 @@
 import type { FollowupPreview } from '@chukta/core';
-import { compact, noop } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { PagedList } from '@/components/ui/PagedList';
 import { StatusView } from '@/components/ui/StatusView';
-import { mapLoadable, type Loadable } from '@/db/loadable';
+import { mapLoadable, toPagedLoadable, type Loadable } from '@/db/loadable';
 import { useTemplates } from '@/db/template';
 
 type PreviewRow = ComponentProps<typeof ListRow> & { id: string; customerId: string };
@@ -59,7 +59,7 @@ export function PreviewList({
 
   return (
     <PagedList
-      source={{ ...rows, hasNextPage: false, isLoadingNextPage: false, loadNextPage: noop }}
+      source={toPagedLoadable(rows)}
       errorTitle={t('followups.previewFailed')}
       header={preview.data?.isTruncated && <Notice message={t('followups.truncated')} />}
       emptyView={

@@ -14,6 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { z } from 'zod';
 
+import { useSubmitEdit } from '@/components/records/use-submit-edit';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FormScreen } from '@/components/ui/FormScreen';
@@ -27,7 +28,6 @@ import { useAction } from '@/hooks/use-action';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { describeError } from '@/locales/describe-error';
 import { requestConfirmation } from '@/store/confirmation';
-import { showToast } from '@/store/toast';
 
 import { TemplatePreview } from './TemplatePreview';
 
@@ -50,6 +50,7 @@ interface TemplateFormProps {
 export function TemplateForm({ template, isNew }: TemplateFormProps): ReactNode {
   const { t } = useTranslation();
   const { submitCommand } = useCommands();
+  const submitEdit = useSubmitEdit();
   const { id, channel, name } = template;
   const [selection, setSelection] = useState<{ start: number; end: number } | null>(null);
 
@@ -58,8 +59,11 @@ export function TemplateForm({ template, isNew }: TemplateFormProps): ReactNode 
     defaultValues: { name, body: template.body },
     async onSubmit(fields) {
       const label = { title: t('templates.outboxTitle'), subtitle: fields.name };
-      const outcome = await submitCommand('saveTemplate', { template: { ...fields, id, channel } }, label);
-      showToast(t(outcome === 'applied' ? 'templates.saved' : 'common.savedOffline'));
+      await submitEdit(
+        'saveTemplate',
+        { template: { ...fields, id, channel } },
+        { ...label, appliedMessage: t('templates.saved') },
+      );
       navigateBack();
     },
   });

@@ -1,7 +1,6 @@
 import {
   composeMessage,
   composePhoneMessage,
-  formatMobile,
   getManualTemplateId,
   getTemplateBody,
   type Contact,
@@ -10,6 +9,7 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { formatAddress } from '@/components/customers/format-address';
 import { DemoExitButton } from '@/components/demo/DemoExitButton';
 import { Notice } from '@/components/ui/Notice';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -60,7 +60,7 @@ export function SendForm({ target, invoices, contacts, setup, phone, onClose }: 
     bank: setup.bank,
   };
   const parts = phoneChannel ? composePhoneMessage(content) : composeMessage(content).parts;
-  const address = recipient.kind === 'Mobile' ? formatMobile(recipient.value) : recipient.value;
+  const address = formatAddress(recipient);
   const sendButton = phoneChannel ? (
     <OpenDraftButton channel={phoneChannel} action={phone.openDraft} />
   ) : (

@@ -25,12 +25,8 @@ export function useHasGatewayChannel(customerId: string): boolean {
 }
 
 /** Queues a reminder for `invoice` on the default channel. At the weekly cap it asks first. */
-export function useSendReminder(invoice: Invoice, onQueued?: () => void): Action {
-  return useQueueReminder(
-    { customerId: invoice.customerId, customerName: invoice.customerName, invoice },
-    undefined,
-    onQueued,
-  );
+export function useSendReminder(invoice: Invoice): Action {
+  return useQueueReminder({ customerId: invoice.customerId, customerName: invoice.customerName, invoice }, undefined);
 }
 
 export function useQueueReminder(target: ReminderTarget, channel: Channel | undefined, onQueued?: () => void): Action {

@@ -8,7 +8,7 @@ import type { Activity } from '../sync/sync-status';
 import {
   describeProgress,
   describeTimeLeft,
-  formatTime,
+  formatClockTime,
   getBadge,
   getErrorTitle,
   getVisibleProgress,
@@ -68,7 +68,7 @@ function renderSyncState(company: PairedCompany, now: Date): Markup {
       <small>${describeProgress(progress)}</small>`;
   }
   const [title, message] = describeIdleState(company);
-  return html`${renderHeading(title, lastSyncTime ? `Last sync ${formatTime(lastSyncTime, now)}` : '')}
+  return html`${renderHeading(title, lastSyncTime ? `Last sync ${formatClockTime(lastSyncTime, now)}` : '')}
     <small>${message}</small>`;
 }
 
@@ -97,7 +97,7 @@ function renderSource(source: Source, trailing: Markup): Markup {
 }
 
 function renderActivity({ title, time, details }: Activity, now: Date): Markup {
-  const subtitle = formatTime(time, now);
+  const subtitle = formatClockTime(time, now);
   if (details.length === 0) return renderRow({ icon: 'check', title, subtitle });
   return renderDisclosure(
     { id: hashValue([title, time]), icon: 'alert', tone: 'warning', title, subtitle: `${subtitle} · See which` },

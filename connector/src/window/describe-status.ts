@@ -59,7 +59,7 @@ export function describeTimeLeft({ doneCount, totalCount, startTime }: Progress,
 }
 
 /** Adds the date to a time before today. */
-export function formatTime(time: Date, now: Date): string {
+export function formatClockTime(time: Date, now: Date): string {
   const isToday = time.toDateString() === now.toDateString();
   return time.toLocaleString('en-IN', { timeStyle: 'short', dateStyle: isToday ? undefined : 'medium' });
 }

@@ -12,6 +12,7 @@ it('sums the invoices after the first 100 in one line', async () => {
   }));
   const content = {
     channel: 'Email',
+    language: 'en',
     templateBody: '{amount}',
     companyName: 'Meridian',
     customerName: 'Kaveri',
