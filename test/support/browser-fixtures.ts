@@ -110,3 +110,16 @@ export async function queueReminderOffline(page: Page) {
   await getButton(page, 'Send e-mail').click();
   await getButton(page, '1 queued').waitFor();
 }
+
+/** Invites from Home, and ends on Team. Returns the invitee's address. */
+export async function inviteMember(page: Page, role: string): Promise<string> {
+  const email = createEmail('member');
+  await getButton(page, 'Settings').click();
+  await getButton(page, /^Team/).click();
+  await getButton(page, 'Invite member').click();
+  await page.getByLabel('E-mail address').fill(email.toUpperCase());
+  await page.getByRole('radio', { name: role }).click();
+  await getButton(page, 'Send invitation').click();
+  await getText(page, `Invitation sent to ${email}.`).waitFor();
+  return email;
+}
