@@ -18,7 +18,7 @@ import {
   syncRecords,
 } from '../support/largest-account';
 import { withMemoryStorage } from '../support/memory-database';
-import { buildSyncCustomer, buildSyncInvoice, buildSyncPayment } from '../support/sync-builders';
+import { buildSyncCustomer, buildSyncPayment } from '../support/sync-builders';
 import { createTestCompany, type TestCompany } from '../support/test-company';
 import { startTestServer } from '../support/test-server';
 
