@@ -1,8 +1,8 @@
 import { DomainError, type CallableName, type CallableRequest, type CallableResponse } from '@chukta/core';
 import { onlineManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import type { Server } from '@/services/services';
 
@@ -77,11 +77,15 @@ export function useOutboxItems(): OutboxItem[] {
 
 /** Returns the active company's waiting and failed commands of one name, oldest first. */
 export function useOutboxCommands<Name extends OutboxCommandName>(name: Name): OutboxItem<Name>[] {
+  return useCompanyCommands((item) => item.name === name) as OutboxItem<Name>[];
+}
+
+/** Returns the active company's items that pass `isIncluded`. A change of any other item causes no render. */
+export function useCompanyCommands(isIncluded: (item: OutboxItem) => boolean): OutboxItem[] {
   const { companyId } = useCompany();
-  const items = useOutboxItems();
-  return useMemo(
-    () => items.filter((item): item is OutboxItem<Name> => item.name === name && item.request.companyId === companyId),
-    [items, name, companyId],
+  return useStore(
+    useUserScope().outbox.state,
+    useShallow(({ items }) => items.filter((item) => item.request.companyId === companyId && isIncluded(item))),
   );
 }
 

@@ -10,7 +10,7 @@ import { identity, isEqual } from 'es-toolkit';
 
 import { useCompany } from './company-scope';
 import { mapLoadable, type Loadable } from './loadable';
-import { useCustomerRecords, useWaitingCommands, type WaitingCommand, type WithPending } from './pending';
+import { useCustomerRecords, useWaitingEdits, type WaitingCommand, type WithPending } from './pending';
 import { useDocuments } from './reads';
 
 /** A new contact's address serves as its ID until the server has given it one. */
@@ -31,7 +31,7 @@ function applyCommand(contacts: Contact[], { name, request }: WaitingCommand): C
 export function useContacts(customerId: string): Loadable<WithPending<Contact>[]> {
   const query = createCustomerRecordsQuery(useCompany().companyId, 'contacts', customerId);
   const stored = useCustomerRecords(customerId, useDocuments(query));
-  const commands = useWaitingCommands().filter(
+  const commands = useWaitingEdits().filter(
     ({ request }) => 'customerId' in request && request.customerId === customerId,
   );
 

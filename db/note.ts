@@ -11,7 +11,7 @@ import { unionBy } from 'es-toolkit';
 
 import { useCompany } from './company-scope';
 import { combineLoadables, type PagedLoadable } from './loadable';
-import { useCustomerRecords, useWaitingCommands, type WithPending } from './pending';
+import { useCustomerRecords, useWaitingEdits, type WithPending } from './pending';
 import { usePagedDocuments } from './reads';
 import { useReminderHistory } from './reminder';
 import { useUserScope } from './user-scope';
@@ -19,7 +19,7 @@ import { useUserScope } from './user-scope';
 /** Returns the notes that wait in the outbox, oldest first. The server adds the author's name. */
 function useWaitingNotes(): WithPending<Note>[] {
   const author = { userId: useUserScope().userId, name: '' };
-  return useWaitingCommands().flatMap(({ name, request, createdAt }) =>
+  return useWaitingEdits().flatMap(({ name, request, createdAt }) =>
     name === 'addNote' ? [{ ...request, id: request.noteId, author, createdAt, isPending: true }] : [],
   );
 }

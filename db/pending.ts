@@ -8,7 +8,7 @@ import {
 import type { InfiniteData } from '@tanstack/react-query';
 import { maxBy, orderBy } from 'es-toolkit';
 
-import { useOutboxItems } from './commands';
+import { useCompanyCommands } from './commands';
 import { useSingleton } from './company';
 import { useCompany } from './company-scope';
 import type { Loadable } from './loadable';
@@ -24,12 +24,10 @@ export type WithPending<T> = T & { isPending?: boolean };
 /** A union that narrows on `name`. */
 export type WaitingCommand = { [Name in OutboxCommandName]: OutboxItem<Name> }[OutboxCommandName];
 
-/** Returns the active company's commands that have not been sent or refused, oldest first. */
-export function useWaitingCommands(): WaitingCommand[] {
-  const { companyId } = useCompany();
-  return useOutboxItems().filter(
-    ({ request, failure }) => request.companyId === companyId && !failure,
-  ) as WaitingCommand[];
+/** Returns the active company's edits that have not been sent or refused, oldest first. */
+export function useWaitingEdits(): WaitingCommand[] {
+  // A reminder edits no record, and sending one should not render every list again.
+  return useCompanyCommands(({ name, failure }) => !failure && name !== 'sendReminder') as WaitingCommand[];
 }
 
 export function useAccountContext(): AccountContext {
@@ -42,7 +40,7 @@ export function useAccountContext(): AccountContext {
 export function usePendingEdits<T>(
   applyCommand: (records: T[], command: WaitingCommand, context: AccountContext) => T[],
 ): (records: T[]) => T[] {
-  const commands = useWaitingCommands();
+  const commands = useWaitingEdits();
   const context = useAccountContext();
   return (records) => commands.reduce((result, command) => applyCommand(result, command, context), records);
 }
@@ -59,7 +57,7 @@ export function upsertPending<T extends { id: string }>(records: T[], record: T,
 
 /** Gives a customer that exists only in the outbox an empty list, which needs no connection. */
 export function useCustomerRecords<Source extends Loadable<unknown[]>>(customerId: string, stored: Source): Source {
-  const isNewCustomer = useWaitingCommands().some(
+  const isNewCustomer = useWaitingEdits().some(
     ({ name, request }) => name === 'saveCustomer' && request.customerId === customerId && !request.isEdit,
   );
   return isNewCustomer && !stored.data ? { ...stored, data: [] } : stored;

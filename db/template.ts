@@ -4,7 +4,7 @@ import { sortBy } from 'es-toolkit';
 import { useCompany } from './company-scope';
 import { mapLoadable, type Loadable } from './loadable';
 import { useMessageSetup } from './message-setup';
-import { upsertPending, useWaitingCommands, type WaitingCommand } from './pending';
+import { upsertPending, useWaitingEdits, type WaitingCommand } from './pending';
 
 function applyCommand(templates: Template[], { name, request }: WaitingCommand): Template[] {
   if (name === 'deleteTemplate') return templates.filter(({ id }) => id !== request.templateId);
@@ -20,7 +20,7 @@ function getSortIndex(template: Template): number {
 
 /** Returns the defaults from gentle to firm and then the company's own, with the edits that wait in the outbox. */
 export function useTemplates(): Loadable<Template[]> {
-  const commands = useWaitingCommands();
+  const commands = useWaitingEdits();
   return mapLoadable(useMessageSetup(useCompany().companyId), ({ templates }) =>
     sortBy(commands.reduce(applyCommand, templates), [getSortIndex, 'name']),
   );

@@ -12,11 +12,12 @@ import {
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { useCompanyCommands } from './commands';
 import { useCompany } from './company-scope';
 import type { DataSource } from './data-source';
 import type { Loadable } from './loadable';
 import { useNoteEdits } from './note';
-import { useWaitingCommands, type WaitingCommand } from './pending';
+import type { WaitingCommand } from './pending';
 import type { QueryKey } from './query-keys';
 import { getListKey, useLoadable } from './reads';
 import { MAX_REMINDABLE_INVOICE_COUNT } from './reminder';
@@ -55,7 +56,7 @@ function applyWaitingReminder(customer: Customer, { id, name, request, createdAt
 export function useWorklist({ isEnabled = true } = {}): LoadableWorklist {
   const { dataSource, queryClient } = useUserScope();
   const { companyId, settings, today } = useCompany();
-  const commands = useWaitingCommands();
+  const commands = useCompanyCommands(({ failure }) => !failure) as WaitingCommand[];
   const applyNotes = useNoteEdits();
   const [limit, setLimit] = useState(CANDIDATE_PAGE_SIZE);
   const result = useQuery(

@@ -20,7 +20,8 @@ export class Outbox {
 
   /** Stores `newItem` and returns it, or returns the waiting item that it repeats. */
   addItem(newItem: NewItem): Promise<OutboxItem> {
-    return this.changeItem(newItem.request.requestId, async (items) => {
+    return this.runInOrder(async () => {
+      const items = await this.refreshState();
       const repeatedItem = findRepeatedItem(items, newItem);
       if (repeatedItem) return repeatedItem;
 
@@ -33,6 +34,7 @@ export class Outbox {
         failure: null,
       };
       await this.store.writeEntry(item.id, item);
+      this.state.setState({ items: [...items, item] });
       return item;
     });
   }

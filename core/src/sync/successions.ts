@@ -5,7 +5,6 @@ import type { AccountChange } from '../accounts/account-changes';
 import type { Contact } from '../entities/contact';
 import { CHASE_STATE_FIELDS, type CustomerInput } from '../entities/customer';
 import { getKeyLabel } from '../imports/record-keys';
-import type { SyncContext } from './to-account-changes';
 
 /** An incoming customer whose records replace those of a stored one. The two IDs may be equal. */
 export interface Succession {
@@ -14,7 +13,7 @@ export interface Succession {
   formerLedgerEntryIds: string[];
 }
 
-interface SuccessionContext extends Pick<SyncContext, 'createId'> {
+interface SuccessionContext {
   successions: Succession[];
   /** The stored account of each `formerId`. */
   accounts: Account[];

@@ -57,7 +57,6 @@ export async function applySyncRecords(
           successions,
           accounts,
           batchChanges: allChanges,
-          createId: createHashedId,
         }),
         shouldMatch: true,
       }),

@@ -31,13 +31,20 @@ const getIndexConfig = memoize((collection: string) => ({
 
 /** Returns what a write counts toward its transaction's size: the document, and each index entry removed or added. */
 export function getWriteSize(path: string, before: Fields | null, after: Fields | null): number {
+  const segments = path.split('/');
+  const nameSizes = { document: getNameSize(path), parent: getNameSize(segments.slice(0, -2).join('/')) };
   const isChanged = ({ fields }: Index): boolean =>
+    !before ||
+    !after ||
     fields.some(({ fieldPath }) => !isEqual(getField(before, fieldPath), getField(after, fieldPath)));
+
   const versions = [before, after].filter((version) => version !== null);
   const entriesSize = sumBy(versions, (version) =>
-    sumBy(listIndexes(path, version).filter(isChanged), (index) => getEntriesSize(path, version, index)),
+    sumBy(listIndexes(segments.at(-2) ?? '', version).filter(isChanged), (index) =>
+      getEntriesSize(version, index, getEntryOverhead(nameSizes, index)),
+    ),
   );
-  return getNameSize(path) + Math.max(0, ...versions.map(getValueSize)) + entriesSize;
+  return nameSizes.document + Math.max(0, ...versions.map(getValueSize)) + entriesSize;
 }
 
 function getValueSize(value: unknown): number {
@@ -58,15 +65,16 @@ function getField(document: Fields | null, fieldPath: string): unknown {
   return fieldPath.split('.').reduce<unknown>((map, name) => (map as Fields | null | undefined)?.[name], document);
 }
 
-function listIndexes(path: string, document: Fields): Index[] {
-  const { compositeIndexes, modesByField } = getIndexConfig(path.split('/').at(-2) ?? '');
+function listIndexes(collection: string, document: Fields): Index[] {
+  const { compositeIndexes, modesByField } = getIndexConfig(collection);
 
   function listFieldIndexes(map: Fields, prefix: string, inheritedModes: IndexMode[]): Index[] {
     const indexes: Index[] = [];
     for (const name of Object.keys(map)) {
       const fieldPath = prefix + name;
       const modes = modesByField.get(fieldPath) ?? inheritedModes;
-      for (const mode of modes) indexes.push({ queryScope: mode.queryScope, fields: [{ ...mode, fieldPath }] });
+      for (const mode of modes)
+        indexes.push({ queryScope: mode.queryScope, fields: [{ fieldPath, arrayConfig: mode.arrayConfig }] });
       if (isPlainObject(map[name])) indexes.push(...listFieldIndexes(map[name], `${fieldPath}.`, modes));
     }
     return indexes;
@@ -75,22 +83,24 @@ function listIndexes(path: string, document: Fields): Index[] {
 }
 
 /** An `array-contains` index has an entry for each element. A document that lacks an indexed field has none. */
-function getEntriesSize(path: string, document: Fields, index: Index): number {
-  let entrySizes = [getEntryOverhead(path, index)];
-  for (const { fieldPath, arrayConfig } of index.fields) {
+function getEntriesSize(document: Fields, { fields }: Index, overhead: number): number {
+  let scalarsSize = overhead;
+  let elementSizes = [0];
+  for (const { fieldPath, arrayConfig } of fields) {
     const value = getField(document, fieldPath);
-    const values = arrayConfig ? value : [value];
-    if (value === undefined || !Array.isArray(values)) return 0;
-    entrySizes = entrySizes.flatMap((size) =>
-      values.map((element) => size + Math.min(getValueSize(element), MAX_INDEXED_VALUE_SIZE)),
-    );
+    if (value === undefined) return 0;
+    if (arrayConfig) elementSizes = Array.isArray(value) ? value.map(getIndexedSize) : [];
+    else scalarsSize += getIndexedSize(value);
   }
-  return sum(entrySizes);
+  return elementSizes.length * scalarsSize + sum(elementSizes);
 }
 
-function getEntryOverhead(path: string, { queryScope, fields }: Index): number {
+function getIndexedSize(value: unknown): number {
+  return Math.min(getValueSize(value), MAX_INDEXED_VALUE_SIZE);
+}
+
+function getEntryOverhead(nameSizes: { document: number; parent: number }, { queryScope, fields }: Index): number {
   const fieldNameSize = fields.length === 1 ? getValueSize(fields[0]?.fieldPath) : 0;
-  if (queryScope === 'COLLECTION_GROUP') return getNameSize(path) + fieldNameSize + (fields.length === 1 ? 48 : 32);
-  const parentPath = path.split('/').slice(0, -2).join('/');
-  return getNameSize(path) + getNameSize(parentPath) + fieldNameSize + 32;
+  if (queryScope === 'COLLECTION_GROUP') return nameSizes.document + fieldNameSize + (fields.length === 1 ? 48 : 32);
+  return nameSizes.document + nameSizes.parent + fieldNameSize + 32;
 }
