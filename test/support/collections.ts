@@ -31,6 +31,7 @@ export const SERVER_COMPANY_COLLECTIONS = [
 
 /** Every top-level collection that no client can read. */
 export const SERVER_ROOT_COLLECTIONS = [
+  'channelPauses',
   'connectorDeadlines',
   'deletionJobs',
   'deviceTokens',

@@ -8,6 +8,7 @@ import {
 } from '@chukta/core';
 
 import { runAccountTransaction } from '../accounts/write-log';
+import { isChannelPaused, pauseChannel } from '../channels/channel-pause';
 import { DeliveryError } from '../channels/delivery-error';
 import type { Transaction } from '../runtime/database';
 import type { Dependencies } from '../runtime/dependencies';
@@ -21,7 +22,7 @@ export async function deliverReminder(
   companyId: string,
   reminderId: string,
 ): Promise<void> {
-  const { database } = dependencies;
+  const { database, getNow } = dependencies;
   const path = getDocumentPath(companyId, 'reminders', reminderId);
   // A company without a summary is being deleted.
   if (!(await database.getDocument(getSingletonPath(companyId, 'summary')))) return;
@@ -29,6 +30,8 @@ export async function deliverReminder(
   const claimed = await runAccountTransaction(database, companyId, async (transaction) => {
     const reminder = await transaction.getDocument(path);
     if (reminder?.status !== 'Queued' || reminder.claimedAt) return null;
+    // The scheduler offers an unclaimed reminder again.
+    if (reminder.kind === 'Auto' && (await isChannelPaused(transaction, reminder.channel, getNow()))) return null;
     return { reminder, message: await claimReminder(transaction, dependencies, reminder) };
   });
   if (!claimed) return;
@@ -70,6 +73,7 @@ async function sendMessage(
     return { status: 'Sent', contactId, providerId: await sendToProvider(message) };
   } catch (error) {
     if (!(error instanceof DeliveryError)) throw error;
+    if (error.reason === 'channel-fault') await pauseChannel(dependencies, reminder.channel);
     return { status: 'Failed', contactId, error: error.reason, errorDetail: error.message };
   }
 }
