@@ -22,16 +22,18 @@ export default function WelcomeRoute(): ReactNode {
   return (
     <SafeAreaView style={styles.screen}>
       <ScrollBody>
-        <Row gap="md">
-          <Logo />
-          <Text variant="title">{t('common.appName')}</Text>
-        </Row>
-        <WelcomeHero />
-        <Column gap="sm" style={styles.pitch}>
-          <Text variant="display" role="heading">
-            {t('welcome.headline')}
-          </Text>
-          <Text color="textSecondary">{t('welcome.pitch')}</Text>
+        <Column gap="md" style={styles.content}>
+          <Row gap="md">
+            <Logo />
+            <Text variant="title">{t('common.appName')}</Text>
+          </Row>
+          <WelcomeHero />
+          <Column gap="sm" style={styles.pitch}>
+            <Text variant="display" role="heading">
+              {t('welcome.headline')}
+            </Text>
+            <Text color="textSecondary">{t('welcome.pitch')}</Text>
+          </Column>
         </Column>
       </ScrollBody>
       <Column gap="sm" style={[contentColumn, styles.actions]}>
@@ -45,6 +47,7 @@ export default function WelcomeRoute(): ReactNode {
 
 const useStyles = createStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.surface },
+  content: { flexGrow: 1, alignSelf: 'center', width: '100%', maxWidth: 420 },
   pitch: { marginTop: SPACING.sm },
   actions: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
 }));

@@ -14,16 +14,18 @@ import { useCompany } from '@/db/company-scope';
 import type { CompanyOverview } from '@/db/summary';
 import { useIsWideLayout } from '@/hooks/use-layout';
 
+import { MostOverdue } from './MostOverdue';
 import { NeedsAttention } from './NeedsAttention';
 import { OverdueCard } from './OverdueCard';
 import { ProjectionCard } from './ProjectionCard';
 import { ReceivableCard } from './ReceivableCard';
 
 export function Dashboard({ overview }: { overview: CompanyOverview }): ReactNode {
+  const isWide = useIsWideLayout();
   const hasCustomers = overview.totals.customerCount > 0;
   return (
     <>
-      <CardGrid weights={hasCustomers ? [3, 4.4, 2.4] : [2, 1]}>
+      <CardGrid weights={hasCustomers ? [3, 4.2, 2.6] : [2, 1]}>
         <ReceivableCard overview={overview} />
         {hasCustomers && <OverdueCard overview={overview} />}
         <MonthStats overview={overview} />
@@ -38,6 +40,7 @@ export function Dashboard({ overview }: { overview: CompanyOverview }): ReactNod
       ) : (
         <FirstStepCard />
       )}
+      {isWide && <MostOverdue />}
     </>
   );
 }

@@ -22,7 +22,7 @@ import { useTapGuard } from './use-tap-guard';
 
 export const ROW_BOTTOM_PADDING = 6;
 /** Fits the widest status, so that the amounts of a table stay in one column. */
-const TABLE_CONTROL_WIDTH = 136;
+const TABLE_CONTROL_WIDTH = 128;
 
 interface InvoiceButtonProps {
   invoice: WithPending<Invoice>;
@@ -82,13 +82,15 @@ export function InvoiceButton({ invoice, reservedWidth = 0, isChecked, onPress }
       {isTable ? (
         <Row gap="md" style={controlMargin}>
           <Avatar name={invoice.customerName} />
-          {nameCell}
-          <Row isFlexible canWrap gap="sm">
-            <Text
-              variant="secondary"
-              color="textSecondary"
-            >{`${invoice.number} · ${t('invoices.dueOn', { date: formatCalendarDate(invoice.dueDate) })}`}</Text>
-            {badgeCells}
+          <Row isFlexible canWrap>
+            <Row style={styles.textColumn}>{nameCell}</Row>
+            <Row canWrap gap="sm" style={styles.textColumn}>
+              <Text
+                variant="secondary"
+                color="textSecondary"
+              >{`${invoice.number} · ${t('invoices.dueOn', { date: formatCalendarDate(invoice.dueDate) })}`}</Text>
+              {badgeCells}
+            </Row>
           </Row>
           <Row style={styles.lateColumn}>
             <DaysLateBadge daysLate={daysLate} />
@@ -119,8 +121,9 @@ export function InvoiceButton({ invoice, reservedWidth = 0, isChecked, onPress }
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACING.lg, paddingTop: 14, paddingBottom: ROW_BOTTOM_PADDING },
   tableRow: { paddingTop: SPACING.md, paddingBottom: SPACING.md },
-  lateColumn: { width: 112 },
-  balanceColumn: { width: 148 },
+  textColumn: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
+  lateColumn: { minWidth: 104 },
+  balanceColumn: { minWidth: 96 },
   facts: {
     alignContent: 'center',
     minHeight: MIN_TOUCH_SIZE,

@@ -49,7 +49,7 @@ export function AmountRow({
     </Text>
   );
   const subtitleCell = (
-    <Text variant="secondary" color="textSecondary" numberOfLines={2} style={isTable ? styles.start : styles.subtitle}>
+    <Text variant="secondary" color="textSecondary" numberOfLines={2} style={styles.subtitle}>
       {subtitle}
     </Text>
   );
@@ -78,8 +78,10 @@ export function AmountRow({
       {props.leading}
       {isTable ? (
         <>
-          {titleCell}
-          {subtitleCell}
+          <Row isFlexible canWrap style={styles.line}>
+            <Row style={styles.textColumn}>{titleCell}</Row>
+            <Row style={styles.textColumn}>{subtitleCell}</Row>
+          </Row>
           <Row style={styles.fixedColumn}>{noteCell}</Row>
           <Column align="flex-end" style={styles.fixedColumn}>
             {amountCell}
@@ -118,5 +120,6 @@ const styles = StyleSheet.create({
   line: { columnGap: SPACING.sm, rowGap: 2 },
   start: { flexGrow: 1, flexBasis: 92 },
   subtitle: { flexGrow: 1 },
-  fixedColumn: { width: 144 },
+  textColumn: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
+  fixedColumn: { minWidth: 120 },
 });
