@@ -1,13 +1,20 @@
 import { memoize } from 'es-toolkit';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { Appearance, StyleSheet } from 'react-native';
+import { create } from 'zustand';
 
 import { DARK_COLORS, LIGHT_COLORS, type Colors } from '@/constants/colors';
 import { usePreferences } from '@/store/preferences';
 
+// With `useColorScheme`, each component in a browser keeps its own copy, and some miss a change that others see.
+const useSystemTheme = create<{ isDark: boolean }>((setState) => {
+  Appearance.addChangeListener(({ colorScheme }) => setState({ isDark: colorScheme === 'dark' }));
+  return { isDark: Appearance.getColorScheme() === 'dark' };
+});
+
 export function useIsDarkTheme(): boolean {
-  const systemScheme = useColorScheme();
+  const systemTheme = useSystemTheme();
   const theme = usePreferences((preferences) => preferences.theme);
-  return (theme === 'system' ? systemScheme : theme) === 'dark';
+  return theme === 'system' ? systemTheme.isDark : theme === 'dark';
 }
 
 export function useColors(): Colors {
