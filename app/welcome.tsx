@@ -11,13 +11,13 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
-import { useContentColumn } from '@/hooks/use-layout';
 import { createStyles } from '@/hooks/use-theme';
+
+const COLUMN_WIDTH = 420;
 
 export default function WelcomeRoute(): ReactNode {
   const { t } = useTranslation();
   const openDemo = useOpenDemo();
-  const contentColumn = useContentColumn();
   const styles = useStyles();
   return (
     <SafeAreaView style={styles.screen}>
@@ -36,7 +36,7 @@ export default function WelcomeRoute(): ReactNode {
           </Column>
         </Column>
       </ScrollBody>
-      <Column gap="sm" style={[contentColumn, styles.actions]}>
+      <Column gap="sm" style={styles.actions}>
         <Button label={t('auth.signUp.action')} onPress={() => router.push('/sign-up')} />
         <Button variant="soft" label={t('auth.signIn.action')} onPress={() => router.push('/sign-in')} />
         <Button variant="plain" label={t('demo.explore')} onPress={openDemo.start} isLoading={openDemo.isRunning} />
@@ -47,7 +47,13 @@ export default function WelcomeRoute(): ReactNode {
 
 const useStyles = createStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.surface },
-  content: { flexGrow: 1, alignSelf: 'center', width: '100%', maxWidth: 420 },
+  content: { flexGrow: 1, alignSelf: 'center', width: '100%', maxWidth: COLUMN_WIDTH },
   pitch: { marginTop: SPACING.sm },
-  actions: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  actions: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: COLUMN_WIDTH + 2 * SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
 }));

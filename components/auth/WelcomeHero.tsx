@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { HeroCard } from '@/components/ui/HeroCard';
@@ -18,10 +19,17 @@ const STEPS = [
 export function WelcomeHero(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  // On a short screen the headline needs the room.
+  const steps = useWindowDimensions().height < 740 ? STEPS.slice(-1) : STEPS;
+
   return (
     <HeroCard aria-hidden style={styles.hero}>
-      {STEPS.map(({ name, icon, tone, alignSelf }, index) => (
-        <Animated.View key={name} entering={FadeInDown.delay(index * 150)} style={[styles.step, { alignSelf }]}>
+      {steps.map(({ name, icon, tone, alignSelf }, index) => (
+        <Animated.View
+          key={name}
+          entering={FadeInDown.delay(index * 150)}
+          style={[styles.step, steps.length > 1 && { alignSelf, width: '88%' }]}
+        >
           <ListRow icon={icon} tone={tone} title={t(`welcome.${name}Title`)} subtitle={t(`welcome.${name}Detail`)} />
         </Animated.View>
       ))}
@@ -31,5 +39,5 @@ export function WelcomeHero(): ReactNode {
 
 const useStyles = createStyles((colors) => ({
   hero: { flexGrow: 1, justifyContent: 'center', gap: SPACING.lg, padding: 20, borderRadius: RADIUS.sheet },
-  step: { width: '88%', borderRadius: RADIUS.card, backgroundColor: colors.surface, boxShadow: RAISED_SHADOW },
+  step: { borderRadius: RADIUS.card, backgroundColor: colors.surface, boxShadow: RAISED_SHADOW },
 }));

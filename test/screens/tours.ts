@@ -134,7 +134,7 @@ export const TOURS: Tour[] = [
     setUp: async (page) => signIn(page, (await createOwner()).email),
     states: [
       ...loadRoutes([...TAB_ROUTES, 'chase', ...REPORT_ROUTES]),
-      loadRoute('(tabs)/customers', {
+      loadRoute('(tabs)/payments', {
         name: 'loading',
         steps: [
           (page) =>
@@ -142,11 +142,11 @@ export const TOURS: Tour[] = [
               ({ port }) => port === String(PORTS.firestore),
               () => undefined,
             ),
-          chooseOption('Paused'),
+          chooseOption('Matched'),
         ],
         isLoading: true,
       }),
-      { route: '(tabs)/customers', name: 'error', steps: [(page) => page.context().setOffline(true)] },
+      { route: '(tabs)/payments', name: 'error', steps: [(page) => page.context().setOffline(true)] },
     ],
   },
 ];
