@@ -40,6 +40,7 @@ function renderPage(messages: ReceivedMessage[]): ReturnType<typeof html> {
         pre {
           font: inherit;
           white-space: pre-wrap;
+          overflow-wrap: anywhere;
         }
         iframe {
           width: 100%;

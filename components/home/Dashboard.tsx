@@ -31,7 +31,7 @@ export function Dashboard({ overview }: { overview: CompanyOverview }): ReactNod
         <MonthStats overview={overview} />
       </CardGrid>
       {hasCustomers ? (
-        <CardGrid weights={[3, 2]}>
+        <CardGrid weights={[6, 5]}>
           <ProjectionCard projectedByDate={overview.totals.projectedByDate} />
           <Column gap="md">
             <NeedsAttention />
