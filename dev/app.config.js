@@ -12,5 +12,5 @@ module.exports = {
   scheme,
   version,
   userInterfaceStyle,
-  web: { output: 'single', favicon: '../assets/favicon.png' },
+  web: { output: 'single' },
 };
