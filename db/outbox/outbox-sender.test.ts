@@ -110,13 +110,13 @@ it.each([
   expect(listSentIds()).toEqual(['first', 'second', ...expectedIds]);
 });
 
-it('decrypts each item of a long queue once', async () => {
+it('does not decrypt the items of a long queue that it added itself', async () => {
   const readEntry = jest.spyOn(store, 'readEntry');
   for (let index = 0; index < 50; index++) await addCommand('sendReminder', `reminder-${index}`, `customer-${index}`);
 
   await runSender(0);
 
-  expect(readEntry).toHaveBeenCalledTimes(50);
+  expect(readEntry).not.toHaveBeenCalled();
 });
 
 describe('with a second browser tab', () => {
