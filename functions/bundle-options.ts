@@ -9,7 +9,15 @@ export const EXTERNAL_PACKAGES = [
   'firebase-functions',
   'pdfkit',
   '@expo-google-fonts/inter',
+  '@expo-google-fonts/noto-sans-bengali',
   '@expo-google-fonts/noto-sans-devanagari',
+  '@expo-google-fonts/noto-sans-gujarati',
+  '@expo-google-fonts/noto-sans-gurmukhi',
+  '@expo-google-fonts/noto-sans-kannada',
+  '@expo-google-fonts/noto-sans-malayalam',
+  '@expo-google-fonts/noto-sans-oriya',
+  '@expo-google-fonts/noto-sans-tamil',
+  '@expo-google-fonts/noto-sans-telugu',
 ] as const;
 
 export const BUNDLE_OPTIONS: BuildOptions = {
