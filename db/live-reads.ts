@@ -45,6 +45,10 @@ export function useLiveDocument<T>(path: DocumentPath<T>): Loadable<T | null> {
   return useLiveRead([path, 'live'], (dataSource, observer) => dataSource.watchDocument(path, observer));
 }
 
+export function getLiveListKey<T>(query: Query<T>): QueryKey {
+  return [query.path, 'live', query];
+}
+
 export function useLiveDocuments<T>(query: Query<T>): Loadable<T[]> {
-  return useLiveRead([query.path, 'live', query], (dataSource, observer) => dataSource.watchDocuments(query, observer));
+  return useLiveRead(getLiveListKey(query), (dataSource, observer) => dataSource.watchDocuments(query, observer));
 }

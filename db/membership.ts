@@ -5,7 +5,7 @@ import { useEffect } from 'react';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useSession } from '@/store/session';
 
-import { useLiveDocument, useLiveDocuments } from './live-reads';
+import { getLiveListKey, useLiveDocument, useLiveDocuments } from './live-reads';
 import { mapLoadable, type Loadable } from './loadable';
 import { useUserScope, type UserScope } from './user-scope';
 
@@ -55,7 +55,7 @@ async function reloadMemberships({ dataSource, queryClient, userId }: UserScope)
   // The Firestore client would answer the listener's own query from that listener's present result.
   const memberships = await dataSource.listDocuments({ path: MEMBERSHIPS_PATH, filters: [['userId', '==', userId]] });
   queryClient.setQueryData(
-    [MEMBERSHIPS_PATH, 'live', createOwnMembershipsQuery(userId)],
+    getLiveListKey(createOwnMembershipsQuery(userId)),
     memberships.filter(({ status }) => status === 'Active'),
   );
 }

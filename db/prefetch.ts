@@ -9,7 +9,7 @@ import {
 import { chunk, uniq } from 'es-toolkit';
 
 import { getOverdueCacheKey } from './overdue';
-import { createPagedOptions, getListKey } from './reads';
+import { createPagedOptions, getDocumentKey, getListKey } from './reads';
 import type { UserScope } from './user-scope';
 import { prefetchWorklist } from './worklist';
 
@@ -43,7 +43,7 @@ async function prefetchCustomers(
     }),
   ]);
   for (const customer of customers) {
-    queryClient.setQueryData([getDocumentPath(companyId, 'customers', customer.id), 'document'], customer);
+    queryClient.setQueryData(getDocumentKey(getDocumentPath(companyId, 'customers', customer.id)), customer);
     queryClient.setQueryData(
       getListKey(createCustomerRecordsQuery(companyId, 'contacts', customer.id)),
       contacts.filter(({ customerId }) => customerId === customer.id),

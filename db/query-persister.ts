@@ -1,5 +1,5 @@
 import { hashKey, type Query, type QueryClient } from '@tanstack/react-query';
-import { Mutex, orderBy, sumBy } from 'es-toolkit';
+import { limitAsync, orderBy, sumBy } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 
@@ -35,7 +35,7 @@ interface IndexEntry {
 /** Mirrors each query's data to its own entry of `store`, and evicts the oldest entries past the size bound. */
 export class QueryPersister {
   private readonly entriesByQueryHash = new Map<string, IndexEntry>();
-  private readonly mutex = new Mutex();
+  private readonly runExclusively = limitAsync((task: () => Promise<void>) => task(), 1);
 
   constructor(
     private readonly queryClient: QueryClient,
@@ -72,11 +72,7 @@ export class QueryPersister {
 
   /** A failed write costs only the offline copy, so it is reported and not thrown. */
   private runInOrder(task: () => Promise<void>): void {
-    this.mutex
-      .acquire()
-      .then(task)
-      .catch(reportError)
-      .finally(() => this.mutex.release());
+    this.runExclusively(task).catch(reportError);
   }
 
   private async writeEntry({ queryKey, queryHash, state }: Query): Promise<void> {

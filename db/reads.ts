@@ -58,9 +58,13 @@ export function useCachedRead<T>(queryKey: QueryKey, loadData: (() => Promise<T>
   return useLoadable(result, result.data);
 }
 
+export function getDocumentKey<T>(path: DocumentPath<T>): QueryKey {
+  return [path, 'document'];
+}
+
 export function useDocument<T>(path: DocumentPath<T>): Loadable<T | null> {
   const { dataSource } = useUserScope();
-  return useCachedRead([path, 'document'], () => dataSource.getDocument(path));
+  return useCachedRead(getDocumentKey(path), () => dataSource.getDocument(path));
 }
 
 export function getListKey<T>(query: Query<T>): QueryKey {

@@ -1,6 +1,4 @@
-import { idSchema } from '@chukta/core';
 import { compact } from 'es-toolkit';
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -22,8 +20,7 @@ import { useOverview } from '@/db/summary';
 
 export default function LedgerRoute(): ReactNode {
   const { t } = useTranslation();
-  const initialCustomerId = idSchema.safeParse(useLocalSearchParams().customerId).data ?? null;
-  const { filter, choices, updateChoices } = useLedgerFilter(initialCustomerId);
+  const { filter, choices, updateChoices } = useLedgerFilter();
   const entries = useFilteredLedger(filter);
   const totals = useReport('getLedgerTotals', { filter });
   const customer = useLedgerCustomer(filter.customerId);

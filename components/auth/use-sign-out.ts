@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { dismissScreens } from '@/components/shell/DismissRedirect';
+import { dismissScreens } from '@/components/ui/navigation';
 import { usePendingSignIn } from '@/db/auth';
 import { removePushDevice } from '@/db/device';
 import { useUserScope } from '@/db/user-scope';

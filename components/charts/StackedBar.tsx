@@ -17,17 +17,17 @@ interface Segment {
 export function StackedBar({ segments }: { segments: Segment[] }): ReactNode {
   const colors = useColors();
   const positiveSegments = segments.filter(({ value }) => value > 0);
-  const shown = positiveSegments.length > 0 ? positiveSegments : [{ value: 1, color: colors.surfaceMuted }];
-  const total = sumBy(shown, ({ value }) => value);
-  const sharedPercent = 100 + GAP_PERCENT - shown.length * (MIN_WIDTH_PERCENT + GAP_PERCENT);
+  const visibleSegments = positiveSegments.length > 0 ? positiveSegments : [{ value: 1, color: colors.surfaceMuted }];
+  const total = sumBy(visibleSegments, ({ value }) => value);
+  const sharedPercent = 100 + GAP_PERCENT - visibleSegments.length * (MIN_WIDTH_PERCENT + GAP_PERCENT);
   const getWidth = ({ value }: Segment): number => MIN_WIDTH_PERCENT + (value / total) * sharedPercent;
 
   return (
     <Svg aria-hidden width="100%" height={HEIGHT}>
-      {shown.map((segment, index) => (
+      {visibleSegments.map((segment, index) => (
         <Rect
           key={segment.color}
-          x={`${sumBy(shown.slice(0, index), getWidth) + index * GAP_PERCENT}%`}
+          x={`${sumBy(visibleSegments.slice(0, index), getWidth) + index * GAP_PERCENT}%`}
           width={`${getWidth(segment)}%`}
           height={HEIGHT}
           rx={HEIGHT / 2}

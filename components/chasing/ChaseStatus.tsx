@@ -1,7 +1,8 @@
-import { formatCalendarDate, formatMoney, getPromiseStatus, isSaysPaidActive, type Customer } from '@chukta/core';
+import { formatMoney, getPromiseStatus, isSaysPaidActive, type Customer } from '@chukta/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { formatShortDate } from '@/components/reports/labels';
 import { Badge } from '@/components/ui/Badge';
 import { RowCard } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
@@ -45,7 +46,7 @@ export function ChaseStatus({ customer }: { customer: Customer }): ReactNode {
             <ListRow
               {...NOTE_STYLES.SaysPaid}
               title={t('chasing.noteTitles.SaysPaid')}
-              subtitle={t('chasing.saysPaidUntil', { date: formatCalendarDate(saysPaidUntil, 'd MMM') })}
+              subtitle={t('chasing.saysPaidUntil', { date: formatShortDate(saysPaidUntil) })}
               trailing={status !== 'Open' && resumeButton}
             />
           )}

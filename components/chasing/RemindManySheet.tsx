@@ -9,7 +9,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDemoExit } from '@/components/demo/demo-navigation';
+import { DemoExitButton } from '@/components/demo/DemoExitButton';
 import { CHANNEL_ICONS } from '@/components/reminders/channel-icons';
 import { Button } from '@/components/ui/Button';
 import { RowCard } from '@/components/ui/Card';
@@ -114,7 +114,6 @@ function CollapsedRows({ title, rows }: { title: string; rows: ReactNode[] }): R
 function SendAllButton({ messages, onSent }: Pick<BulkReminderPlan, 'messages'> & { onSent: () => void }): ReactNode {
   const { t } = useTranslation();
   const { isDemo } = useUserScope();
-  const demoExit = useDemoExit();
   const { enqueueCommand } = useCommands();
   const count = messages.length;
 
@@ -131,12 +130,7 @@ function SendAllButton({ messages, onSent }: Pick<BulkReminderPlan, 'messages'> 
     onSent();
   }, 'inline');
 
-  function exitDemo(): void {
-    onSent();
-    demoExit.onPress();
-  }
-
-  if (isDemo) return <Button label={demoExit.label} onPress={exitDemo} />;
+  if (isDemo) return <DemoExitButton onExit={onSent} />;
   return (
     <>
       <ErrorText message={send.errorMessage} />

@@ -13,9 +13,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { getPendingBadge, type BadgeProps } from '@/components/records/pending-badge';
+import { getPendingBadge } from '@/components/records/pending-badge';
 import { ReminderRow } from '@/components/reminders/ReminderRow';
-import { Badge } from '@/components/ui/Badge';
+import { Badge, type BadgeProps } from '@/components/ui/Badge';
 import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Column, Row } from '@/components/ui/Stack';

@@ -1,4 +1,4 @@
-import { formatCalendarDate, getDateInTimeZone, type ChaseReason, type WorklistEntry } from '@chukta/core';
+import { getDateInTimeZone, type ChaseReason, type WorklistEntry } from '@chukta/core';
 import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
@@ -7,9 +7,9 @@ import { StyleSheet } from 'react-native';
 
 import { formatOpenBalance } from '@/components/customers/balance-text';
 import { getDueBadge } from '@/components/invoices/invoice-badge';
-import type { BadgeProps } from '@/components/records/pending-badge';
+import { formatShortDate } from '@/components/reports/labels';
 import { Avatar } from '@/components/ui/Avatar';
-import { Badge } from '@/components/ui/Badge';
+import { Badge, type BadgeProps } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Stack';
@@ -36,11 +36,11 @@ function getReasonBadge({ reason, daysLate }: WorklistEntry, t: TFunction): Badg
 
 function describeLastContact({ customer, reason, lastContact }: WorklistEntry, timeZone: string, t: TFunction): string {
   if (reason === 'promise-missed' && customer.promise) {
-    return t('chasing.promisedBy', { date: formatCalendarDate(customer.promise.date, 'd MMM') });
+    return t('chasing.promisedBy', { date: formatShortDate(customer.promise.date) });
   }
   if (!lastContact) return t('chasing.neverContacted');
 
-  const date = formatCalendarDate(getDateInTimeZone(lastContact.createdAt, timeZone), 'd MMM');
+  const date = formatShortDate(getDateInTimeZone(lastContact.createdAt, timeZone));
   if ('outcome' in lastContact) return t(`chasing.lastCall.${lastContact.outcome}`, { date });
   const channel = t(`reminders.channels.${lastContact.channel}`);
   return lastContact.hasFailed ? t('chasing.reminderFailedOn', { channel, date }) : t('chasing.lastReminded', { date });

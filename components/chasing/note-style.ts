@@ -1,7 +1,8 @@
-import { formatCalendarDate, formatMoney, type Note, type PromiseStatus, type PromiseTerms } from '@chukta/core';
+import { formatMoney, type Note, type PromiseStatus, type PromiseTerms } from '@chukta/core';
 import type { TFunction } from 'i18next';
 
-import type { BadgeProps } from '@/components/records/pending-badge';
+import { formatShortDate } from '@/components/reports/labels';
+import type { BadgeProps } from '@/components/ui/Badge';
 import type { IconName } from '@/components/ui/Icon';
 import type { Tone } from '@/components/ui/tone';
 
@@ -31,5 +32,5 @@ export function getPromiseBadge(status: PromiseStatus, t: TFunction): BadgeProps
 }
 
 export function describePromise({ amount, currency, date }: PromiseTerms, t: TFunction): string {
-  return t('chasing.promiseTitle', { amount: formatMoney(amount, currency), date: formatCalendarDate(date, 'd MMM') });
+  return t('chasing.promiseTitle', { amount: formatMoney(amount, currency), date: formatShortDate(date) });
 }

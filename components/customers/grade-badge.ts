@@ -1,7 +1,7 @@
 import type { Grade } from '@chukta/core';
 import type { TFunction } from 'i18next';
 
-import type { BadgeProps } from '@/components/records/pending-badge';
+import type { BadgeProps } from '@/components/ui/Badge';
 
 export const GRADE_TONES = { A: 'primary', B: 'info', C: 'warning', D: 'danger' } as const;
 

@@ -1,7 +1,6 @@
 import {
   findHold,
   findNextFollowup,
-  formatCalendarDate,
   getDateInTimeZone,
   getSingletonPath,
   listActiveSteps,
@@ -11,6 +10,7 @@ import {
 import { startOfMinute } from 'date-fns/startOfMinute';
 import { useTranslation } from 'react-i18next';
 
+import { formatShortDate } from '@/components/reports/labels';
 import { useCompany } from '@/db/company-scope';
 import { useContacts } from '@/db/contact';
 import { useFollowupSteps, useNextRunAt } from '@/db/followup';
@@ -52,6 +52,6 @@ export function useFollowupStatus(customer: Customer): string {
 
   const next = findNextFollowup(invoices, { ...settings, steps: listReceivableSteps(steps, contacts) }, runDate);
   return next
-    ? t(`followups.statusNext.${next.channel}`, { date: formatCalendarDate(next.date, 'd MMM') })
+    ? t(`followups.statusNext.${next.channel}`, { date: formatShortDate(next.date) })
     : t('followups.statusIdle');
 }

@@ -1,10 +1,11 @@
-import { formatCalendarDate, getProjectedWeeks, type Sums } from '@chukta/core';
+import { getProjectedWeeks, type Sums } from '@chukta/core';
 import { sumBy } from 'es-toolkit';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BarChart } from '@/components/charts/BarChart';
+import { formatShortDate } from '@/components/reports/labels';
 import { useMoneyFormats } from '@/components/reports/use-money-formats';
 import { Card } from '@/components/ui/Card';
 import { SectionHeading } from '@/components/ui/SectionHeading';
@@ -24,7 +25,7 @@ export function ProjectionCard({ projectedByDate, hasDetailsLink = true }: Proje
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
 
   const bars = getProjectedWeeks(projectedByDate, today).map(({ startDate, amount, lateAmount }) => ({
-    label: formatCalendarDate(startDate, 'd MMM'),
+    label: formatShortDate(startDate),
     value: amount,
     lighterValue: lateAmount,
   }));

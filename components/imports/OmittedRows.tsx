@@ -2,6 +2,7 @@ import { isRejectedRow, type ImportPreview, type OmissionCause, type OmittedRow 
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { shareCsv } from '@/components/reports/share-csv';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { RowCard } from '@/components/ui/Card';
@@ -9,8 +10,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useAction } from '@/hooks/use-action';
 
-import { GrowingList } from './GrowingList';
-import { shareCsv } from './share-csv';
+import { ExpandableList } from './ExpandableList';
 
 export function OmittedRows({
   preview: { omittedRows, rejectedRowCount, skippedCountsByCause },
@@ -35,7 +35,7 @@ export function OmittedRows({
       {rejectedRowCount > 0 && (
         <>
           <SectionHeading title={t('imports.rejectedTitle')} />
-          <GrowingList
+          <ExpandableList
             items={omittedRows.filter(isRejectedRow)}
             renderItem={(row, index) => (
               <ListRow

@@ -2,6 +2,7 @@ import { toDecimal } from '@chukta/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { shareCsv } from '@/components/reports/share-csv';
 import { Button } from '@/components/ui/Button';
 import { Card, RowCard } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
@@ -18,8 +19,6 @@ import { useUserScope } from '@/db/user-scope';
 import { useAction } from '@/hooks/use-action';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { showToast } from '@/store/toast';
-
-import { shareCsv } from './share-csv';
 
 export function StartStep({ onChooseFiles }: { onChooseFiles: () => void }): ReactNode {
   const { t } = useTranslation();

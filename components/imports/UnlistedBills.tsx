@@ -6,7 +6,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Toggle } from '@/components/ui/Toggle';
 
-import { GrowingList } from './GrowingList';
+import { ExpandableList } from './ExpandableList';
 
 interface UnlistedBillsProps {
   effects: ImportEffects;
@@ -26,7 +26,7 @@ export function UnlistedBills({
   return (
     <>
       <SectionHeading title={t('imports.unlistedTitle')} />
-      <GrowingList
+      <ExpandableList
         header={
           <ListRow
             title={label}

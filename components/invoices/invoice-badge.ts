@@ -1,7 +1,7 @@
 import { getDaysLate, type CalendarDate, type Invoice } from '@chukta/core';
 import type { TFunction } from 'i18next';
 
-import type { BadgeProps } from '@/components/records/pending-badge';
+import type { BadgeProps } from '@/components/ui/Badge';
 
 /** Says when an open invoice is due, and what became of any other. */
 export function getInvoiceBadge(invoice: Invoice, today: CalendarDate, t: TFunction): BadgeProps {

@@ -13,7 +13,7 @@ import { usePushSettings } from '@/store/push';
 import { enablePush } from './push-permission';
 
 /** Each starts something whose outcome arrives later. */
-const OFFERING_COMMANDS: OutboxCommandName[] = ['sendReminder', 'saveFollowupSteps', 'addNote'];
+const TRIGGER_COMMANDS: OutboxCommandName[] = ['sendReminder', 'saveFollowupSteps', 'addNote'];
 /** Lets a sheet finish closing. */
 const OFFER_DELAY_MS = 1000;
 
@@ -28,29 +28,29 @@ async function offerPush(): Promise<void> {
   if (isConfirmed) await enablePush();
 }
 
-function useHasGivenOfferingCommand(): boolean {
+function useHasQueuedTriggerCommand(): boolean {
   const { outbox } = useUserScope();
-  const [hasGivenCommand, setHasGivenCommand] = useState(false);
+  const [hasQueuedCommand, setHasQueuedCommand] = useState(false);
   useEffect(
     () =>
       outbox.state.subscribe(({ items }) => {
-        if (items.some(({ name }) => OFFERING_COMMANDS.includes(name))) setHasGivenCommand(true);
+        if (items.some(({ name }) => TRIGGER_COMMANDS.includes(name))) setHasQueuedCommand(true);
       }),
     [outbox],
   );
-  return hasGivenCommand;
+  return hasQueuedCommand;
 }
 
 /**
- * Renders nothing. It offers notifications once there is something to notify of: the books sync, or the user has given
- * one of `OFFERING_COMMANDS`. It waits for a tab screen, so that it interrupts no form.
+ * Renders nothing. It offers notifications once there is something to notify of: the books sync, or the user has queued
+ * one of `TRIGGER_COMMANDS`. It waits for a tab screen, so that it interrupts no form.
  */
 export function PushOffer({ companyId }: { companyId: string }): null {
   const isSynced = useLiveDocument(getSingletonPath(companyId, 'connector')).data?.status === 'Online';
-  const hasGivenCommand = useHasGivenOfferingCommand();
+  const hasQueuedCommand = useHasQueuedTriggerCommand();
   const isOnTab = useSegments()[0] === '(tabs)';
   const isDialogOpen = useConfirmation(({ confirmation }) => confirmation !== null);
-  const shouldOffer = (isSynced || hasGivenCommand) && isOnTab && !isDialogOpen;
+  const shouldOffer = (isSynced || hasQueuedCommand) && isOnTab && !isDialogOpen;
 
   useEffect(() => {
     if (!shouldOffer) return;

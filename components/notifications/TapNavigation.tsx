@@ -2,7 +2,7 @@ import { notificationTargetSchema, type NotificationTarget } from '@chukta/core'
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 
-import { dismissScreens } from '@/components/shell/DismissRedirect';
+import { dismissScreens } from '@/components/ui/navigation';
 import { useOwnMemberships } from '@/db/membership';
 import { clearLastTap, watchTaps } from '@/services/notifications';
 import { selectCompany } from '@/store/session';

@@ -10,7 +10,6 @@ import {
 import { clamp } from 'es-toolkit';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { EmptySection } from '@/components/records/DetailParts';
 import { useSubmitEdit } from '@/components/records/use-submit-edit';
@@ -18,16 +17,15 @@ import { Button } from '@/components/ui/Button';
 import { RowCard } from '@/components/ui/Card';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { LoadableView } from '@/components/ui/LoadableView';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Sheet } from '@/components/ui/Sheet';
 import { ShowMoreButton } from '@/components/ui/ShowMoreButton';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { RADIUS } from '@/constants/theme';
 import { useCompany } from '@/db/company-scope';
 import { useCustomerInvoices } from '@/db/invoice';
 import { useAction } from '@/hooks/use-action';
-import { createStyles } from '@/hooks/use-theme';
 import { describeReason } from '@/locales/describe-error';
 
 import { AssignmentRow } from './AssignmentRow';
@@ -143,8 +141,7 @@ function AssignmentForm({
 
 function Remainder({ payment, remainder }: { payment: Payment; remainder: number }): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const assignedPercent = remainder > 0 ? 100 - (100 * remainder) / payment.unallocated : 100;
+  const assignedPercent = remainder > 0 ? Math.floor(100 - (100 * remainder) / payment.unallocated) : 100;
 
   return (
     <Column gap="sm">
@@ -156,15 +153,11 @@ function Remainder({ payment, remainder }: { payment: Payment; remainder: number
           {formatMoney(remainder, payment.currency)}
         </Text>
       </Row>
-      <View style={styles.track}>
-        <View style={[styles.fill, remainder < 0 && styles.excessFill, { width: `${assignedPercent}%` }]} />
-      </View>
+      <ProgressBar
+        label={t('payments.assignedShare')}
+        percent={assignedPercent}
+        tone={remainder < 0 ? 'danger' : 'primary'}
+      />
     </Column>
   );
 }
-
-const useStyles = createStyles((colors) => ({
-  track: { overflow: 'hidden', borderRadius: RADIUS.pill, backgroundColor: colors.surfaceMuted },
-  fill: { height: 6, backgroundColor: colors.primary },
-  excessFill: { backgroundColor: colors.danger },
-}));

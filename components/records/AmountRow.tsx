@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Badge } from '@/components/ui/Badge';
+import { Badge, type BadgeProps } from '@/components/ui/Badge';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { ColorName } from '@/components/ui/tone';
@@ -11,7 +11,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/theme';
 import { useIsTableLayout } from '@/hooks/use-layout';
 
-import { getPendingBadge, type BadgeProps } from './pending-badge';
+import { getPendingBadge } from './pending-badge';
 
 interface AmountRowProps {
   title: string;

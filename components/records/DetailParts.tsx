@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Badge } from '@/components/ui/Badge';
+import { Badge, type BadgeProps } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { DisplayAmount } from '@/components/ui/DisplayAmount';
 import type { IconName } from '@/components/ui/Icon';
@@ -11,8 +11,6 @@ import { Notice } from '@/components/ui/Notice';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
-
-import type { BadgeProps } from './pending-badge';
 
 /** The main figure at the top of a record's card. */
 export function HeadlineAmount({

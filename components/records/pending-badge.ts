@@ -1,9 +1,6 @@
 import type { TFunction } from 'i18next';
-import type { ComponentProps } from 'react';
 
-import type { Badge } from '@/components/ui/Badge';
-
-export type BadgeProps = ComponentProps<typeof Badge>;
+import type { BadgeProps } from '@/components/ui/Badge';
 
 export function getPendingBadge(t: TFunction): BadgeProps {
   return { tone: 'info', icon: 'clock', label: t('bookkeeping.pending') };

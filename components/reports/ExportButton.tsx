@@ -2,17 +2,15 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { RowCard } from '@/components/ui/Card';
+import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import { IconButton } from '@/components/ui/IconButton';
-import { ListRow } from '@/components/ui/ListRow';
-import { Sheet } from '@/components/ui/Sheet';
 import { MIN_TOUCH_SIZE } from '@/constants/theme';
 import { useCompany } from '@/db/company-scope';
 import { useAction } from '@/hooks/use-action';
 import { useColors } from '@/hooks/use-theme';
-import { shareFile } from '@/services/share-file';
 
-import { formatCsv, type CsvRows } from './csv';
+import type { CsvRows } from './csv';
+import { shareCsv } from './share-csv';
 
 export interface ExportTable {
   /** Also starts the file's name. */
@@ -27,9 +25,13 @@ export function ExportButton({ tables }: { tables: ExportTable[] }): ReactNode {
   const { company } = useCompany();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const exportTable = useAction(async ({ title, loadRows }: ExportTable) => {
-    setIsSheetOpen(false);
-    await shareFile({ name: `${title} - ${company.name}`, extension: 'csv', content: formatCsv(await loadRows()) });
+    await shareCsv(`${title} - ${company.name}`, await loadRows());
   });
+  const actions = tables.map((table): SheetAction => ({
+    title: table.title,
+    icon: 'file-text',
+    onPress: () => exportTable.start(table),
+  }));
 
   const [firstTable] = tables;
   if (!firstTable) return null;
@@ -45,18 +47,7 @@ export function ExportButton({ tables }: { tables: ExportTable[] }): ReactNode {
         onPress={() => (tables.length === 1 ? exportTable.start(firstTable) : setIsSheetOpen(true))}
       />
       {isSheetOpen && (
-        <Sheet title={t('reports.export')} onClose={() => setIsSheetOpen(false)}>
-          <RowCard>
-            {tables.map((table) => (
-              <ListRow
-                key={table.title}
-                icon="file-text"
-                title={table.title}
-                onPress={() => exportTable.start(table)}
-              />
-            ))}
-          </RowCard>
-        </Sheet>
+        <ActionSheet title={t('reports.export')} actions={actions} onClose={() => setIsSheetOpen(false)} />
       )}
     </>
   );

@@ -30,11 +30,11 @@ function isValidPeriod({ startDate, endDate }: ReportPeriod): boolean {
   return [startDate, endDate].every((date) => calendarDateSchema.safeParse(date).success) && startDate <= endDate;
 }
 
-export function useLedgerFilter(initialCustomerId: string | null): LedgerFilterState {
+export function useLedgerFilter(): LedgerFilterState {
   const { today } = useCompany();
   const [validCustomPeriod, setValidCustomPeriod] = useState({ ...getMonthPeriod(getMonth(today)), endDate: today });
   const [choices, setChoices] = useState<LedgerChoices>({
-    customerId: initialCustomerId,
+    customerId: null,
     voucherType: null,
     periodName: 'threeMonths',
     customPeriod: validCustomPeriod,

@@ -4,13 +4,12 @@ import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useEndDeletedSession } from '@/components/auth/use-sign-out';
+import { dismissScreens } from '@/components/ui/navigation';
 import { useActiveMembership, useMembershipRecheck, useOwnMemberships } from '@/db/membership';
 import { useProfile } from '@/db/profile';
 import { reportError } from '@/services/crash-reports';
 import { selectCompany, useSession } from '@/store/session';
 import { showToast } from '@/store/toast';
-
-import { dismissScreens } from './DismissRedirect';
 
 /** Renders nothing. It reacts when another device or user changes what the signed-in user may open. */
 export function AccessWatcher(): ReactNode {

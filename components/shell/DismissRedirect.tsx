@@ -1,9 +1,7 @@
 import { router, useFocusEffect, type Href } from 'expo-router';
 import { useCallback } from 'react';
 
-export function dismissScreens(): void {
-  if (router.canDismiss()) router.dismissAll();
-}
+import { dismissScreens } from '@/components/ui/navigation';
 
 /** A `Redirect` that also closes the screens under the present one, so that Back does not return to them. */
 export function DismissRedirect({ href }: { href: Href }): null {

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/Icon';
 import { Logo } from '@/components/ui/Logo';
+import { dismissScreens } from '@/components/ui/navigation';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -13,7 +14,6 @@ import { CompanyScopeContext } from '@/db/company-scope';
 import { useIsWideLayout } from '@/hooks/use-layout';
 import { createStyles } from '@/hooks/use-theme';
 
-import { dismissScreens } from './DismissRedirect';
 import { TABS } from './tabs';
 
 function openTab(href: Href): void {

@@ -9,7 +9,7 @@ import { Row } from './Stack';
 import { Text } from './Text';
 import { TONE_COLORS, type Tone } from './tone';
 
-interface BadgeProps {
+export interface BadgeProps {
   label: string;
   tone?: Tone;
   icon?: IconName;

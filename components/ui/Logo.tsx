@@ -4,9 +4,11 @@ import Svg, { Path, Rect } from 'react-native-svg';
 import { MARK_PATH } from '@/constants/brand';
 import { LIGHT_COLORS } from '@/constants/colors';
 
-export function Logo({ size = 36 }: { size?: number }): ReactNode {
+const SIZE = 36;
+
+export function Logo(): ReactNode {
   return (
-    <Svg aria-hidden width={size} height={size} viewBox="0 0 48 48">
+    <Svg aria-hidden width={SIZE} height={SIZE} viewBox="0 0 48 48">
       <Rect width={48} height={48} rx={11} fill={LIGHT_COLORS.primary} />
       <Path
         d={MARK_PATH}

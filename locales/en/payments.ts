@@ -69,6 +69,7 @@ export const payments = {
   assigned: '{{amount}} assigned.',
   amountOpen: '{{amount}} open',
   amountFor: 'Amount for {{number}}',
+  assignedShare: 'Share assigned',
   leftToAssign: 'Left to assign',
   noOpenInvoice: '{{customer}} has no open invoice that this can settle. It stays as their credit.',
   viewDetails: 'View details',

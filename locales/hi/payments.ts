@@ -72,6 +72,7 @@ export const payments = {
   assigned: '{{amount}} लगा दिए गए।',
   amountOpen: '{{amount}} बकाया',
   amountFor: '{{number}} के लिए रकम',
+  assignedShare: 'लगाया गया हिस्सा',
   leftToAssign: 'लगाना बाकी',
   noOpenInvoice: '{{customer}} का ऐसा कोई बकाया इनवॉइस नहीं है जिस पर यह रकम लग सके। यह उनके नाम जमा रहेगी।',
   viewDetails: 'विवरण देखें',

@@ -7,14 +7,14 @@ import { RowCard } from '@/components/ui/Card';
 const INITIAL_ROW_COUNT = 5;
 const ADDED_ROW_COUNT = 25;
 
-interface GrowingListProps<Item> {
+interface ExpandableListProps<Item> {
   header?: ReactNode;
   items: Item[];
   renderItem: (item: Item, index: number) => ReactNode;
 }
 
 /** A card that shows the first of `items` and more on request. */
-export function GrowingList<Item>({ header, items, renderItem }: GrowingListProps<Item>): ReactNode {
+export function ExpandableList<Item>({ header, items, renderItem }: ExpandableListProps<Item>): ReactNode {
   const { t } = useTranslation();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   return (
