@@ -59,35 +59,50 @@ export async function loadFollowups(
   const invoices = await reader.listDocuments(
     createOverdueQuery(companyId, { today, range: REACHABLE_RANGE, customerIds }),
   );
-  return {
-    accounts: await loadOwingAccounts(reader, companyId, invoices, getWeekStart(runAt, settings.timezone)),
-    context,
-  };
+  const weekStart = getWeekStart(runAt, settings.timezone);
+  return { accounts: await loadAccounts(reader, { companyId, customerIds, weekStart }, invoices), context };
 }
 
+/** Reads the accounts that owe `invoices`, and no others. */
 export async function loadOwingAccounts(
   reader: DocumentReader,
   companyId: string,
   invoices: Invoice[],
   weekStart: Instant,
 ): Promise<FollowupAccount[]> {
-  const invoicesByCustomerId = groupBy(invoices, ({ customerId }) => customerId);
-  const accounts: FollowupAccount[] = [];
+  const idGroups = chunk(uniq(invoices.map(({ customerId }) => customerId)), MAX_IN_VALUE_COUNT);
+  const accountGroups = await Promise.all(
+    idGroups.map((customerIds) => loadAccounts(reader, { companyId, customerIds, weekStart }, invoices)),
+  );
+  return accountGroups.flat();
+}
 
-  for (const ids of chunk(uniq(invoices.map(({ customerId }) => customerId)), MAX_IN_VALUE_COUNT)) {
-    const [customers, contacts, reminders] = await Promise.all([
-      reader.listDocuments({ path: getCollectionPath(companyId, 'customers'), filters: [['id', 'in', ids]] }),
-      reader.listDocuments({ path: getCollectionPath(companyId, 'contacts'), filters: [['customerId', 'in', ids]] }),
-      reader.listDocuments(createWeekRemindersQuery(companyId, ids, weekStart)),
-    ]);
-    for (const customer of customers) {
-      accounts.push({
-        customer,
-        contacts: contacts.filter(({ customerId }) => customerId === customer.id),
-        invoices: invoicesByCustomerId[customer.id] ?? [],
-        weekReminderCount: countTowardCap(reminders.filter(({ customerId }) => customerId === customer.id)),
-      });
-    }
-  }
-  return accounts;
+/** Returns the accounts that owe `invoices`, among `customerIds` or else the whole company, from three queries. */
+async function loadAccounts(
+  reader: DocumentReader,
+  { companyId, customerIds, weekStart }: { companyId: string; customerIds?: string[]; weekStart: Instant },
+  invoices: Invoice[],
+): Promise<FollowupAccount[]> {
+  const [customers, contacts, reminders] = await Promise.all([
+    reader.listDocuments({
+      path: getCollectionPath(companyId, 'customers'),
+      filters: customerIds && [['id', 'in', customerIds]],
+    }),
+    reader.listDocuments({
+      path: getCollectionPath(companyId, 'contacts'),
+      filters: customerIds && [['customerId', 'in', customerIds]],
+    }),
+    reader.listDocuments(createWeekRemindersQuery(companyId, customerIds, weekStart)),
+  ]);
+  const invoicesByCustomerId = groupBy(invoices, ({ customerId }) => customerId);
+  const contactsByCustomerId = groupBy(contacts, ({ customerId }) => customerId);
+  const remindersByCustomerId = groupBy(reminders, ({ customerId }) => customerId);
+
+  const accounts = customers.map((customer) => ({
+    customer,
+    contacts: contactsByCustomerId[customer.id] ?? [],
+    invoices: invoicesByCustomerId[customer.id] ?? [],
+    weekReminderCount: countTowardCap(remindersByCustomerId[customer.id] ?? []),
+  }));
+  return accounts.filter((account) => account.invoices.length > 0);
 }

@@ -4,26 +4,22 @@ import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import type { Instant } from '../dates/time-zone';
 import type { Reminder } from '../entities/reminder';
 import { getCollectionPath } from '../storage/paths';
-import type { Query } from '../storage/query';
+import type { Filter, Query } from '../storage/query';
 
 /** Returns the instant at which Monday began in `timeZone`, in the week of `now`. */
 export function getWeekStart(now: Date, timeZone: string): Instant {
   return new Date(startOfISOWeek(new TZDate(now, timeZone))).toISOString();
 }
 
+/** Without `customerIds`, the query covers the whole company. */
 export function createWeekRemindersQuery(
   companyId: string,
-  customerIds: string[],
+  customerIds: string[] | undefined,
   weekStart: Instant,
 ): Query<Reminder> {
-  return {
-    path: getCollectionPath(companyId, 'reminders'),
-    filters: [
-      ['customerId', 'in', customerIds],
-      ['createdAt', '>=', weekStart],
-    ],
-    orderBy: [['createdAt', 'desc']],
-  };
+  const filters: Filter<Reminder>[] = [['createdAt', '>=', weekStart]];
+  if (customerIds) filters.push(['customerId', 'in', customerIds]);
+  return { path: getCollectionPath(companyId, 'reminders'), filters, orderBy: [['createdAt', 'desc']] };
 }
 
 export function countTowardCap(reminders: Pick<Reminder, 'status'>[]): number {
