@@ -5,7 +5,7 @@ import type { Payment } from '../entities/payment';
 import type { Sums, Totals } from '../entities/summary';
 import { prorateAmount } from '../money/amounts';
 import { sumValues } from './overview';
-import type { PaidInvoice } from './payment-history';
+import type { HistoryEntry } from './payment-history';
 import { projectInvoice } from './projection';
 import { getDaysToPay } from './score';
 import { addToSums, createEmptyTotals } from './totals';
@@ -13,7 +13,7 @@ import { addToSums, createEmptyTotals } from './totals';
 interface SettledAccount {
   invoices: Invoice[];
   payments: Payment[];
-  history: PaidInvoice[];
+  history: HistoryEntry[];
   score: CustomerScore;
   hasContact: boolean;
 }

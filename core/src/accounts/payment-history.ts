@@ -5,33 +5,30 @@ import { countDatedUpTo, sortOldestFirst } from '../matching/record-order';
 import type { Account } from './account';
 
 export type PaidInvoice = Invoice & { paidDate: CalendarDate };
+export type HistoryEntry = Pick<PaidInvoice, 'date' | 'dueDate' | 'paidDate'>;
 
 /**
- * Returns the invoices that show how the customer pays: paid sales that received money and were not due before
- * their own date. A sale that a Reversal names is paid only when, and on the date that, the Reversal is.
+ * Sets `historyDate` on the invoices that show how the customer pays: paid sales that received money and were not due
+ * before their own date. A sale that a Reversal names is paid only when, and on the date that, the Reversal is.
  */
-export function getPaymentHistory(account: Pick<Account, 'invoices' | 'payments' | 'allocations'>): PaidInvoice[] {
+export function setHistoryDates(account: Pick<Account, 'invoices' | 'payments' | 'allocations'>): void {
   const receiptIds = new Set(account.payments.filter(({ kind }) => kind === 'Receipt').map(({ id }) => id));
   const invoiceIdsWithReceipt = new Set(
     account.allocations.filter(({ paymentId }) => receiptIds.has(paymentId)).map(({ invoiceId }) => invoiceId),
   );
   const sales = account.invoices.filter(({ kind }) => kind === 'Sale');
-  const paidDatesById = new Map(sales.map((sale) => [sale.id, sale.paidDate]));
-
-  for (const { reversal, sale } of listReversedSales(account.invoices, sales)) {
-    const paidDate = paidDatesById.get(sale.id);
-    paidDatesById.set(sale.id, paidDate && reversal.paidDate ? getLaterDate(paidDate, reversal.paidDate) : null);
+  for (const sale of sales) {
+    sale.historyDate = invoiceIdsWithReceipt.has(sale.id) && sale.dueDate >= sale.date ? sale.paidDate : null;
   }
-
-  return sales.flatMap((sale) => {
-    const paidDate = paidDatesById.get(sale.id);
-    return paidDate && invoiceIdsWithReceipt.has(sale.id) && sale.dueDate >= sale.date ? [{ ...sale, paidDate }] : [];
-  });
+  for (const { reversal, sale } of listReversedSales(account.invoices, sales)) {
+    sale.historyDate = sale.historyDate && reversal.paidDate && getLaterDate(sale.historyDate, reversal.paidDate);
+  }
 }
 
-export function addHistoryDates(invoices: Invoice[], history: PaidInvoice[]): Invoice[] {
-  const datesById = new Map(history.map(({ id, paidDate }) => [id, paidDate]));
-  return invoices.map((invoice) => ({ ...invoice, historyDate: datesById.get(invoice.id) ?? null }));
+export function listHistoryEntries(invoices: Invoice[]): HistoryEntry[] {
+  return invoices.flatMap(({ date, dueDate, historyDate }) =>
+    historyDate ? { date, dueDate, paidDate: historyDate } : [],
+  );
 }
 
 /** A Reversal names the latest sale with its number that is dated up to it. */

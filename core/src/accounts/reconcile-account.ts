@@ -1,4 +1,4 @@
-import { groupBy, sum, sumBy } from 'es-toolkit';
+import { sum } from 'es-toolkit';
 
 import { settlePromise } from '../chasing/promises';
 import { electPrimaryContacts } from '../contacts/contact-list';
@@ -14,7 +14,7 @@ import { convertToBase } from '../money/conversion';
 import type { AccountContext, AccountDraft, ReconciledAccount } from './account';
 import { computeAccountTotals, computeDisputedTotals } from './account-totals';
 import { listSearchTerms, normalizeName } from './customer-search';
-import { addHistoryDates, getPaymentHistory } from './payment-history';
+import { listHistoryEntries, setHistoryDates } from './payment-history';
 import { computePaymentTrend, computeScore } from './score';
 
 /**
@@ -22,21 +22,21 @@ import { computePaymentTrend, computeScore } from './score';
  * With `shouldMatch` false, `draft.allocations` stay as they are and none is added.
  */
 export function reconcileAccount(draft: AccountDraft, context: AccountContext, shouldMatch = true): ReconciledAccount {
+  // Each record is copied once and completed in place, since further copies make a large account's garbage collection slow.
+  const invoices = draft.invoices.map((invoice) => resetInvoice(invoice, draft.customer.name, context));
   const matchingInput = {
-    invoices: draft.invoices.map((invoice) => resetInvoice(invoice, draft.customer.name, context)),
+    invoices,
     payments: draft.payments.map((payment) => resetPayment(payment, draft.customer.name, context)),
     allocations: draft.allocations,
   };
-  const { payments: matchedPayments, allocations } = shouldMatch
+  const { payments, allocations } = shouldMatch
     ? matchAccount(matchingInput, context.baseCurrency)
     : { ...matchingInput, allocations: retainAllocations(matchingInput, context.baseCurrency) };
+  settleInvoices(invoices, allocations);
+  settlePayments(payments, allocations);
+  setHistoryDates({ invoices, payments, allocations });
 
-  const allocationsByInvoiceId = groupBy(allocations, ({ invoiceId }) => invoiceId);
-  const allocationsByPaymentId = groupBy(allocations, ({ paymentId }) => paymentId);
-  const invoices = matchingInput.invoices.map((invoice) => settleInvoice(invoice, allocationsByInvoiceId[invoice.id]));
-  const payments = matchedPayments.map((payment) => settlePayment(payment, allocationsByPaymentId[payment.id]));
-
-  const history = getPaymentHistory({ invoices, payments, allocations });
+  const history = listHistoryEntries(invoices);
   const score = computeScore(draft.customer.id, invoices, history, context.today);
   const contacts = electPrimaryContacts(draft.contacts);
   const hasContact = contacts.some(isUsableContact);
@@ -57,7 +57,7 @@ export function reconcileAccount(draft: AccountDraft, context: AccountContext, s
     disputedTotals: computeDisputedTotals(invoices, score),
     isReconciling: false,
   };
-  return { customer, contacts, invoices: addHistoryDates(invoices, history), payments, allocations, score };
+  return { customer, contacts, invoices, payments, allocations, score };
 }
 
 /** Returns the invoice as it stands before any allocation. */
@@ -93,27 +93,33 @@ function resetPayment(draft: AccountDraft['payments'][number], customerName: str
   };
 }
 
-function settleInvoice(invoice: Invoice, allocations: Allocation[] = []): Invoice {
-  const balance = invoice.balance - sumBy(allocations, ({ invoiceAmount }) => invoiceAmount);
-  const settledBase = sumBy(allocations, ({ invoiceAmountBase }) => invoiceAmountBase ?? 0);
-  const status = getInvoiceStatus(invoice, balance);
-  return {
-    ...invoice,
-    balance,
-    balanceBase: invoice.balanceBase === null ? null : invoice.balanceBase - settledBase,
-    status,
-    isOpen: balance > 0,
-    paidDate: status === 'Paid' ? allocations.map(({ date }) => date).reduce(getLaterDate, invoice.date) : null,
-  };
+function settleInvoices(invoices: Invoice[], allocations: Allocation[]): void {
+  const invoicesById = indexById(invoices);
+  for (const { invoiceId, invoiceAmount, invoiceAmountBase, date } of allocations) {
+    const invoice = invoicesById.get(invoiceId) as Invoice;
+    invoice.balance -= invoiceAmount;
+    if (invoice.balanceBase !== null) invoice.balanceBase -= invoiceAmountBase ?? 0;
+    invoice.paidDate = getLaterDate(invoice.paidDate ?? date, date);
+  }
+  for (const invoice of invoices) {
+    invoice.status = getInvoiceStatus(invoice);
+    invoice.isOpen = invoice.balance > 0;
+    invoice.paidDate = invoice.status === 'Paid' ? (invoice.paidDate ?? invoice.date) : null;
+  }
 }
 
-function getInvoiceStatus(invoice: Invoice, balance: number): Invoice['status'] {
-  if (invoice.isVoid) return 'Void';
+function getInvoiceStatus({ isVoid, balance, amount }: Invoice): Invoice['status'] {
+  if (isVoid) return 'Void';
   if (balance === 0) return 'Paid';
-  return balance < invoice.amount ? 'PartPaid' : 'Open';
+  return balance < amount ? 'PartPaid' : 'Open';
 }
 
-function settlePayment(payment: Payment, allocations: Allocation[] = []): Payment {
-  const unallocated = payment.amount - sumBy(allocations, ({ amount }) => amount);
-  return { ...payment, unallocated, isUnmatched: unallocated > 0 };
+function settlePayments(payments: Payment[], allocations: Allocation[]): void {
+  const paymentsById = indexById(payments);
+  for (const { paymentId, amount } of allocations) (paymentsById.get(paymentId) as Payment).unallocated -= amount;
+  for (const payment of payments) payment.isUnmatched = payment.unallocated > 0;
+}
+
+function indexById<T extends { id: string }>(records: T[]): Map<string, T> {
+  return new Map(records.map((record) => [record.id, record]));
 }

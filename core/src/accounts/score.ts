@@ -5,7 +5,7 @@ import type { Customer } from '../entities/customer';
 import type { CustomerScore, Grade } from '../entities/customer-score';
 import type { Invoice } from '../entities/invoice';
 import { getDaysLate } from './ageing';
-import type { PaidInvoice } from './payment-history';
+import type { HistoryEntry } from './payment-history';
 
 export const MIN_PAID_INVOICE_COUNT = 3;
 
@@ -19,14 +19,14 @@ export function getGrade(probabilityToPay: number): Grade {
   return probabilityToPay >= 40 ? 'C' : 'D';
 }
 
-export function getDaysToPay(invoice: PaidInvoice): number {
+export function getDaysToPay(invoice: HistoryEntry): number {
   return countDaysBetween(invoice.date, invoice.paidDate);
 }
 
 export function computeScore(
   customerId: string,
   invoices: Invoice[],
-  history: PaidInvoice[],
+  history: HistoryEntry[],
   today: CalendarDate,
 ): CustomerScore {
   const hasEnoughHistory = history.length >= MIN_PAID_INVOICE_COUNT;
@@ -54,7 +54,7 @@ export function computeScore(
 }
 
 /** Compares the latest paid invoices with the earlier ones. Medians keep one disputed invoice from making a trend. */
-export function computePaymentTrend(history: PaidInvoice[]): Pick<Customer, 'recentDaysLate' | 'slowdownDays'> {
+export function computePaymentTrend(history: HistoryEntry[]): Pick<Customer, 'recentDaysLate' | 'slowdownDays'> {
   if (history.length < 2 * MIN_PAID_INVOICE_COUNT) return { recentDaysLate: null, slowdownDays: null };
 
   const daysLate = sortBy(history, ['paidDate', 'dueDate']).map((invoice) => getDaysLate(invoice, invoice.paidDate));
