@@ -6,6 +6,7 @@ import { deliverReminder } from '@/functions/src/reminders/deliver-reminder';
 import { createHashedId } from '@/functions/src/runtime/hashing';
 import { runScheduledJobs } from '@/functions/src/scheduler/run-scheduled-jobs';
 
+import { crashRequest, runAfterNextTransaction } from '../support/interruptions';
 import { scanDatabase } from '../support/scan-database';
 import { buildSyncCustomer, buildSyncInvoice, buildSyncPayment } from '../support/sync-builders';
 import { createTestCompany, type TestCompany } from '../support/test-company';
@@ -24,22 +25,6 @@ beforeEach(async () => {
   });
   company.server.dependencies.database.maxTransactionByteCount = MAX_TRANSACTION_BYTE_COUNT;
 });
-
-function runAfterNextTransaction(interrupt: () => Promise<unknown>) {
-  const { database } = company.server.dependencies;
-  const { runTransaction } = database;
-  database.runTransaction = async (run) => {
-    database.runTransaction = runTransaction;
-    const result = await runTransaction(run);
-    await interrupt();
-    return result;
-  };
-}
-
-async function crashDuring(sendRequest: () => Promise<unknown>) {
-  runAfterNextTransaction(() => Promise.reject(new Error('simulated crash')));
-  await expect(sendRequest()).rejects.toThrow('simulated crash');
-}
 
 function runScheduler() {
   return runScheduledJobs(company.server.dependencies);
@@ -62,7 +47,7 @@ async function countAllocations() {
 }
 
 describe('a batch that crashed after its first transaction', () => {
-  beforeEach(() => crashDuring(() => company.ingestBatch(settlingBatch)));
+  beforeEach(() => crashRequest(company, () => company.ingestBatch(settlingBatch)));
 
   it('marks the account and leaves the summary as it was', async () => {
     expect(await readAccountState()).toMatchObject({ isReconciling: true, receivable: 40_00 });
@@ -89,7 +74,7 @@ describe('a batch that crashed after its first transaction', () => {
 
 it('sends no reminder for invoices that a partly written batch has settled', async () => {
   const { reminderId } = await company.callFunction('sendReminder', { customerId: createHashedId('c1') });
-  await crashDuring(() => company.ingestBatch(settlingBatch));
+  await crashRequest(company, () => company.ingestBatch(settlingBatch));
 
   await deliverReminder(company.server.dependencies, company.id, reminderId);
 
@@ -98,7 +83,7 @@ it('sends no reminder for invoices that a partly written batch has settled', asy
 
 it('keeps a change that arrives between two transactions', async () => {
   const laterInvoice = buildSyncInvoice({ number: 'LATER', date: '2026-12-01', amount: 7 });
-  runAfterNextTransaction(() => company.ingestBatch({ invoices: [laterInvoice] }));
+  runAfterNextTransaction(company, () => company.ingestBatch({ invoices: [laterInvoice] }));
 
   await company.ingestBatch(settlingBatch);
 
@@ -107,7 +92,7 @@ it('keeps a change that arrives between two transactions', async () => {
 
 it('replaces the whole account although the deletions exceed the first transaction', async () => {
   const records = { customers: [buildSyncCustomer()], invoices: [buildSyncInvoice({ amount: 7 })] };
-  await crashDuring(() => company.ingestBatch({ ...records, replacesAccounts: true }));
+  await crashRequest(company, () => company.ingestBatch({ ...records, replacesAccounts: true }));
 
   await runScheduler();
 
@@ -115,7 +100,7 @@ it('replaces the whole account although the deletions exceed the first transacti
 });
 
 it('finishes the deletion of a customer', async () => {
-  await crashDuring(() => company.ingestBatch({ customers: [{ externalRef: 'c1', deleted: true }] }));
+  await crashRequest(company, () => company.ingestBatch({ customers: [{ externalRef: 'c1', deleted: true }] }));
 
   await runScheduler();
 
@@ -131,7 +116,7 @@ describe('an undo that locks more allocations than one transaction holds', () =>
   });
 
   it('survives a crash', async () => {
-    await crashDuring(undoLastMatch);
+    await crashRequest(company, undoLastMatch);
 
     await runScheduler();
 
@@ -140,7 +125,7 @@ describe('an undo that locks more allocations than one transaction holds', () =>
 
   it('survives a sync between its transactions', async () => {
     const olderInvoice = buildSyncInvoice({ number: 'OLDER', date: '2026-10-01', amount: 1 });
-    runAfterNextTransaction(() => company.ingestBatch({ invoices: [olderInvoice] }));
+    runAfterNextTransaction(company, () => company.ingestBatch({ invoices: [olderInvoice] }));
 
     await undoLastMatch();
 
@@ -149,7 +134,7 @@ describe('an undo that locks more allocations than one transaction holds', () =>
 
   it('is wholly taken back by "Match automatically" despite a crash', async () => {
     await undoLastMatch();
-    await crashDuring(() => company.callFunction('rematchPayment', lastMatch));
+    await crashRequest(company, () => company.callFunction('rematchPayment', lastMatch));
 
     await runScheduler();
 

@@ -22,6 +22,7 @@ export const SERVER_COMPANY_COLLECTIONS = [
   'importState',
   'notificationState',
   'pushReceipts',
+  'redatingJobs',
   'reportCache',
   'requestReceipts',
   'secrets',

@@ -10,6 +10,7 @@ import {
 import { addMinutes } from 'date-fns/addMinutes';
 
 import { reconcileCustomers } from '../accounts/reconcile-customers';
+import { finishRedating } from '../accounts/redating';
 import { markMissedPromises } from '../chasing/mark-missed-promises';
 import { lockCompany, readCompanyState } from '../companies/company-state';
 import { fixClock, type Dependencies } from '../runtime/dependencies';
@@ -68,6 +69,7 @@ export async function finishDailyRun(dependencies: Dependencies, { companyId, da
   const { database } = dependencies;
   const now = dependencies.getNow();
   const { settings, today } = await readCompanyState(database, companyId, now);
+  await finishRedating(dependencies, companyId);
   await markMissedPromises(dependencies, companyId, today);
   if (today === date && canStartRun(now, settings)) await sendFollowups(dependencies, companyId);
 

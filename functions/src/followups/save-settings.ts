@@ -8,7 +8,7 @@ import {
   type Language,
 } from '@chukta/core';
 
-import { reconcileCustomers } from '../accounts/reconcile-customers';
+import { finishRedating, startRedating } from '../accounts/redating';
 import { readCompanyState } from '../companies/company-state';
 import { defineCompanyCallable } from '../runtime/callable';
 import { runCommand } from '../runtime/command';
@@ -27,6 +27,7 @@ export const saveFollowupSettings = defineCompanyCallable(
         await translateTemplates(transaction, companyId, settings.messageLanguage);
       }
       transaction.setDocument(getSingletonPath(companyId, 'settings'), settings);
+      if (settings.defaultCreditDays !== state.settings.defaultCreditDays) startRedating(transaction, request);
       // A run that is already due stays due.
       if (state.company.nextRunAt > now.toISOString()) {
         transaction.updateDocument(getCompanyPath(companyId), { nextRunAt: getNextRunAt(now, settings) });
@@ -34,15 +35,7 @@ export const saveFollowupSettings = defineCompanyCallable(
       return {};
     });
 
-    // This runs for a repeated `requestId` too, so the outbox's retry finishes an interrupted redating.
-    if (request.settings.defaultCreditDays !== undefined) {
-      const customers = await context.database.listDocuments({ path: getCollectionPath(companyId, 'customers') });
-      await reconcileCustomers(
-        context,
-        companyId,
-        customers.map(({ id }) => id),
-      );
-    }
+    await finishRedating(context, companyId);
     return {};
   },
 );

@@ -3,6 +3,7 @@ import { chunk } from 'es-toolkit';
 import { error as logError } from 'firebase-functions/logger';
 
 import { reconcileCustomers } from '../accounts/reconcile-customers';
+import { finishRedating } from '../accounts/redating';
 import { resumeDeletions } from '../companies/resume-deletions';
 import { markStaleConnectors } from '../connector/mark-stale-connectors';
 import { finishDailyRun, startDailyRun, type DailyRun } from '../followups/daily-run';
@@ -45,6 +46,7 @@ export async function runScheduledJobs(dependencies: Dependencies): Promise<void
         finishDailyRun(dependencies, document),
       ),
     () => resumeDeletions(dependencies),
+    () => processGroup('redatingJobs', [], ({ companyId }) => finishRedating(dependencies, companyId)),
   ];
   for (const runJob of jobs) await runJob().catch(logFailure);
 }
