@@ -66,6 +66,20 @@ describe('applying records', () => {
     ]);
   });
 
+  it('reconciles the former customer when an invoice moves in a change that needs the write log', async () => {
+    company.server.dependencies.database.maxTransactionByteCount = 16_000;
+
+    await company.ingestBatch({
+      customers: [buildSyncCustomer({ externalRef: 'c2', name: 'Lotus Interiors' })],
+      invoices: [buildSyncInvoice({ customerRef: 'c2' })],
+    });
+
+    expect(sortBy(await company.listDocuments('customers'), ['name'])).toMatchObject([
+      { balance: 0 },
+      { balance: 5000_00 },
+    ]);
+  });
+
   it('renames the customer on its invoices', async () => {
     await company.ingestBatch({ customers: [buildSyncCustomer({ name: 'Kaveri & Sons' })] });
 

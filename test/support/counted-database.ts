@@ -73,6 +73,10 @@ function recordWrites(transaction: Transaction, writes: DocumentWrite[]): Transa
       writes.push({ type: 'set', path, fields: document as Record<string, unknown> });
       transaction.setDocument(path, document);
     },
+    createDocument(path, document) {
+      writes.push({ type: 'create', path, fields: document as Record<string, unknown> });
+      transaction.createDocument(path, document);
+    },
     updateDocument(path, fields) {
       writes.push({ type: 'update', path, fields });
       transaction.updateDocument(path, fields);

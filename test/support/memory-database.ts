@@ -20,7 +20,13 @@ export function withMemoryStorage(database: Database, onCommit: (diffs: Document
     getDocuments: async <T>(paths: DocumentPath<T>[]) => compact(await Promise.all(paths.map(source.getDocument))),
     listDocuments: source.listDocuments,
   };
-  const transaction = { ...reader, setDocument: noop, updateDocument: noop, deleteDocument: noop };
+  const transaction = {
+    ...reader,
+    createDocument: noop,
+    setDocument: noop,
+    updateDocument: noop,
+    deleteDocument: noop,
+  };
 
   return withCommitListener({ ...database, ...reader, runTransaction: (run) => run(transaction) }, (writes) => {
     const diffs = mirror.applyWrites(writes);

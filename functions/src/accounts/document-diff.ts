@@ -12,7 +12,8 @@ export interface DocumentDiff<T extends Fields = Fields> {
   after: T | null;
 }
 
-export type DocumentWrite = { type: 'set' | 'update'; path: string; fields: Fields } | { type: 'delete'; path: string };
+export type DocumentWrite =
+  { type: 'create' | 'set' | 'update'; path: string; fields: Fields } | { type: 'delete'; path: string };
 
 /** Returns the documents of one collection that are added, changed or deleted between `before` and `after`. */
 export function diffDocuments<Name extends keyof CompanyCollections>(
@@ -39,8 +40,15 @@ export function toWrite({ path, before, after }: DocumentDiff): DocumentWrite {
   return { type: 'update', path, fields: pickBy(after, (value, field) => !isEqual(value, before[field])) };
 }
 
+/** Like `toWrite`, but an added document fails the commit if it exists. */
+export function toCheckedWrite(diff: DocumentDiff): DocumentWrite {
+  const write = toWrite(diff);
+  return write.type === 'set' ? { ...write, type: 'create' } : write;
+}
+
 export function applyWrite(transaction: Transaction, write: DocumentWrite): void {
   if (write.type === 'delete') transaction.deleteDocument(write.path);
+  else if (write.type === 'create') transaction.createDocument(write.path, write.fields);
   else if (write.type === 'set') transaction.setDocument(write.path, write.fields);
   else transaction.updateDocument(write.path, write.fields);
 }

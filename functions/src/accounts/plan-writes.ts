@@ -30,17 +30,26 @@ export interface WritePlan {
   /** One entry for each customer in the group, changed or not. */
   customers: DocumentDiff<Customer>[];
   records: DocumentDiff[];
+  /** The records were taken to be new without being read, so the plan holds only if none of them exists. */
+  isOptimistic: boolean;
 }
 
 /** Reads what `update` touches, reconciles those accounts and returns the documents that differ. */
-export async function planWrites(reader: Reader, context: AccountContext, update: AccountUpdate): Promise<WritePlan> {
+export async function planWrites(
+  reader: Reader,
+  context: AccountContext,
+  update: AccountUpdate,
+  canBeOptimistic: boolean,
+): Promise<WritePlan> {
   const { companyId } = context;
   const requestedAccounts = await loadAccounts(reader, companyId, update.customerIds);
   const { account: editedAccount, changes = [], shouldMatch } = update.planEdit(requestedAccounts, context);
 
   const namedIds = difference(uniq(compact(changes.map(getChangeCustomerId))), update.customerIds);
   const namedAccounts = [...requestedAccounts, ...(await loadAccounts(reader, companyId, namedIds))];
-  const before = [...namedAccounts, ...(await loadFormerAccounts(reader, companyId, changes, namedAccounts))];
+  const isOptimistic = canBeOptimistic && namedAccounts.length === 0 && changes.every(({ record }) => record);
+  const formerAccounts = isOptimistic ? [] : await loadFormerAccounts(reader, companyId, changes, namedAccounts);
+  const before = [...namedAccounts, ...formerAccounts];
 
   const edited = before.map((account) =>
     account.customer.id === editedAccount?.customer.id ? editedAccount : account,
@@ -58,7 +67,7 @@ export async function planWrites(reader: Reader, context: AccountContext, update
     ...diffRecords(companyId, before, after),
     ...(await diffLedgerEntries(reader, companyId, ledgerChanges, customerIds)),
   ];
-  return { rejected, customers: pairCustomers(companyId, before, after), records };
+  return { rejected, customers: pairCustomers(companyId, before, after), records, isOptimistic };
 }
 
 function listCustomerIds(accounts: Account[]): string[] {

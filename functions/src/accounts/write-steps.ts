@@ -11,7 +11,7 @@ import { isEqual, partition, sumBy } from 'es-toolkit';
 
 import type { Transaction } from '../runtime/database';
 import { getWriteSize } from '../runtime/storage-size';
-import { applyWrite, toWrite, type DocumentDiff, type DocumentWrite } from './document-diff';
+import { applyWrite, toCheckedWrite, toWrite, type DocumentDiff, type DocumentWrite } from './document-diff';
 import type { WritePlan } from './plan-writes';
 
 /** The rest of a transaction is for the summary, the receipt and the write log. */
@@ -31,7 +31,7 @@ export interface WriteStep {
  * `isReconciling`, and the last one clears the mark.
  */
 export function splitIntoSteps(
-  { customers, records }: Pick<WritePlan, 'customers' | 'records'>,
+  { customers, records, isOptimistic }: WritePlan,
   summary: Summary,
   maxTransactionByteCount: number,
 ): [WriteStep, ...WriteStep[]] {
@@ -40,7 +40,7 @@ export function splitIntoSteps(
   const changedCustomers = customers.filter(hasChanged);
   const totals = addDifferences(summary.totals, changedCustomers);
   const diffs = [...changedCustomers, ...records];
-  if (sumBy(diffs, getSizeShare) <= 1) return [{ writes: diffs.map(toWrite), totals }];
+  if (sumBy(diffs, getSizeShare) <= 1) return [{ writes: diffs.map(isOptimistic ? toCheckedWrite : toWrite), totals }];
 
   const marks = customers.map((diff) => ({ ...diff, after: markReconciling(diff) })).filter(hasChanged);
   const [storedMarks, newMarks] = partition(marks, ({ before }) => before !== null);

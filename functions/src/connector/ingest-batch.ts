@@ -87,8 +87,11 @@ async function recordBatch(
 
   await database.runTransaction(async (transaction) => {
     await lockCompany(transaction, message.companyId);
-    if (await transaction.getDocument(getBatchReceiptPath(message))) return;
-    const connector = await transaction.getDocument(connectorPath);
+    const [receipt, connector] = await Promise.all([
+      transaction.getDocument(getBatchReceiptPath(message)),
+      transaction.getDocument(connectorPath),
+    ]);
+    if (receipt) return;
     await reportReceipts(transaction, message, newReceiptIds, now);
 
     transaction.setDocument(getBatchReceiptPath(message), getExpiry(now, RECEIPT_RETENTION_DAYS));

@@ -1,6 +1,7 @@
 import { getIdDirection, type DocumentPath, type DocumentReader, type Query } from '@chukta/core';
 import {
   FieldPath,
+  GrpcStatus,
   type Firestore,
   type Query as FirestoreQuery,
   type QueryDocumentSnapshot,
@@ -18,6 +19,8 @@ export interface Reader extends DocumentReader {
 /** Firestore requires every read of a transaction to precede its first write. */
 export interface Transaction extends Reader {
   setDocument<T extends object>(path: DocumentPath<T>, document: NoInfer<T>): void;
+  /** Fails the commit, with an error that `isAlreadyExistsError` recognizes, when the document exists. */
+  createDocument<T extends object>(path: DocumentPath<T>, document: NoInfer<T>): void;
   /** Replaces the given top-level fields of an existing document. */
   updateDocument<T extends object>(path: DocumentPath<T>, fields: Partial<NoInfer<T>>): void;
   deleteDocument(path: string): void;
@@ -59,10 +62,15 @@ export function createDatabase(firestore: Firestore): Database {
   };
 }
 
+export function isAlreadyExistsError(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && error.code === GrpcStatus.ALREADY_EXISTS;
+}
+
 function createTransaction(firestore: Firestore, transaction: FirestoreTransaction): Transaction {
   return {
     ...createReader(firestore, transaction),
     setDocument: (path, document) => transaction.set(firestore.doc(path), document),
+    createDocument: (path, document) => transaction.create(firestore.doc(path), document),
     updateDocument: (path, fields: object) => transaction.update(firestore.doc(path), fields),
     deleteDocument: (path) => transaction.delete(firestore.doc(path)),
   };
