@@ -1,5 +1,6 @@
 import { memoize } from 'es-toolkit';
-import { Appearance, StyleSheet } from 'react-native';
+import { useEffect } from 'react';
+import { Appearance, Platform, StyleSheet } from 'react-native';
 import { create } from 'zustand';
 
 import { DARK_COLORS, LIGHT_COLORS, type Colors } from '@/constants/colors';
@@ -15,6 +16,14 @@ export function useIsDarkTheme(): boolean {
   const systemTheme = useSystemTheme();
   const theme = usePreferences((preferences) => preferences.theme);
   return theme === 'system' ? systemTheme.isDark : theme === 'dark';
+}
+
+/** Makes what the phone draws itself, such as the keyboard and the date picker, follow the chosen theme. */
+export function useNativeTheme(): void {
+  const theme = usePreferences((preferences) => preferences.theme);
+  useEffect(() => {
+    if (Platform.OS !== 'web') Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);
+  }, [theme]);
 }
 
 export function useColors(): Colors {

@@ -48,6 +48,8 @@ export function Dashboard({ overview }: { overview: CompanyOverview }): ReactNod
 function MonthStats({ overview }: { overview: CompanyOverview }): ReactNode {
   const { t } = useTranslation();
   const { baseCurrency } = useCompany().company;
+  // An empty company shows zeros throughout. Beside real balances, 0 days would read as prompt payment.
+  const daysToPay = overview.totals.customerCount === 0 ? 0 : overview.avgDaysToPay;
   const cards = (
     <>
       <StatCard
@@ -58,7 +60,7 @@ function MonthStats({ overview }: { overview: CompanyOverview }): ReactNode {
       <StatCard
         icon="calendar"
         label={t('home.averageDaysToPay')}
-        value={t('common.days', { count: Math.round(overview.avgDaysToPay ?? 0) })}
+        value={daysToPay === null ? '–' : t('common.days', { count: Math.round(daysToPay) })}
       />
     </>
   );

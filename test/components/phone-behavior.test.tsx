@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
-import { Dimensions, Keyboard, Modal, Platform } from 'react-native';
+import { Appearance, Dimensions, Keyboard, Modal, Platform } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
+import { usePreferences } from '@/store/preferences';
 import { showToast } from '@/store/toast';
 
 import { createBackend, pressControl, renderApp } from '../support/render-app';
@@ -33,6 +34,20 @@ it('offers a decimal point in a region that writes a decimal comma', async () =>
   expect(screen.getByLabelText('Amount').props).toMatchObject(
     Platform.OS === 'ios' ? { keyboardType: 'numbers-and-punctuation' } : { inputMode: 'decimal' },
   );
+});
+
+it.each([
+  ['Dark', 'dark'],
+  ['Same as device', 'unspecified'],
+])('passes the theme "%s" on to the phone', async (label, expectedScheme) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  usePreferences.setState({ theme: 'light' });
+  await renderApp(createBackend(), '/settings');
+
+  await pressControl(/^Theme/);
+  await pressControl(label, 'radio');
+
+  expect(setColorScheme).toHaveBeenLastCalledWith(expectedScheme);
 });
 
 describe('on a tablet', () => {
