@@ -13,6 +13,16 @@ export interface StoredEntry {
   byteCount: number;
 }
 
+async function listStorageKeys(prefix: string): Promise<string[]> {
+  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+}
+
+/** Deletes every entry below `prefix`, which needs no cipher. */
+export async function deleteStoredEntries(prefix: string): Promise<void> {
+  const keys = await listStorageKeys(prefix);
+  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+}
+
 /** JSON values in AsyncStorage, each encrypted under its own key, below one prefix. */
 export class EncryptedStore {
   private isDestroyed = false;
@@ -23,8 +33,7 @@ export class EncryptedStore {
   ) {}
 
   async listIds(): Promise<string[]> {
-    const keys = await AsyncStorage.getAllKeys();
-    return keys.filter((key) => key.startsWith(this.prefix)).map((key) => key.slice(this.prefix.length));
+    return (await listStorageKeys(this.prefix)).map((key) => key.slice(this.prefix.length));
   }
 
   async readEntries(): Promise<StoredEntry[]> {
@@ -45,7 +54,7 @@ export class EncryptedStore {
   /** Deletes every entry, and drops any write that is still being encrypted. */
   async destroyStore(): Promise<void> {
     this.isDestroyed = true;
-    await this.deleteEntries(await this.listIds());
+    await deleteStoredEntries(this.prefix);
   }
 
   /** Reports the ID of each entry that another browser tab writes or deletes. */

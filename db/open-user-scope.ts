@@ -4,7 +4,7 @@ import { noop, withTimeout } from 'es-toolkit';
 import { reportError } from '@/services/crash-reports';
 import type { Services } from '@/services/services';
 
-import { EncryptedStore } from './encrypted-store';
+import { deleteStoredEntries, EncryptedStore } from './encrypted-store';
 import { Outbox } from './outbox/outbox';
 import { OutboxSender } from './outbox/outbox-sender';
 import { createCompanyFilter } from './query-keys';
@@ -13,10 +13,18 @@ import type { UserScope } from './user-scope';
 
 const REFRESH_TIMEOUT_MS = 2000;
 
+function getCachePrefix(userId: string): string {
+  return `chukta/${userId}/cache/`;
+}
+
+export function deleteUserCache(userId: string): Promise<void> {
+  return deleteStoredEntries(getCachePrefix(userId));
+}
+
 /** Restores the user's cache and outbox from the device. It makes no request. */
 export async function openUserScope({ dataSource, server, keystore }: Services, userId: string): Promise<UserScope> {
   const cipher = await keystore.loadCipher(userId);
-  const cacheStore = new EncryptedStore(`chukta/${userId}/cache/`, cipher);
+  const cacheStore = new EncryptedStore(getCachePrefix(userId), cipher);
   const outboxStore = new EncryptedStore(`chukta/${userId}/outbox/`, cipher);
 
   // No query is collected from memory, because the device may go offline before it is needed again.

@@ -5,6 +5,7 @@ import {
   getDocumentPath,
   MAX_IN_VALUE_COUNT,
   type CalendarDate,
+  type Invoice,
 } from '@chukta/core';
 import { chunk, uniq } from 'es-toolkit';
 
@@ -17,17 +18,28 @@ const PREFETCHED_PAGE_COUNT = 2;
 
 /** Caches what a collector needs without signal: the worklist and Overdue's first pages, with their customers and contacts. */
 export async function prefetchOverdue(scope: UserScope, companyId: string, today: CalendarDate): Promise<void> {
-  const options = createPagedOptions(scope.dataSource, createOverdueQuery(companyId, { today }), getOverdueCacheKey());
-  const { pages } = await scope.queryClient.fetchInfiniteQuery({
-    ...options,
-    pages: PREFETCHED_PAGE_COUNT,
-    staleTime: Infinity,
-  });
-
-  const invoices = pages.slice(0, PREFETCHED_PAGE_COUNT).flat();
+  const invoices = await prefetchInvoices(scope, companyId, today);
   const worklistIds = await prefetchWorklist(scope, companyId, today);
   const customerIds = uniq([...invoices.map(({ customerId }) => customerId), ...worklistIds]);
   await Promise.all(chunk(customerIds, MAX_IN_VALUE_COUNT).map((ids) => prefetchCustomers(scope, companyId, ids)));
+}
+
+async function prefetchInvoices(
+  { dataSource, queryClient }: UserScope,
+  companyId: string,
+  today: CalendarDate,
+): Promise<Invoice[]> {
+  const options = {
+    ...createPagedOptions(dataSource, createOverdueQuery(companyId, { today }), getOverdueCacheKey()),
+    pages: PREFETCHED_PAGE_COUNT,
+  };
+  const cached = await queryClient.fetchInfiniteQuery({ ...options, staleTime: Infinity });
+
+  // Overdue, when it was opened first, has cached only its first page.
+  const hasNextPage = options.getNextPageParam(cached.pages.at(-1) ?? []) !== null;
+  const isIncomplete = hasNextPage && cached.pages.length < PREFETCHED_PAGE_COUNT;
+  const { pages } = isIncomplete ? await queryClient.fetchInfiniteQuery({ ...options, staleTime: 0 }) : cached;
+  return pages.slice(0, PREFETCHED_PAGE_COUNT).flat();
 }
 
 async function prefetchCustomers(

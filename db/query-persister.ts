@@ -65,6 +65,8 @@ export class QueryPersister {
   startMirroring(): Unsubscribe {
     return this.queryClient.getQueryCache().subscribe((event) => {
       const query = event.query as Query;
+      // A transient read would only evict entries that are needed offline.
+      if (query.gcTime === 0) return;
       if (event.type === 'removed') this.runInOrder(() => this.deleteEntry(query.queryHash));
       if (event.type === 'updated' && event.action.type === 'success') this.runInOrder(() => this.writeEntry(query));
     });

@@ -58,6 +58,12 @@ export function useCachedRead<T>(queryKey: QueryKey, loadData: (() => Promise<T>
   return useLoadable(result, result.data);
 }
 
+/** Like `useCachedRead`, but the result is never stored on the device, and is dropped when the component unmounts. */
+export function useTransientRead<T>(queryKey: QueryKey, loadData: (() => Promise<T>) | null): Loadable<T> {
+  const result = useQuery({ queryKey, queryFn: loadData ?? skipToken, gcTime: 0 }, useUserScope().queryClient);
+  return useLoadable(result, result.data);
+}
+
 export function getDocumentKey<T>(path: DocumentPath<T>): QueryKey {
   return [path, 'document'];
 }

@@ -23,7 +23,7 @@ import { Column } from '@/components/ui/Stack';
 import { useCommands } from '@/db/commands';
 import { useCompany } from '@/db/company-scope';
 import { useChannelSetup } from '@/db/message-setup';
-import { useCachedRead } from '@/db/reads';
+import { useTransientRead } from '@/db/reads';
 import { useUserScope } from '@/db/user-scope';
 import { useAction } from '@/hooks/use-action';
 import { playHaptic } from '@/services/haptics';
@@ -45,7 +45,7 @@ export function RemindManySheet({ invoices, onSent, onClose }: RemindManySheetPr
   const { channels } = useChannelSetup();
   // Each opening has its own key, so that a cached plan is never sent.
   const [planId] = useState(() => randomUUID());
-  const plan = useCachedRead([getCompanyPath(companyId), 'computed', { name: 'remindMany', planId }], () =>
+  const plan = useTransientRead([getCompanyPath(companyId), 'computed', { name: 'remindMany', planId }], () =>
     loadBulkReminderPlan(dataSource, invoices, { companyId, settings, channels, now: new Date() }),
   );
 

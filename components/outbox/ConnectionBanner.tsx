@@ -36,9 +36,13 @@ export function ConnectionBanner({ source }: { source?: Loadable<unknown> }): Re
 
   if (hasOldData || !isOnline) {
     const message = hasOldData
-      ? t('outbox.offlineSince', { time: formatUpdateTime(t, source.updatedAt) })
+      ? t(isOnline ? 'outbox.refreshFailedSince' : 'outbox.offlineSince', {
+          time: formatUpdateTime(t, source.updatedAt),
+        })
       : t('outbox.offline');
-    return <Notice isBanner tone="warning" icon="wifi-off" message={message} action={action} />;
+    return (
+      <Notice isBanner tone="warning" icon={isOnline ? 'cloud-off' : 'wifi-off'} message={message} action={action} />
+    );
   }
   if (needsConfirmation)
     return <Notice isBanner tone="warning" icon="pause" message={t('outbox.someAwaitConfirmation')} action={action} />;

@@ -9,7 +9,11 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { usePushTokenRelease } from '@/components/notifications/use-push-token-release';
+import { deleteUserCache } from '@/db/open-user-scope';
+import { useNativeTheme } from '@/hooks/use-theme';
+import { reportError } from '@/services/crash-reports';
 import { useServices } from '@/services/services';
+import { deleteSharedFiles } from '@/services/share-file';
 import { useDemo } from '@/store/demo';
 import { usePreferences } from '@/store/preferences';
 import { usePushSettings } from '@/store/push';
@@ -18,6 +22,15 @@ import { setSessionUser, useSession } from '@/store/session';
 import { usePreferredLanguage } from './use-preferred-language';
 
 const FONT_SOURCES = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold, ...Feather.font };
+
+/** The server can end a session too. The outbox and its key then stay, so that unsent items outlast a new sign-in. */
+function handleUserChange(userId: string | null): void {
+  const previousUserId = useSession.getState().userId;
+  setSessionUser(userId);
+  if (previousUserId !== null && previousUserId !== userId) {
+    deleteUserCache(previousUserId).then(deleteSharedFiles).catch(reportError);
+  }
+}
 
 /** Loads the fonts, session and language, and starts the app-wide listeners. Returns true once screens can render. */
 export function useStartup(): boolean {
@@ -34,7 +47,7 @@ export function useStartup(): boolean {
       usePushSettings.persist.rehydrate(),
     ]).then(() => setIsRestored(true));
   }, []);
-  useEffect(() => (isRestored ? authenticator.watchUserId(setSessionUser) : undefined), [authenticator, isRestored]);
+  useEffect(() => (isRestored ? authenticator.watchUserId(handleUserChange) : undefined), [authenticator, isRestored]);
   useEffect(
     () => watchConnection((isOnline) => onlineManager.setOnline(isOnline || isDemo)),
     [watchConnection, isDemo],
@@ -44,6 +57,7 @@ export function useStartup(): boolean {
     return () => subscription.remove();
   }, []);
   usePushTokenRelease(isRestored);
+  useNativeTheme();
 
   return isRestored && isLanguageReady && (areFontsLoaded || fontError !== null);
 }

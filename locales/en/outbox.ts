@@ -1,6 +1,7 @@
 export const outbox = {
   title: 'Pending changes',
   offline: 'Offline',
+  refreshFailedSince: 'Couldn’t refresh · last updated {{time}}',
   offlineSince: 'Offline · last updated {{time}}',
   sending: 'Sending your changes…',
   someFailed: 'Some changes weren’t sent',

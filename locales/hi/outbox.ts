@@ -1,6 +1,7 @@
 export const outbox = {
   title: 'पेंडिंग बदलाव',
   offline: 'ऑफ़लाइन',
+  refreshFailedSince: 'अपडेट नहीं हो सका · पिछला अपडेट {{time}}',
   offlineSince: 'ऑफ़लाइन · पिछला अपडेट {{time}}',
   sending: 'आपके बदलाव भेजे जा रहे हैं…',
   someFailed: 'कुछ बदलाव भेजे नहीं जा सके',

@@ -1,4 +1,4 @@
-import { DomainError, getIdDirection, type DocumentPath, type Query } from '@chukta/core';
+import { getIdDirection, type DocumentPath, type Query } from '@chukta/core';
 import {
   collection,
   doc,
@@ -19,6 +19,8 @@ import {
 
 import type { DataSource, Observer } from '@/db/data-source';
 
+import { watchServerData } from './watch-server-data';
+
 // Without this, a listener is not told when the server confirms a snapshot that came from the cache.
 const LISTENER_OPTIONS = { includeMetadataChanges: true };
 
@@ -28,28 +30,27 @@ export function createFirestoreSource(firestore: Firestore): DataSource {
     listDocuments: async (query) => toDocuments(await getDocsFromServer(buildQuery(firestore, query))),
 
     watchDocument: <T>(path: DocumentPath<T>, observer: Observer<T | null>) =>
-      onSnapshot(doc(firestore, path), LISTENER_OPTIONS, {
-        next(snapshot) {
-          if (!snapshot.metadata.fromCache) observer.onData(toDocument(snapshot));
-          else if (!snapshot.exists()) reportOffline(observer);
-        },
-        error: observer.onError,
-      }),
+      watchServerData(observer, (onUpdate) =>
+        onSnapshot(doc(firestore, path), LISTENER_OPTIONS, {
+          next: (snapshot) =>
+            onUpdate({
+              data: toDocument(snapshot),
+              isCached: snapshot.metadata.fromCache,
+              isEmpty: !snapshot.exists(),
+            }),
+          error: observer.onError,
+        }),
+      ),
 
     watchDocuments: <T>(query: Query<T>, observer: Observer<T[]>) =>
-      onSnapshot(buildQuery(firestore, query), LISTENER_OPTIONS, {
-        next(snapshot) {
-          if (!snapshot.metadata.fromCache) observer.onData(toDocuments(snapshot));
-          else if (snapshot.empty) reportOffline(observer);
-        },
-        error: observer.onError,
-      }),
+      watchServerData(observer, (onUpdate) =>
+        onSnapshot(buildQuery(firestore, query), LISTENER_OPTIONS, {
+          next: (snapshot) =>
+            onUpdate({ data: toDocuments(snapshot), isCached: snapshot.metadata.fromCache, isEmpty: snapshot.empty }),
+          error: observer.onError,
+        }),
+      ),
   };
-}
-
-/** An offline client answers from its empty memory cache. That answer says nothing about the data. */
-function reportOffline<T>(observer: Observer<T>): void {
-  observer.onError(new DomainError('unavailable', 'the Firestore client is offline'));
 }
 
 function toDocument<T>(snapshot: DocumentSnapshot): T | null {

@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 
 import { buildAccount, buildContact, buildCustomer, buildInvoice } from '../support/builders';
 import { applyNote, buildPromiseNote } from '../support/chase-builders';
-import { advanceTime, createBackend, enterText, pressControl, renderApp } from '../support/render-app';
+import { advanceTime, createBackend, enterText, pressControl, readStorage, renderApp } from '../support/render-app';
 
 const kaveri = buildAccount({
   contacts: [buildContact(), buildContact({ id: 'mobile', kind: 'Mobile', value: '+919876543210' })],
@@ -113,4 +113,17 @@ it('sends one reminder for each selected customer and names who is left out', as
   expect(backend.listRequests('sendReminder')).toMatchObject([
     { customerId: 'customer', invoiceIds: ['INV-1', 'INV-2'] },
   ]);
+});
+
+it('keeps the plan of Remind many out of the offline cache', async () => {
+  await renderApp(createBackend({ accounts }), '/overdue');
+  await advanceTime(10_000);
+  await pressControl('Select invoices to remind');
+  await pressControl('Select all');
+  const expectedKeys = Object.keys(await readStorage());
+
+  await pressControl('Review');
+  await screen.findByRole('button', { name: 'Send 1 reminder' });
+
+  expect(Object.keys(await readStorage())).toEqual(expectedKeys);
 });

@@ -63,6 +63,16 @@ describe('reading offline', () => {
   });
 });
 
+it('does not say Offline when a refresh fails with a connection', async () => {
+  await backend.setOnline(true);
+  backend.services.dataSource.listDocuments = () => Promise.reject(new DomainError('server-error', 'read failed'));
+
+  await renderApp(backend, '/overdue');
+  await advanceTime(5000);
+
+  expect(screen.getByText(/^Couldn’t refresh · last updated/)).toBeOnTheScreen();
+});
+
 describe('sending offline', () => {
   it('queues a reminder and sends it when the connection returns', async () => {
     await queueReminder();

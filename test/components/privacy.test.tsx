@@ -83,6 +83,27 @@ it('clears a company’s cache when the membership ends', async () => {
   expect(await readDecryptedCache()).not.toMatch(/Kaveri|Meridian/);
 });
 
+describe('a session that the server ended while the app was closed', () => {
+  beforeEach(async () => {
+    screen.unmount();
+    await backend.setUser(null);
+    await renderApp(backend);
+  });
+
+  it('leaves no cache', async () => {
+    expect(await listStorageKeys('chukta/user/cache/')).toEqual([]);
+  });
+
+  it('keeps the unsent item for the next sign-in', async () => {
+    await backend.setOnline(true);
+
+    await backend.setUser('user');
+    await advanceTime(5000);
+
+    expect(backend.listRequests('sendReminder')).toHaveLength(1);
+  });
+});
+
 describe('signing out', () => {
   beforeEach(async () => {
     await renderApp(backend, '/settings');
