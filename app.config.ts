@@ -1,8 +1,21 @@
 import type { ExpoConfig } from 'expo/config';
 
 const BRAND_COLOR = '#2E7D32';
+const REQUIRED_SETTINGS = ['CHUKTA_FIREBASE_API_KEY', 'CHUKTA_FIREBASE_PROJECT_ID'];
 
-const config: ExpoConfig = {
+/** A plugin, because Expo first reads this file without plugins, before it has loaded `.env`. */
+function withRequiredSettings(expoConfig: ExpoConfig): ExpoConfig {
+  const missingNames = REQUIRED_SETTINGS.filter((name) => !expoConfig.extra?.[name]);
+  if (process.env.NODE_ENV === 'production' && missingNames.length > 0) {
+    throw new Error(`A production build needs ${missingNames.join(' and ')}. See docs/deployment.md.`);
+  }
+  return expoConfig;
+}
+
+// Expo accepts a function as a plugin, but `ExpoConfig` describes only JSON.
+type Plugin = NonNullable<ExpoConfig['plugins']>[number] | typeof withRequiredSettings;
+
+const config: Omit<ExpoConfig, 'plugins'> & { plugins: Plugin[] } = {
   name: 'Chukta',
   slug: 'chukta',
   scheme: 'chukta',
@@ -31,6 +44,7 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/favicon.png' },
   locales: { hi: './locales/hi/native.json' },
   plugins: [
+    withRequiredSettings,
     'expo-router',
     'expo-font',
     ['expo-localization', { supportedLocales: ['en', 'hi'] }],
@@ -47,6 +61,7 @@ const config: ExpoConfig = {
   extra: {
     CHUKTA_FIREBASE_API_KEY: process.env.CHUKTA_FIREBASE_API_KEY,
     CHUKTA_FIREBASE_PROJECT_ID: process.env.CHUKTA_FIREBASE_PROJECT_ID,
+    CHUKTA_CONNECTOR_URL: process.env.CHUKTA_CONNECTOR_URL,
     CHUKTA_SENTRY_DSN: process.env.CHUKTA_SENTRY_DSN,
   },
 };

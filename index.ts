@@ -14,4 +14,4 @@ const client = createFirebaseClient({
   apiKey: config.CHUKTA_FIREBASE_API_KEY,
   projectId: config.CHUKTA_FIREBASE_PROJECT_ID,
 });
-registerApp(createServices(client));
+registerApp({ ...createServices(client), connectorUrl: config.CHUKTA_CONNECTOR_URL });

@@ -27,6 +27,8 @@ export interface Services {
   server: Server;
   keystore: Keystore;
   watchConnection: (listener: (isOnline: boolean) => void) => Unsubscribe;
+  /** Where an Owner downloads the connector. */
+  connectorUrl?: string;
 }
 
 export const [ServicesContext, useServices] = createRequiredContext<Services>('ServicesContext');

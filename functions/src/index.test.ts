@@ -1,4 +1,4 @@
-import { expect, it, vi } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { METADATA_ENVIRONMENT } from '@/dev/addresses';
 
@@ -16,6 +16,25 @@ it('gives every deployed function the configuration secret', async () => {
   expect(new Set(secretLists)).toEqual(new Set(['[{"key":"CHUKTA_CONFIG"}]']));
 });
 
-it('names a setting that is missing', () => {
-  expect(() => parseConfig({})).toThrow(/CHUKTA_CONFIG is invalid\. smtpUrl/);
+describe('the configuration', () => {
+  const requiredSettings = {
+    smtpUrl: 'smtps://user:password@smtp.example.com:465',
+    mailFrom: 'reminders@example.com',
+    functionsUrl: 'https://functions.example.com',
+    appUrl: 'https://app.example.com',
+    signingKey: 'k'.repeat(32),
+    encryptionKeys: { 1: Buffer.alloc(32).toString('base64') },
+  };
+
+  it.each(Object.keys(requiredSettings))('names %s among the missing settings', (name) => {
+    expect(() => parseConfig({})).toThrow(name);
+  });
+
+  it('refuses a misspelled setting', () => {
+    expect(() => parseConfig({ ...requiredSettings, whatsApp: {} })).toThrow('whatsApp');
+  });
+
+  it.each(['functionsUrl', 'appUrl'] as const)('removes a trailing slash from %s', (name) => {
+    expect(parseConfig({ ...requiredSettings, [name]: 'https://example.com/' })[name]).toBe('https://example.com');
+  });
 });

@@ -1,4 +1,4 @@
-import { describeValidationError, emailSchema } from '@chukta/core';
+import { emailSchema } from '@chukta/core';
 import { z } from 'zod';
 
 import { smsProfileSchema, voiceProfileSchema, whatsappConfigSchema } from '../channels/channel-config';
@@ -14,14 +14,17 @@ const apnsConfigSchema = z.strictObject({
   environment: z.enum(['production', 'development']).default('production'),
 });
 
-const configSchema = z.object({
+/** Links append a path that starts with a slash. */
+const baseUrlSchema = z.url().transform((url) => url.replace(/\/+$/, ''));
+
+const configSchema = z.strictObject({
   /** `smtps://user:password@host:465` */
   smtpUrl: z.url({ protocol: /^smtps?$/ }),
   mailFrom: emailSchema,
-  /** The public address under which the HTTPS functions answer, without a trailing slash. */
-  functionsUrl: z.url(),
+  /** The public address under which the HTTPS functions answer. */
+  functionsUrl: baseUrlSchema,
   /** The web app's address, for links in e-mails. */
-  appUrl: z.url(),
+  appUrl: baseUrlSchema,
   /** Keys the hashes of sign-in codes and pairing codes, which are too short to withstand an unkeyed search. */
   signingKey: z.string().min(32),
   dailyMessageLimit: z.int().positive().default(1000),
@@ -40,6 +43,6 @@ export type Config = z.infer<typeof configSchema>;
 
 export function parseConfig(value: unknown): Config {
   const result = configSchema.safeParse(value);
-  if (!result.success) throw new Error(`CHUKTA_CONFIG is invalid. ${describeValidationError(result.error)}`);
+  if (!result.success) throw new Error(`CHUKTA_CONFIG is invalid.\n${z.prettifyError(result.error)}`);
   return result.data;
 }
