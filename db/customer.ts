@@ -13,7 +13,10 @@ import {
   type Customer,
   type CustomerListOptions,
   type CustomerScore,
+  type Query,
 } from '@chukta/core';
+
+import { useDebouncedValue } from '@/hooks/use-debounced-value';
 
 import { useCompany } from './company-scope';
 import { mapLoadable, type Loadable, type PagedLoadable } from './loadable';
@@ -27,7 +30,8 @@ import {
   type WaitingCommand,
   type WithPending,
 } from './pending';
-import { useDocument, useDocuments, usePagedDocuments } from './reads';
+import { getListKey, useDocument, useDocuments, usePagedDocuments, useTransientRead } from './reads';
+import { useUserScope } from './user-scope';
 
 const DEFAULT_LIST_OPTIONS: CustomerListOptions = { filter: null, sort: 'balance', searchText: '' };
 
@@ -79,6 +83,15 @@ export function useCustomerScore(customerId: string): Loadable<CustomerScore | n
   return useDocument(getDocumentPath(useCompany().companyId, 'customerScores', customerId));
 }
 
+/** Returns the cached pages of the whole list, and reads nothing. */
+function useCachedCustomers(): Loadable<Customer[]> {
+  const { companyId, today } = useCompany();
+  return usePagedDocuments(createCustomerListQuery(companyId, DEFAULT_LIST_OPTIONS, today), {
+    cacheKey: DEFAULT_LIST_OPTIONS,
+    isEnabled: false,
+  });
+}
+
 export function useCustomerList(options: CustomerListOptions): PagedLoadable<WithPending<Customer>> {
   const { companyId, today } = useCompany();
   const applyEdits = usePendingEdits(applyCommand);
@@ -86,10 +99,7 @@ export function useCustomerList(options: CustomerListOptions): PagedLoadable<Wit
   const filtered = usePagedDocuments(query, {
     cacheKey: { ...options, searchText: getSearchTerm(options.searchText) ?? '' },
   });
-  const { data, updatedAt } = usePagedDocuments(createCustomerListQuery(companyId, DEFAULT_LIST_OPTIONS, today), {
-    cacheKey: DEFAULT_LIST_OPTIONS,
-    isEnabled: false,
-  });
+  const { data, updatedAt } = useCachedCustomers();
 
   // Offline, options that were never cached run over the cached pages of the whole list.
   const stored = filtered.hasFailed && !filtered.data ? { ...filtered, data, updatedAt } : filtered;
@@ -110,4 +120,19 @@ export function useCustomerMatches(searchText: string): Loadable<Customer[]> {
     },
     { isEnabled: term !== null },
   );
+}
+
+/** Returns the customers called `name`, pending ones included. Until the server answers, it searches the cached list. */
+export function useCustomersWithName(name: string): Customer[] {
+  const { dataSource } = useUserScope();
+  const applyEdits = usePendingEdits(applyCommand);
+  const normalizedName = normalizeName(name);
+  const queriedName = useDebouncedValue(normalizedName);
+  const query: Query<Customer> = {
+    path: getCollectionPath(useCompany().companyId, 'customers'),
+    filters: [['normalizedName', '==', queriedName]],
+  };
+  const stored = useTransientRead(getListKey(query), queriedName ? () => dataSource.listDocuments(query) : null);
+  const cached = useCachedCustomers();
+  return applyEdits(stored.data ?? cached.data ?? []).filter((customer) => customer.normalizedName === normalizedName);
 }

@@ -2,6 +2,7 @@ import { emailSchema, nameSchema, typedMobileSchema, type ContactAddress, type C
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -11,9 +12,11 @@ import { FormScreen } from '@/components/ui/FormScreen';
 import { navigateBack } from '@/components/ui/navigation';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { EMAIL_INPUT_PROPS, TextField } from '@/components/ui/TextField';
+import { useCustomersWithName } from '@/db/customer';
 import { allowBlank, useSchemaForm } from '@/hooks/use-schema-form';
 import type { PhoneContact } from '@/services/phone-contacts';
 
+import { DuplicateNameNotice } from './DuplicateNameNotice';
 import { PickContactButton } from './PickContactButton';
 
 const schema = z.object({ name: nameSchema, email: allowBlank(emailSchema), mobile: allowBlank(typedMobileSchema) });
@@ -43,6 +46,8 @@ export function CustomerForm({ customer }: { customer?: Customer }): ReactNode {
     },
   });
   const { control, setFocus, setValue } = form;
+  const typedName = useWatch({ control, name: 'name' });
+  const existingCustomer = useCustomersWithName(typedName).find(({ id }) => id !== customerId);
 
   function fillFields({ name, emails: [email], mobiles: [mobile] }: PhoneContact): void {
     if (!form.getValues('name')) setValue('name', name, { shouldDirty: true });
@@ -56,7 +61,7 @@ export function CustomerForm({ customer }: { customer?: Customer }): ReactNode {
       submitLabel={t('customers.save')}
       form={form}
     >
-      <Card>
+      <Card gap="md">
         <TextField
           control={control}
           name="name"
@@ -67,6 +72,7 @@ export function CustomerForm({ customer }: { customer?: Customer }): ReactNode {
           submitBehavior="submit"
           onSubmitEditing={isEdit ? form.submit.start : () => setFocus('email')}
         />
+        {existingCustomer && <DuplicateNameNotice customer={existingCustomer} />}
       </Card>
       {!isEdit && (
         <Card gap="lg">

@@ -13,13 +13,15 @@ import { ShowMoreButton } from '@/components/ui/ShowMoreButton';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { useCustomerList } from '@/db/customer';
+import { useCustomerList, useCustomersWithName } from '@/db/customer';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
+
+import { DuplicateNameNotice } from './DuplicateNameNotice';
 
 interface CustomerPickerSheetProps {
   onSelect: (customer: Customer) => void;
   onClose: () => void;
-  /** For manual entry: lists only Manual customers, and offers to add one with the typed name. */
+  /** For manual entry: lists only Manual customers, and offers to add a name that no customer has. */
   onAdd?: (name: string) => void;
 }
 
@@ -33,6 +35,7 @@ export function CustomerPickerSheet({ onSelect, onClose, onAdd }: CustomerPicker
     searchText: useDebouncedValue(searchText),
   });
   const typedName = searchText.trim();
+  const [existingCustomer] = useCustomersWithName(onAdd ? typedName : '');
 
   function selectCustomer(customer: Customer): void {
     onClose();
@@ -76,7 +79,8 @@ export function CustomerPickerSheet({ onSelect, onClose, onAdd }: CustomerPicker
           }
         </LoadableView>
         <ShowMoreButton source={customers} />
-        {onAdd && typedName !== '' && (
+        {existingCustomer?.source === 'Sync' && <DuplicateNameNotice customer={existingCustomer} />}
+        {onAdd && typedName !== '' && !existingCustomer && (
           <RowCard>
             <ListRow
               icon="user-plus"

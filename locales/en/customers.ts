@@ -22,6 +22,10 @@ export const customers = {
   grade: 'Grade {{grade}}',
   ungraded: 'New',
 
+  duplicateName: {
+    Manual: 'You already have a customer called “{{name}}”.',
+    Sync: '“{{name}}” is already in your books. Enter their invoices and payments there, so that nothing is counted twice.',
+  },
   pickerTitle: 'Choose a customer',
   pickerSearchOrAdd: 'Search or type a new name',
   pickerAdd: 'Add “{{name}}”',

@@ -20,6 +20,10 @@ export const customers = {
   grade: 'ग्रेड {{grade}}',
   ungraded: 'नया',
 
+  duplicateName: {
+    Manual: '“{{name}}” नाम का ग्राहक पहले से है।',
+    Sync: '“{{name}}” आपके बही-खाते में पहले से है। इनके इनवॉइस और भुगतान वहीं दर्ज करें, ताकि कुछ भी दो बार न गिना जाए।',
+  },
   pickerTitle: 'ग्राहक चुनें',
   pickerSearchOrAdd: 'खोजें या नया नाम लिखें',
   pickerAdd: '“{{name}}” को जोड़ें',

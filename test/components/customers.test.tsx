@@ -175,3 +175,46 @@ describe('the contact form', () => {
     expect(screen.getByText(/Type the details instead/)).toBeOnTheScreen();
   });
 });
+
+describe('a name that a customer already has', () => {
+  async function typeInPicker(source: 'Manual' | 'Sync', text: string) {
+    const account = buildAccount({ customer: buildCustomer({ source }) });
+    await renderApp(createBackend({ accounts: [account] }), '/invoices/new');
+    await pressControl(/^Customer/);
+    await enterText('Search or type a new name', text);
+  }
+
+  it.each(['Manual', 'Sync'] as const)('cannot be added in the picker when its source is %s', async (source) => {
+    await typeInPicker(source, 'kaveri  HARDWARE');
+
+    expect(screen.queryByText(/^Add “/)).not.toBeOnTheScreen();
+  });
+
+  it('is explained in the picker when it comes from the books', async () => {
+    await typeInPicker('Sync', 'Kaveri Hardware');
+
+    expect(screen.getByText(/^“Kaveri Hardware” is already in your books/)).toBeOnTheScreen();
+  });
+
+  it('does not keep a shorter name from being added', async () => {
+    await typeInPicker('Sync', 'Kaveri');
+
+    expect(screen.getByText('Add “Kaveri”')).toBeOnTheScreen();
+  });
+
+  it('gets a warning in the form', async () => {
+    await renderApp(createBackend(), '/customers/new');
+
+    await enterText('Customer name', 'kaveri hardware');
+
+    expect(screen.getByText('You already have a customer called “Kaveri Hardware”.')).toBeOnTheScreen();
+  });
+
+  it('gets no warning in that customer’s own form', async () => {
+    await renderApp(createBackend(), '/customers/edit/customer');
+
+    await enterText('Customer name', 'KAVERI Hardware');
+
+    expect(screen.queryByText(/already have a customer/)).not.toBeOnTheScreen();
+  });
+});
