@@ -16,7 +16,6 @@ import { EMAIL_INPUT_PROPS, TextField } from '@/components/ui/TextField';
 import { useCompany } from '@/db/company-scope';
 import { useFollowupSettings } from '@/db/followup';
 import { allowBlank, useSchemaForm } from '@/hooks/use-schema-form';
-import { showToast } from '@/store/toast';
 
 import { formatTimeOfDay } from './followup-text';
 import { typedIntegerSchema } from './typed-integer';
@@ -54,7 +53,6 @@ export function LimitsForm(): ReactNode {
     },
     async onSubmit(values) {
       await saveSettings(values);
-      showToast(t('followups.saved'));
       navigateBack();
     },
   });

@@ -1,4 +1,5 @@
 import {
+  DomainError,
   findTemplateError,
   getMaxTemplateLength,
   isDefaultTemplate,
@@ -24,6 +25,7 @@ import { Row } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
 import { SPACING } from '@/constants/theme';
 import { useCommands } from '@/db/commands';
+import { useFollowupSteps } from '@/db/followup';
 import { useAction } from '@/hooks/use-action';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { describeError } from '@/locales/describe-error';
@@ -52,6 +54,7 @@ export function TemplateForm({ template, isNew }: TemplateFormProps): ReactNode 
   const { submitCommand } = useCommands();
   const submitEdit = useSubmitEdit();
   const { id, channel, name } = template;
+  const isInUse = useFollowupSteps().data?.some(({ templateId }) => templateId === id);
   const [selection, setSelection] = useState<{ start: number; end: number } | null>(null);
 
   const form = useSchemaForm({
@@ -70,10 +73,12 @@ export function TemplateForm({ template, isNew }: TemplateFormProps): ReactNode 
   const body = useWatch({ control: form.control, name: 'body' });
 
   const remove = useAction(async () => {
+    if (isInUse) throw new DomainError('template-in-use', `template ${id} belongs to a step`);
     const question = { title: t('templates.deleteTitle'), message: t('templates.deleteMessage', { name }) };
     if (!(await requestConfirmation({ ...question, confirmLabel: t('templates.delete'), isDestructive: true }))) return;
-    await submitCommand('deleteTemplate', { templateId: id }, { title: t('templates.delete'), subtitle: name });
+    // The pending deletion would replace this form with the view of a missing template.
     navigateBack();
+    await submitCommand('deleteTemplate', { templateId: id }, { title: t('templates.delete'), subtitle: name });
   });
 
   function insertPlaceholder(placeholder: Placeholder): void {
@@ -92,7 +97,7 @@ export function TemplateForm({ template, isNew }: TemplateFormProps): ReactNode 
         !isDefaultTemplate(id) && <IconButton icon="trash-2" label={t('templates.delete')} onPress={remove.start} />
       }
       submitLabel={t('templates.save')}
-      form={form}
+      form={{ submit: form.submit, hasUnsavedChanges: form.hasUnsavedChanges && !remove.isRunning }}
     >
       <Card gap="md">
         <TextField

@@ -2,6 +2,7 @@ import type { FollowupStep, Settings } from '@chukta/core';
 import { isEqual, pickBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
+import { useSubmitEdit } from '@/components/records/use-submit-edit';
 import { useCommands } from '@/db/commands';
 import { useFollowupSettings } from '@/db/followup';
 
@@ -14,7 +15,8 @@ interface FollowupCommands {
 
 export function useFollowupCommands(): FollowupCommands {
   const { t } = useTranslation();
-  const { enqueueCommand, submitCommand } = useCommands();
+  const { enqueueCommand } = useCommands();
+  const submitEdit = useSubmitEdit();
   const currentSettings = useFollowupSettings();
 
   const saveSchedule: FollowupCommands['saveSchedule'] = (steps) =>
@@ -26,7 +28,11 @@ export function useFollowupCommands(): FollowupCommands {
       saveSchedule(steps.map((step) => (step.id === stepId ? { ...step, enabled } : step))),
     saveSettings(values) {
       const settings = pickBy(values, (value, name) => !isEqual(value, currentSettings[name]));
-      return submitCommand('saveFollowupSettings', { settings }, { title: t('followups.limitsTitle') });
+      return submitEdit(
+        'saveFollowupSettings',
+        { settings },
+        { title: t('followups.limitsTitle'), appliedMessage: t('followups.saved') },
+      );
     },
   };
 }

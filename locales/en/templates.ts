@@ -20,7 +20,7 @@ export const templates = {
   preview: 'Preview',
   sampleCustomer: 'Your Customer',
   fixedWording: 'This way of sending only allows wording that was approved beforehand. The preview shows what arrives.',
-  bankLineOmitted: 'The line with your bank details is left out until you add them.',
+  bankLineOmitted: 'Give your bank details a line of their own. That line is left out until you add them.',
   manualHint: 'A reminder sent by hand uses the first template before the due date, and the second after it.',
   save: 'Save template',
   saved: 'Template saved.',

@@ -7,8 +7,9 @@ import {
   type FollowupPreview,
   type Reminder,
   type Role,
+  type Template,
 } from '@chukta/core';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { FakeBackend } from '../fakes/app-backend';
 import { buildAccount, buildContact, buildInvoice } from '../support/builders';
@@ -183,6 +184,54 @@ describe('the template editor', () => {
 
     expect(screen.getByText(/^Pay Rs\. 25,000\.00/)).toBeOnTheScreen();
   });
+});
+
+describe('deleting an edited template', () => {
+  const template: Template = {
+    id: 'own',
+    companyId: COMPANY_ID,
+    channel: 'SMS',
+    name: 'Diwali',
+    body: 'Please pay',
+    placeholders: [],
+  };
+
+  beforeEach(async () => {
+    backend = createBackend();
+    backend.documents.setDocuments([[getDocumentPath(COMPANY_ID, 'templates', 'own'), template]]);
+    backend.handlers.deleteTemplate = () => new Promise(() => {});
+    await renderApp(backend, '/follow-ups/templates/own');
+    await enterText('Message', 'Please pay today');
+  });
+
+  it('closes the form before the server answers', async () => {
+    await pressControl('Delete template');
+    await pressControl('Delete template');
+
+    expect(backend.listRequests('deleteTemplate')).toMatchObject([{ templateId: 'own' }]);
+    expect(screen.queryByText(/This template is gone|Keep editing/)).not.toBeOnTheScreen();
+  });
+
+  it('keeps the typed text when a step uses the template', async () => {
+    const step = { id: 'step', companyId: COMPANY_ID, channel: 'SMS', templateId: 'own', offsetDays: 3, enabled: true };
+    act(() => backend.documents.setDocuments([[getDocumentPath(COMPANY_ID, 'followupSteps', 'step'), step]]));
+    await advanceTime(100);
+
+    await pressControl('Delete template');
+
+    expect(screen.getByText(/^A step uses this message/)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Please pay today')).toBeOnTheScreen();
+  });
+});
+
+it('says that limits saved offline are still to be sent', async () => {
+  await openScreen('/follow-ups/limits');
+  await backend.setOnline(false);
+  await enterText('Credit days', '30');
+
+  await pressControl('Save');
+
+  expect(screen.getByText('Saved. We’ll send it when you’re back online.')).toBeOnTheScreen();
 });
 
 it('refuses two different account numbers', async () => {
