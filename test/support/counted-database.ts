@@ -1,3 +1,5 @@
+import { sumDocuments } from '@chukta/core';
+
 import type { DocumentWrite } from '@/functions/src/accounts/document-diff';
 import type { Database, Reader, Transaction } from '@/functions/src/runtime/database';
 
@@ -17,7 +19,10 @@ export function getCollectionName(documentPath: string): string {
   return documentPath.split('/').at(-2)!;
 }
 
-/** Adds to `counts` the operations that Firestore would bill: one read for each document, and for an empty query. */
+/**
+ * Adds to `counts` the operations that Firestore would bill: one read for each document, for an empty query, and for
+ * each 1,000 index entries of an aggregation.
+ */
 export function withOperationCounts(database: Database, counts: OperationCounts): Database {
   const counted: Database = {
     ...countReads(database, counts),
@@ -25,6 +30,11 @@ export function withOperationCounts(database: Database, counts: OperationCounts)
       const results = await database.listGroupDocuments(query);
       counts.readCount += Math.max(results.length, 1);
       return results;
+    },
+    async runAggregation(query, fields) {
+      const sums = await sumDocuments(database, query, fields);
+      counts.readCount += Math.max(Math.ceil(sums.documentCount / 1000), 1);
+      return sums;
     },
     runTransaction: (run) => database.runTransaction((transaction) => run(countReads(transaction, counts))),
   };

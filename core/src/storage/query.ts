@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit';
+
 import type { CollectionPath, DocumentPath } from './paths';
 
 export type FieldValue = string | number | boolean | null;
@@ -26,10 +28,28 @@ export interface Query<T> {
   limit?: number;
 }
 
+/** The count of a query's documents, and the sum of each of the fields `Name` over them. */
+export type DocumentSums<Name extends string> = Record<Name | 'documentCount', number>;
+
 /** What the functions' database, the app's Firestore source and the demo have in common. */
 export interface DocumentReader {
   getDocument<T>(path: DocumentPath<T>): Promise<T | null>;
   listDocuments<T>(query: Query<T>): Promise<T[]>;
+  /** Sums without reading the documents. Only the functions' database has it, so call it through `sumDocuments`. */
+  runAggregation?<T, Name extends Field<T>>(query: Query<T>, fields: Name[]): Promise<DocumentSums<Name>>;
+}
+
+/** Firestore sums from the query's index, so `query.orderBy` must end with `fields`. */
+export async function sumDocuments<T, Name extends Field<T>>(
+  reader: DocumentReader,
+  query: Query<T>,
+  fields: Name[],
+): Promise<DocumentSums<Name>> {
+  if (reader.runAggregation) return reader.runAggregation(query, fields);
+
+  const documents = await reader.listDocuments(query);
+  const sums = fields.map((field) => [field, sumBy(documents, (document) => Number(document[field]))]);
+  return { ...Object.fromEntries(sums), documentCount: documents.length } as DocumentSums<Name>;
 }
 
 export function getIdDirection<T>(query: Query<T>): 'asc' | 'desc' {

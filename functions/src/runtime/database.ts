@@ -1,5 +1,6 @@
-import { getIdDirection, type DocumentPath, type DocumentReader, type Query } from '@chukta/core';
+import { getIdDirection, type DocumentPath, type DocumentReader, type DocumentSums, type Query } from '@chukta/core';
 import {
+  AggregateField,
   FieldPath,
   GrpcStatus,
   type Firestore,
@@ -49,6 +50,13 @@ export function createDatabase(firestore: Firestore): Database {
         companyId: snapshot.ref.parent.parent?.id ?? '',
         document: snapshot.data() as T,
       }));
+    },
+    async runAggregation<T, Name extends string>(query: Query<T>, fields: Name[]) {
+      const sums = Object.fromEntries(fields.map((field) => [field, AggregateField.sum(field)]));
+      const snapshot = await buildQuery(firestore.collection(query.path), query)
+        .aggregate({ ...sums, documentCount: AggregateField.count() })
+        .get();
+      return snapshot.data() as DocumentSums<Name>;
     },
     deleteTree: (path) => firestore.recursiveDelete(firestore.doc(path)),
     async deleteDocuments(query) {
