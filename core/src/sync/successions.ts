@@ -5,6 +5,7 @@ import type { AccountChange } from '../accounts/account-changes';
 import type { Contact } from '../entities/contact';
 import { CHASE_STATE_FIELDS, type CustomerInput } from '../entities/customer';
 import { getKeyLabel } from '../imports/record-keys';
+import { isUserContact } from './retained-customer';
 
 /** An incoming customer whose records replace those of a stored one. The two IDs may be equal. */
 export interface Succession {
@@ -13,9 +14,17 @@ export interface Succession {
   formerLedgerEntryIds: string[];
 }
 
+/** What one batch changes. */
+export interface SyncPlan {
+  changes: AccountChange[];
+  successions: Succession[];
+}
+
+type CustomerChange = Extract<AccountChange, { collection: 'customers' }>;
+
 interface SuccessionContext {
   successions: Succession[];
-  /** The stored account of each `formerId`. */
+  /** The stored account of each `formerId` and `customerId`. */
   accounts: Account[];
   /** The changes of the whole batch. A stored record that they state again stays, with its manual allocations. */
   batchChanges: AccountChange[];
@@ -35,45 +44,38 @@ export function canAdoptCustomer(successor: CustomerInput, former: CustomerInput
 export function planSuccessions(changes: AccountChange[], context: SuccessionContext): AccountChange[] {
   const statedKeys = new Set(context.batchChanges.map(({ collection, id }) => `${collection}/${id}`));
   const customerChanges = changes.filter((change) => change.collection === 'customers');
-  const result = [...changes];
+  const accountsById = new Map(context.accounts.map((account) => [account.customer.id, account]));
 
-  for (const { customerId, formerId, formerLedgerEntryIds } of context.successions) {
-    const former = context.accounts.find(({ customer }) => customer.id === formerId);
+  const addedChanges = context.successions.flatMap(({ customerId, formerId, formerLedgerEntryIds }) => {
+    const former = accountsById.get(formerId);
     const successor = customerChanges.find(({ id }) => id === customerId);
-    if (!former || !successor?.record) continue;
-
-    result.push(...carryInvoiceState(former, customerId, changes));
-    if (formerId === customerId) {
-      const deletions = listDeletions(former, formerLedgerEntryIds);
-      result.push(...deletions.filter(({ collection, id }) => !statedKeys.has(`${collection}/${id}`)));
-      continue;
+    if (!former || !successor?.record) return [];
+    if (formerId !== customerId) {
+      return planAdoption(former, { ...successor, record: successor.record }, accountsById.get(customerId));
     }
-    const record = {
-      ...successor.record,
-      ...pick(former.customer, ['lastChannel', ...CHASE_STATE_FIELDS]),
-      ...(former.customer.automationPaused && { automationPaused: true }),
-    };
-    result.push(
-      { collection: 'customers', id: formerId, record: null },
-      { collection: 'customers', id: customerId, record },
-      ...former.contacts.flatMap((contact) => moveContact(contact, customerId, successor.syncedContacts ?? [])),
-    );
-  }
-  return result;
+    const deletions = listDeletions(former, formerLedgerEntryIds);
+    return deletions.filter(({ collection, id }) => !statedKeys.has(`${collection}/${id}`));
+  });
+  return [...changes, ...addedChanges];
 }
 
-/** An invoice takes the state of the former one with its number, so that a dispute stays and no step fires again. */
-function carryInvoiceState({ invoices }: Account, customerId: string, changes: AccountChange[]): AccountChange[] {
-  const formerIds = new Set(invoices.map(({ id }) => id));
-  const openInvoices = new Map(invoices.filter(({ isOpen }) => isOpen).map((invoice) => [invoice.number, invoice]));
-  return changes.flatMap((change) => {
-    if (change.collection !== 'invoices' || change.record?.customerId !== customerId || formerIds.has(change.id))
-      return [];
-    const former = openInvoices.get(change.record.number);
-    return former
-      ? { ...change, record: { ...change.record, ...pick(former, ['firedSteps', 'lastReminder', 'dispute']) } }
-      : [];
-  });
+/** What users left on a `stored` successor stands against the former customer's. */
+function planAdoption(
+  former: Account,
+  { id, record, syncedContacts = [] }: CustomerChange & { record: CustomerInput },
+  stored: Account | undefined,
+): AccountChange[] {
+  const adoptedFields = {
+    ...pick({ ...former.customer, ...stored?.customer }, ['lastChannel', ...CHASE_STATE_FIELDS]),
+    ...(former.customer.automationPaused && { automationPaused: true }),
+  };
+  const storedValues = new Set(stored?.contacts.filter(isUserContact).map(({ value }) => value));
+  const contacts = former.contacts.filter(({ value }) => !storedValues.has(value));
+  return [
+    { collection: 'customers', id: former.customer.id, record: null },
+    { collection: 'customers', id, record: { ...record, ...adoptedFields } },
+    ...contacts.flatMap((contact) => moveContact(contact, id, syncedContacts)),
+  ];
 }
 
 function listDeletions({ invoices, payments }: Account, ledgerEntryIds: string[]): AccountChange[] {

@@ -55,12 +55,16 @@ async function findReplacements(
   if (origin !== 'Live' && !replacesAccounts) return [];
   const stored = await reader.getDocuments(incoming.map(({ id }) => getDocumentPath(companyId, 'customers', id)));
   const replaced = stored.filter((customer) => replacesAccounts || FILE_ORIGINS.includes(customer.origin));
-  return Promise.all(
-    replaced.map(async ({ id }) => {
-      const entries = await reader.listDocuments(createCustomerRecordsQuery(companyId, 'ledgerEntries', id));
-      return { customerId: id, formerId: id, formerLedgerEntryIds: entries.map((entry) => entry.id) };
-    }),
-  );
+  return Promise.all(replaced.map(({ id }) => createReplacement(reader, companyId, id)));
+}
+
+export async function createReplacement(reader: Reader, companyId: string, customerId: string): Promise<Succession> {
+  const entries = await reader.listDocuments(createCustomerRecordsQuery(companyId, 'ledgerEntries', customerId));
+  return { customerId, formerId: customerId, formerLedgerEntryIds: entries.map(({ id }) => id) };
+}
+
+export function isAdoption({ customerId, formerId }: Succession): boolean {
+  return customerId !== formerId;
 }
 
 /** Finds the customers of another source that have the name of one among `incoming`. */
@@ -82,8 +86,9 @@ async function findAdoptions(reader: Reader, companyId: string, incoming: Custom
 
 /** Runs before the former customers are deleted, so that a retry after a crash still finds them. */
 export async function moveHistory(database: Database, companyId: string, successions: Succession[]): Promise<void> {
-  const adoptions = successions.filter(({ customerId, formerId }) => customerId !== formerId);
-  const successorIds = new Map(adoptions.map(({ customerId, formerId }) => [formerId, customerId]));
+  const successorIds = new Map(
+    successions.filter(isAdoption).map(({ customerId, formerId }) => [formerId, customerId]),
+  );
 
   for (const formerIds of chunk([...successorIds.keys()], MAX_IN_VALUE_COUNT)) {
     for (const name of HISTORY_COLLECTIONS) {
