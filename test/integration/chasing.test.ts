@@ -140,6 +140,15 @@ describe('promises', () => {
     expect((await company.listDocuments('notes'))[0]).toMatchObject({ id: 'first', promiseStatus: 'Missed' });
   });
 
+  it('withdraws a promise that waited offline until after a teammate’s later one', async () => {
+    await addPromise('2027-01-15', { noteId: 'later' });
+
+    await addPromise('2027-01-07', { noteId: 'earlier', createdAt: '2027-01-06T06:00:00.000Z' });
+
+    expect(await getCustomer()).toMatchObject({ promise: { noteId: 'later' }, promiseStatus: 'Open' });
+    expect((await company.listDocuments('notes'))[0]).toMatchObject({ id: 'earlier', promiseStatus: 'Cancelled' });
+  });
+
   it.each(['2027-01-07', '2027-04-09'])('refuses the date %s', async (date) => {
     await expect(addPromise(date)).rejects.toMatchObject({ reason: 'promise-date-invalid' });
   });

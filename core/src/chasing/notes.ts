@@ -7,7 +7,10 @@ import { createPromise, getPromiseStatus, hasEverMissedPromise, type PromiseReco
 
 export const SAYS_PAID_HOLD_DAYS = 3;
 
-/** Returns the fields of `customer` that `note` changes. The app applies them too, while the note is in the outbox. */
+/**
+ * Returns the fields of `customer` that `note` changes. The app applies them too, while the note is in the outbox.
+ * A note that waited offline can arrive after a teammate's later one, whose call, hold and promise then stand.
+ */
 export function getNoteChanges(
   customer: Customer,
   note: Note,
@@ -18,18 +21,20 @@ export function getNoteChanges(
   const outcome = callOutcomeSchema.safeParse(note.kind).data;
   const changes: Partial<Customer> = {};
 
-  // A note that waited offline can arrive after a teammate's later one.
   if (outcome && note.author && note.createdAt >= (customer.lastCall?.createdAt ?? '')) {
     changes.lastCall = { outcome, createdAt: note.createdAt };
   }
   if (note.kind === 'Query') changes.hasOpenQuery = true;
   else if (note.author && note.kind !== 'NoAnswer') changes.hasOpenQuery = false;
 
-  if (note.kind === 'SaysPaid') changes.saysPaidUntil = addDays(date, SAYS_PAID_HOLD_DAYS);
-  if (note.kind === 'HoldEnded') {
-    changes.saysPaidUntil = null;
-    if (getPromiseStatus(customer, date) === 'Open') changes.promiseStatus = 'Cancelled';
+  const saysPaidUntil = addDays(date, SAYS_PAID_HOLD_DAYS);
+  if (saysPaidUntil >= (customer.saysPaidUntil ?? '')) {
+    if (note.kind === 'SaysPaid') changes.saysPaidUntil = saysPaidUntil;
+    if (note.kind === 'HoldEnded') changes.saysPaidUntil = null;
   }
+
+  if (customer.promise && customer.promise.createdDate > date) return changes;
+  if (note.kind === 'HoldEnded' && getPromiseStatus(customer, date) === 'Open') changes.promiseStatus = 'Cancelled';
   if (note.promise) {
     changes.promise = createPromise({ ...note.promise, noteId: note.id, createdDate: date }, records);
     changes.promiseStatus = 'Open';

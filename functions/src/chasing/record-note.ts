@@ -52,9 +52,10 @@ export async function recordNote(transaction: Transaction, note: Note): Promise<
   // A promise that waited offline can have been paid before it arrives.
   Object.assign(changes, settlePromise(changes, records, customer.totals));
 
-  if (note.promise) closeEarlierPromise(transaction, customer, date);
+  if (changes.promise) closeEarlierPromise(transaction, customer, date);
   if (Object.keys(changes).length > 0) transaction.updateDocument(customerPath, changes);
-  transaction.setDocument(notePath, note);
+  const isSuperseded = note.promise && !changes.promise;
+  transaction.setDocument(notePath, isSuperseded ? { ...note, promiseStatus: 'Cancelled' } : note);
   raiseRevision(transaction, companyId, summary);
 }
 
