@@ -4,7 +4,9 @@ import { z } from 'zod';
 import { DeliveryError } from '../channels/delivery-error';
 import type { Config } from '../runtime/config';
 
-const AUTHENTICATION_CODES = [530, 535];
+const AUTHENTICATION_REQUIRED_CODE = 530;
+/** The earlier commands name only the operator's host, credentials and sender address. */
+const MESSAGE_COMMANDS = ['RCPT TO', 'DATA'];
 
 export interface Email {
   senderName: string;
@@ -21,13 +23,16 @@ export interface Mailer {
   sendEmail(email: Email): Promise<string>;
 }
 
+type MailerConfig = Pick<Config, 'smtpUrl' | 'mailFrom' | 'providerTimeoutSeconds'>;
+
 const smtpErrorSchema = z.object({
   code: z.string().optional(),
+  command: z.string().default(''),
   syscall: z.string().optional(),
   responseCode: z.number().optional(),
 });
 
-export function createMailer({ smtpUrl, mailFrom, providerTimeoutSeconds }: Config): Mailer {
+export function createMailer({ smtpUrl, mailFrom, providerTimeoutSeconds }: MailerConfig): Mailer {
   const timeoutMs = providerTimeoutSeconds * 1000;
   const transport = createTransport({
     url: smtpUrl,
@@ -48,12 +53,14 @@ export function createMailer({ smtpUrl, mailFrom, providerTimeoutSeconds }: Conf
   };
 }
 
-function toDeliveryError({ code, syscall, responseCode }: z.infer<typeof smtpErrorSchema>): DeliveryError {
+function toDeliveryError({ code, command, syscall, responseCode }: z.infer<typeof smtpErrorSchema>): DeliveryError {
   // A server's reply can quote the message, with the account number, so only the codes are kept.
   const message = `SMTP ${responseCode ?? code}`;
-  if (responseCode && AUTHENTICATION_CODES.includes(responseCode)) return new DeliveryError('channel-fault', message);
-  if (responseCode)
-    return new DeliveryError(responseCode < 500 ? 'refused-temporarily' : 'refused-permanently', message);
+  if (responseCode) {
+    if (responseCode < 500) return new DeliveryError('refused-temporarily', message);
+    const isMessageFault = MESSAGE_COMMANDS.includes(command) && responseCode !== AUTHENTICATION_REQUIRED_CODE;
+    return new DeliveryError(isMessageFault ? 'refused-permanently' : 'channel-fault', message);
+  }
   // Without a connection nothing was submitted. After one, the server may have taken the message.
   return new DeliveryError(
     syscall === 'connect' || code === 'EDNS' ? 'refused-temporarily' : 'outcome-unknown',
