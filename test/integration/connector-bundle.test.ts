@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { getNetBalance, toDecimal } from '@chukta/core';
 import { range } from 'es-toolkit';
 import { Hono } from 'hono';
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 
 import { getLocalDate } from '@/connector/src/dependencies';
 import { ingestBatch } from '@/functions/src/connector/ingest-batch';
@@ -64,5 +64,9 @@ it('the bundled file ends equal to the books after random edits, outages and kil
     await connector.startProcess();
   }
 
-  await expect.poll(() => readBalances(company)).toEqual(getExpectedBalances(books, getLocalDate(new Date())));
+  // The bundled file reads the real clock, and a post-dated voucher counts from midnight, so each attempt takes the date.
+  await vi.waitFor(
+    async () => expect(await readBalances(company)).toEqual(getExpectedBalances(books, getLocalDate(new Date()))),
+    { timeout: 60_000, interval: 250 },
+  );
 });
