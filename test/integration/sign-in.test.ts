@@ -3,6 +3,7 @@ import { range } from 'es-toolkit';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { startTestServer, type TestServer } from '../support/test-server';
+import { readLatestCode } from '../support/test-users';
 
 const EMAIL = 'owner@example.com';
 let server: TestServer;
@@ -13,7 +14,7 @@ beforeEach(async () => {
 
 async function requestCode(email = EMAIL) {
   await server.callFunction('requestCode', { email });
-  return server.messages.at(-1)!.text.match(/\d{6}/)![0];
+  return readLatestCode(server);
 }
 
 function verifyCode(code: string, identifier = EMAIL) {

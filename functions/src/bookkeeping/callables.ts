@@ -10,11 +10,11 @@ import {
   upsertRate,
 } from '@chukta/core';
 
-import { editAccount } from '../customers/edit-account';
+import { editAccount, editPaymentAccount } from '../customers/edit-account';
 import { defineCompanyCallable } from '../runtime/callable';
 import { changeRates } from './change-rates';
 import { recordPaymentEntry } from './payment-activity';
-import { assertRecordOwner, editPaymentAccount } from './record-owner';
+import { assertRecordOwner } from './record-owner';
 
 export const saveInvoice = defineCompanyCallable('saveInvoice', 'collect', async (request, context) => {
   await assertRecordOwner(context, request, 'invoices', request.invoiceId);

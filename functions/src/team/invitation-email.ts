@@ -1,9 +1,7 @@
 import { getSignUpIdentifier, type MemberRole, type User } from '@chukta/core';
 import { html } from 'hono/html';
 
-import { LIGHT_COLORS as colors } from '@/constants/colors';
-
-import { renderEmailLayout } from '../mail/email-layout';
+import { BUTTON_STYLE, renderEmailLayout } from '../mail/email-layout';
 import type { Email } from '../mail/mailer';
 
 const ROLE_DESCRIPTIONS: Record<MemberRole, string> = {
@@ -37,9 +35,7 @@ export async function buildInvitationEmail({ email, role, companyName, inviter, 
     html: await renderEmailLayout({
       heading: 'Chukta',
       content: html`<div>${introduction}</div>
-        <a
-          href="${signInUrl}"
-          style="display: inline-block; margin: 20px 0; padding: 12px 24px; border-radius: 12px; background: ${colors.primary}; color: ${colors.onPrimary}; font-weight: 600; text-decoration: none"
+        <a href="${signInUrl}" style="display: inline-block; margin: 20px 0; text-decoration: none; ${BUTTON_STYLE}"
           >Sign in</a
         >
         <div>${instruction}</div>`,
