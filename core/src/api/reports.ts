@@ -6,7 +6,8 @@ import { collectionsReportSchema } from '../reports/collections-report';
 import { figureRecordsSchema, reportFigureSchema } from '../reports/figure-records';
 import { forecastReportSchema } from '../reports/forecast-report';
 import { customerHealthSchema } from '../reports/health-report';
-import { ledgerExportSchema, ledgerFilterSchema, ledgerTotalsSchema } from '../reports/ledger-report';
+import { ledgerFilterSchema } from '../reports/ledger-filter';
+import { ledgerExportSchema, ledgerTotalsSchema } from '../reports/ledger-report';
 import { remindersReportSchema } from '../reports/reminders-report';
 import { companyRequestSchema } from './endpoint';
 

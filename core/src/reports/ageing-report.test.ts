@@ -6,24 +6,24 @@ import { createReportCompany } from '@/test/support/report-company';
 import type { AccountDraft } from '../accounts/account';
 
 async function getTotalAsOf(asOfDate: string, draft: Partial<AccountDraft>) {
-  const company = createReportCompany([buildAccount(draft)]);
-  return (await company.getReport('getAgeingReport', { asOfDate, rowRange: null })).total;
+  const { getReport } = createReportCompany([buildAccount(draft)]);
+  return (await getReport('getAgeingReport', { asOfDate, rowRange: null })).total;
 }
 
-describe('current ageing', () => {
-  const company = createReportCompany([
-    buildAccount({
-      invoices: [
-        buildInvoice({ id: 'due-today', date: '2027-01-08', amount: 100_00 }),
-        buildInvoice({ id: 'day-90', date: '2026-10-10', amount: 200_00 }),
-      ],
-    }),
-    buildAccount({
-      customer: buildCustomer({ id: 'lotus', name: 'Lotus Interiors' }),
-      invoices: [buildInvoice({ id: 'day-91', customerId: 'lotus', date: '2026-10-09', amount: 400_00 })],
-    }),
-  ]);
+const company = createReportCompany([
+  buildAccount({
+    invoices: [
+      buildInvoice({ id: 'due-today', date: '2027-01-08', amount: 100_00 }),
+      buildInvoice({ id: 'day-90', date: '2026-10-10', amount: 200_00 }),
+    ],
+  }),
+  buildAccount({
+    customer: buildCustomer({ id: 'lotus', name: 'Lotus Interiors' }),
+    invoices: [buildInvoice({ id: 'day-91', customerId: 'lotus', date: '2026-10-09', amount: 400_00 })],
+  }),
+]);
 
+describe('current ageing', () => {
   it('totals each bucket', async () => {
     const { total } = await company.getReport('getAgeingReport', { asOfDate: null, rowRange: null });
 
@@ -45,12 +45,28 @@ describe('current ageing', () => {
     expect(report).toMatchObject({ total: { amount: 700_00 }, rows: [{ name: 'Kaveri Hardware' }] });
   });
 
-  it('lists the invoices of a bucket', async () => {
-    expect(await company.listRecords({ type: 'open', bucket: 'days61To90' })).toMatchObject([{ entityId: 'day-90' }]);
+  it('lists a customer who owes only an unconverted amount', async () => {
+    const { getReport } = createReportCompany([buildAccount({ invoices: [buildInvoice({ currency: 'USD' })] })]);
+
+    const { rows } = await getReport('getAgeingReport', { asOfDate: null, rowRange: null });
+
+    expect(rows).toMatchObject([{ amount: 0, unconverted: { USD: 1000_00 } }]);
+  });
+});
+
+describe.each([null, '2027-01-08'])('the invoices behind ageing with asOfDate %s', (asOfDate) => {
+  it.each([
+    ['notDue', 'due-today'],
+    ['days61To90', 'day-90'],
+    ['over90', 'day-91'],
+  ] as const)('are limited to the bucket %s', async (bucket, entityId) => {
+    expect(await company.listRecords({ type: 'open', asOfDate, bucket })).toMatchObject([{ entityId }]);
   });
 
-  it('lists the invoices of a customer', async () => {
-    expect(await company.listRecords({ type: 'open', customerId: 'lotus' })).toMatchObject([{ entityId: 'day-91' }]);
+  it('are limited to a customer', async () => {
+    expect(await company.listRecords({ type: 'open', asOfDate, customerId: 'lotus' })).toMatchObject([
+      { entityId: 'day-91' },
+    ]);
   });
 });
 
@@ -64,6 +80,14 @@ describe('ageing as of a past date', () => {
     const total = await getTotalAsOf('2026-12-31', paidOnFifthOfJanuary);
 
     expect(total).toMatchObject({ amount: 1000_00, buckets: { days1To30: 1000_00 } });
+  });
+
+  it("lists a customer's invoice that was paid after the date", async () => {
+    const { listRecords } = createReportCompany([buildAccount(paidOnFifthOfJanuary)]);
+
+    const records = await listRecords({ type: 'open', asOfDate: '2026-12-31', customerId: 'customer' });
+
+    expect(records).toMatchObject([{ amount: 1000_00 }]);
   });
 
   it('leaves out an invoice that was paid on the date', async () => {

@@ -6,9 +6,10 @@ import { getOverview, sumValues } from '../accounts/overview';
 import type { CalendarDate } from '../dates/calendar-date';
 import type { Invoice } from '../entities/invoice';
 import { sumsSchema, type Totals } from '../entities/summary';
-import { prorateAmount } from '../money/amounts';
+import { DomainError } from '../errors';
+import { getCollectionPath, getSingletonPath } from '../storage/paths';
 import { sumAmountsByCurrency } from './currency-sums';
-import { readOpenItems } from './open-items';
+import { getOpenInvoicesAsOf, readInvoiceRecordsAfter, readUnallocatedAsOf } from './past-balances';
 import type { ReportContext } from './report-context';
 
 const agedBalanceSchema = z.object({
@@ -48,20 +49,34 @@ export function ageInvoices(invoices: Invoice[], date: CalendarDate): AgedBalanc
   return { amount: sumValues(buckets), buckets, unconverted };
 }
 
+/** A null `asOfDate` gives the current balances, which count post-dated records as Home does. */
 export async function readAgeingReport(context: ReportContext, asOfDate: CalendarDate | null): Promise<AgeingReport> {
-  const date = asOfDate ?? context.today;
-  const { invoices, payments } = await readOpenItems(context, asOfDate);
+  const { total, rows } = await (asOfDate ? readPastAgeing(context, asOfDate) : readCurrentAgeing(context));
+  return { total, rows: orderBy(rows, ['amount', 'id'], ['desc', 'desc']) };
+}
+
+async function readCurrentAgeing({ reader, companyId, today }: ReportContext): Promise<AgeingReport> {
+  const [summary, debtors] = await Promise.all([
+    reader.getDocument(getSingletonPath(companyId, 'summary')),
+    // `oldestDueDate` is null without an open invoice. A filter on `balance` would miss unconverted invoices.
+    reader.listDocuments({ path: getCollectionPath(companyId, 'customers'), filters: [['oldestDueDate', '>', '']] }),
+  ]);
+  if (!summary) throw new DomainError('company-not-found', `company ${companyId} has no summary`);
+  return {
+    total: { ...getAgedBalance(summary.totals, today), unallocated: summary.totals.unallocated },
+    rows: debtors.map(({ id, name, totals }) => ({ id, name, ...getAgedBalance(totals, today) })),
+  };
+}
+
+async function readPastAgeing(context: ReportContext, date: CalendarDate): Promise<AgeingReport> {
+  const records = await readInvoiceRecordsAfter(context, date);
+  const unallocated = await readUnallocatedAsOf(context, date, records.allocations);
+  const invoices = getOpenInvoicesAsOf(records, date);
   const invoicesByCustomerId = groupBy(invoices, ({ customerId }) => customerId);
   const rows = uniqBy(invoices, ({ customerId }) => customerId).map(({ customerId, customerName }) => ({
     id: customerId,
     name: customerName,
     ...ageInvoices(invoicesByCustomerId[customerId] ?? [], date),
   }));
-  const unallocated = sumBy(payments, (payment) =>
-    prorateAmount(payment.amountBase ?? 0, payment.unallocated, payment.amount),
-  );
-  return {
-    total: { ...ageInvoices(invoices, date), unallocated },
-    rows: orderBy(rows, ['amount', 'id'], ['desc', 'desc']),
-  };
+  return { total: { ...ageInvoices(invoices, date), unallocated }, rows };
 }

@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { buildAccount, buildInvoice, buildPayment } from '@/test/support/builders';
 import { createReportCompany } from '@/test/support/report-company';
 
+import type { AccountDraft } from '../accounts/account';
 import { listMonthlyDaysToPay } from './collections-report';
 
 const DECEMBER = { type: 'paid', startDate: '2026-12-01', endDate: '2026-12-31' } as const;
@@ -22,6 +23,10 @@ const company = createReportCompany([
     ],
   }),
 ]);
+
+async function getMetrics(draft: Partial<AccountDraft>) {
+  return (await createReportCompany([buildAccount(draft)]).getReport('getCollectionsReport', {})).current;
+}
 
 describe('collection metrics', () => {
   it('computes days sales outstanding as 3,500 / 5,000 × 90', async () => {
@@ -43,9 +48,38 @@ describe('collection metrics', () => {
   });
 
   it('has no days sales outstanding for a period without sales', async () => {
-    const { getReport } = createReportCompany([buildAccount({ invoices: [buildInvoice({ date: '2025-01-01' })] })]);
+    const { daysSalesOutstanding } = await getMetrics({ invoices: [buildInvoice({ date: '2025-01-01' })] });
 
-    expect((await getReport('getCollectionsReport', {})).current.daysSalesOutstanding).toBeNull();
+    expect(daysSalesOutstanding).toBeNull();
+  });
+
+  it('deducts credit notes from sales', async () => {
+    const payments = [buildPayment({ kind: 'CreditNote', amount: 300_00 })];
+
+    expect((await getMetrics({ invoices: [buildInvoice()], payments })).sales).toBe(700_00);
+  });
+
+  it.each([
+    ['in the period', '2026-10-12'],
+    ['before the period', '2026-10-09'],
+  ])('counts nothing as settled by a bounced cheque that was received %s', async (_description, date) => {
+    const invoices = [
+      buildInvoice({ date: '2026-10-01' }),
+      buildInvoice({ id: 'bounce', number: 'INV-1', kind: 'Reversal', date: '2026-10-15' }),
+    ];
+
+    const metrics = await getMetrics({ invoices, payments: [buildPayment({ date })] });
+
+    expect(metrics).toMatchObject({ collectible: 1000_00, settled: 0, effectivenessIndex: 0 });
+  });
+
+  it('lists unconverted sales and balances apart', async () => {
+    expect(await getMetrics({ invoices: [buildInvoice({ currency: 'USD' })] })).toMatchObject({
+      sales: 0,
+      unconvertedSales: { USD: 1000_00 },
+      receivable: 0,
+      unconvertedReceivable: { USD: 1000_00 },
+    });
   });
 });
 

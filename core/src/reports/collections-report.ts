@@ -3,28 +3,29 @@ import { z } from 'zod';
 
 import { getDaysToPay } from '../accounts/score';
 import { addDays, type CalendarDate, type CalendarMonth } from '../dates/calendar-date';
-import type { Invoice } from '../entities/invoice';
 import type { Payment } from '../entities/payment';
-import type { Totals } from '../entities/summary';
-import type { Amount } from '../money/amounts';
+import { sumsSchema, type Totals } from '../entities/summary';
 import { ageInvoices, type AgedBalance } from './ageing-report';
-import { getOpenItemsAsOf } from './open-items';
+import { toBaseTotal } from './currency-sums';
+import { getOpenInvoicesAsOf, readInvoiceRecordsAfter, type InvoiceRecords } from './past-balances';
 import { getTrailingPeriod, isInPeriod, listMonthsUpTo, reportPeriodSchema, type ReportPeriod } from './periods';
-import { readHistoryAfter, readRecordsAfter, type AccountRecords } from './read-records';
+import { readPaymentHistory, readRecordsOfKind } from './read-records';
 import type { ReportContext } from './report-context';
-import { toReportRecord, type ReportRecord } from './report-record';
+import { sumRecords, toReportRecord, type ReportRecord } from './report-record';
 
 export const COLLECTION_PERIOD_DAY_COUNT = 90;
 
 const collectionMetricsSchema = z.object({
   period: reportPeriodSchema,
   sales: z.int(),
+  unconvertedSales: sumsSchema,
   /** At the end of the period. */
   receivable: z.int(),
-  /** The opening receivable and the period's invoices, less what is open and not yet due at its end. */
-  collectible: z.int(),
-  /** The part of `collectible` that was settled in the period. */
+  unconvertedReceivable: sumsSchema,
+  /** What was settled in the period, less reversals. Never below zero. */
   settled: z.int(),
+  /** `settled`, and what is overdue at the end of the period. */
+  collectible: z.int(),
   /** Null without sales in the period. */
   daysSalesOutstanding: z.int().nullable(),
   /** `settled` as a percentage of `collectible`. Null when nothing was collectible. */
@@ -62,48 +63,60 @@ export function listMonthlyDaysToPay({ paidCountByMonth, daysToPayByMonth }: Tot
 }
 
 export async function readCollectionsReport(context: ReportContext): Promise<CollectionsReport> {
-  const { today } = context;
-  const records = await readRecordsAfter(context, addDays(today, -2 * COLLECTION_PERIOD_DAY_COUNT));
+  const { baseCurrency, today } = context;
+  const bothPeriods = getTrailingPeriod(today, 2 * COLLECTION_PERIOD_DAY_COUNT);
+  const [invoiceRecords, creditNotes] = await Promise.all([
+    readInvoiceRecordsAfter(context, addDays(bothPeriods.startDate, -1)),
+    readRecordsOfKind(context, 'payments', 'CreditNote', bothPeriods),
+  ]);
+  const records = { ...invoiceRecords, creditNotes };
   return {
-    current: computeMetrics(records, today),
-    previous: computeMetrics(records, addDays(today, -COLLECTION_PERIOD_DAY_COUNT)),
+    current: computeMetrics(records, today, baseCurrency),
+    previous: computeMetrics(records, addDays(today, -COLLECTION_PERIOD_DAY_COUNT), baseCurrency),
   };
 }
 
 export async function readPaidRecords(context: ReportContext, period: ReportPeriod): Promise<ReportRecord[]> {
-  const { history } = await readHistoryAfter(context, addDays(period.startDate, -1));
-  return history
-    .filter(({ paidDate }) => isInPeriod(paidDate, period))
-    .map((invoice) => ({
-      ...toReportRecord(invoice, context.baseCurrency),
-      date: invoice.paidDate,
-      daysToPay: getDaysToPay(invoice),
-    }));
+  const history = await readPaymentHistory(context, period.startDate, period.endDate);
+  return history.map((invoice) => ({
+    ...toReportRecord(invoice, context.baseCurrency),
+    date: invoice.paidDate,
+    daysToPay: getDaysToPay(invoice),
+  }));
 }
 
-function computeMetrics(records: AccountRecords, endDate: CalendarDate): CollectionMetrics {
+function computeMetrics(
+  records: InvoiceRecords & { creditNotes: Payment[] },
+  endDate: CalendarDate,
+  baseCurrency: string,
+): CollectionMetrics {
   const period = getTrailingPeriod(endDate, COLLECTION_PERIOD_DAY_COUNT);
-  const getBalanceAsOf = (date: CalendarDate): AgedBalance =>
-    ageInvoices(getOpenItemsAsOf(records, date).invoices, date);
+  const getBalanceAsOf = (date: CalendarDate): AgedBalance => ageInvoices(getOpenInvoicesAsOf(records, date), date);
   const opening = getBalanceAsOf(addDays(period.startDate, -1));
   const closing = getBalanceAsOf(endDate);
 
   const invoices = records.invoices.filter(({ date }) => isInPeriod(date, period));
-  const creditNotes = records.payments.filter(({ kind, date }) => kind === 'CreditNote' && isInPeriod(date, period));
-  const sales = sumBaseAmounts(invoices.filter(({ kind }) => kind === 'Sale')) - sumBaseAmounts(creditNotes);
-  const collectible = opening.amount + sumBaseAmounts(invoices) - closing.buckets.notDue;
-  const settled = opening.amount + sumBaseAmounts(invoices) - closing.amount;
+  const creditNotes = records.creditNotes.filter(({ date }) => isInPeriod(date, period));
+  const salesByCurrency = sumRecords([
+    ...invoices.filter(({ kind }) => kind === 'Sale').map((sale) => toReportRecord(sale, baseCurrency)),
+    ...creditNotes.map((creditNote) => toReportRecord(creditNote, baseCurrency, -1)),
+  ]);
+  const sales = toBaseTotal(salesByCurrency, baseCurrency);
+
+  // A Reversal is no new debt: it takes back a settlement, which may be one of an earlier period.
+  const invoiced = sumBy(invoices, ({ kind, amountBase }) => (kind === 'Reversal' ? 0 : (amountBase ?? 0)));
+  const settled = Math.max(opening.amount + invoiced - closing.amount, 0);
+  const collectible = settled + closing.amount - closing.buckets.notDue;
   return {
     period,
-    sales,
+    sales: sales.amount,
+    unconvertedSales: sales.unconverted,
     receivable: closing.amount,
-    collectible,
+    unconvertedReceivable: closing.unconverted,
     settled,
-    daysSalesOutstanding: sales > 0 ? Math.round((closing.amount / sales) * COLLECTION_PERIOD_DAY_COUNT) : null,
+    collectible,
+    daysSalesOutstanding:
+      sales.amount > 0 ? Math.round((closing.amount / sales.amount) * COLLECTION_PERIOD_DAY_COUNT) : null,
     effectivenessIndex: collectible > 0 ? Math.round((100 * settled) / collectible) : null,
   };
-}
-
-function sumBaseAmounts(records: (Invoice | Payment)[]): Amount {
-  return sumBy(records, ({ amountBase }) => amountBase ?? 0);
 }

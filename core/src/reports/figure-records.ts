@@ -6,17 +6,14 @@ import { calendarDateSchema } from '../dates/calendar-date';
 import { idSchema } from '../entities/fields';
 import { channelSchema } from '../entities/reminder';
 import { sumsSchema } from '../entities/summary';
-import { isInBucket } from './ageing-report';
+import { readAgeingRecords } from './ageing-records';
 import { readPaidRecords } from './collections-report';
-import { sumAmountsByCurrency } from './currency-sums';
-import { readForecastRecords } from './forecast-report';
-import { readOpenItems } from './open-items';
+import { readDueRecords, readForecastRecords } from './forecast-report';
 import { reportPeriodSchema } from './periods';
 import { readProjectedRecords } from './projection-report';
-import { readCustomer, readOpenInvoices } from './read-records';
 import { readPaidAfterReminderRecords, readReminderRecords, reminderTallySchema } from './reminders-report';
 import type { ReportContext } from './report-context';
-import { reportRecordSchema, toBalanceRecord, type ReportRecord } from './report-record';
+import { reportRecordSchema, sumRecords, type ReportRecord } from './report-record';
 import { readTurnoverRecords } from './sales-report';
 
 // Numbers are coerced, because a figure also travels as the parameters of a route.
@@ -56,18 +53,14 @@ export function isFigureCacheable({ type }: ReportFigure): boolean {
 
 /** Reads the records that add up to `figure`. */
 export async function readFigureRecords(context: ReportContext, figure: ReportFigure): Promise<FigureRecords> {
-  if (figure.type === 'open' && figure.customerId) await readCustomer(context, figure.customerId);
-
   const records = await readRecords(context, figure);
-  const amountsByCurrency = sumAmountsByCurrency(records, ({ amount }) => amount ?? 0);
   return {
-    total: { recordCount: records.length, amountsByCurrency },
+    total: { recordCount: records.length, amountsByCurrency: sumRecords(records) },
     rows: orderBy(records, [({ amount }) => amount ?? 0, 'date', 'id'], ['desc', 'desc', 'asc']),
   };
 }
 
-async function readRecords(context: ReportContext, figure: ReportFigure): Promise<ReportRecord[]> {
-  const { baseCurrency, today } = context;
+function readRecords(context: ReportContext, figure: ReportFigure): Promise<ReportRecord[]> {
   switch (figure.type) {
     case 'sales':
     case 'collected':
@@ -75,14 +68,9 @@ async function readRecords(context: ReportContext, figure: ReportFigure): Promis
     case 'paid':
       return readPaidRecords(context, figure);
     case 'open':
-      return (await readOpenItems(context, figure.asOfDate)).invoices
-        .filter(({ customerId }) => !figure.customerId || customerId === figure.customerId)
-        .filter((invoice) => !figure.bucket || isInBucket(invoice, figure.bucket, figure.asOfDate ?? today))
-        .map((invoice) => toBalanceRecord(invoice, baseCurrency));
+      return readAgeingRecords(context, figure, figure.asOfDate ?? null);
     case 'due':
-      return (await readOpenInvoices(context))
-        .filter(({ date, dueDate }) => date <= today && dueDate <= figure.endDate)
-        .map((invoice) => toBalanceRecord(invoice, baseCurrency));
+      return readDueRecords(context, figure.endDate);
     case 'projected':
       return readProjectedRecords(context, figure.weekIndex ?? null);
     case 'forecast':

@@ -1,4 +1,4 @@
-import { orderBy, sumBy } from 'es-toolkit';
+import { differenceBy, orderBy, sumBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { addDays, calendarDateSchema, type CalendarDate } from '../dates/calendar-date';
@@ -12,9 +12,9 @@ import {
 } from '../forecast/forecast-cash-flow';
 import { getExpectedAmount } from '../forecast/likely-range';
 import { ageInvoices } from './ageing-report';
-import { readHistoryAfter } from './read-records';
+import { readOpenInvoices, readPaymentHistory } from './read-records';
 import type { ReportContext } from './report-context';
-import { toReportRecord, type ReportRecord } from './report-record';
+import { toBalanceRecord, toReportRecord, type ReportRecord } from './report-record';
 
 const HORIZON_DAY_COUNTS = [30, 60, 90];
 const LARGEST_PAYMENT_COUNT = 5;
@@ -85,10 +85,22 @@ export async function readForecastRecords(context: ReportContext, dayCount: numb
   });
 }
 
+/** Reads the invoices behind the `dueAmount` of `endDate`. */
+export async function readDueRecords(context: ReportContext, endDate: CalendarDate): Promise<ReportRecord[]> {
+  const { baseCurrency, today } = context;
+  const invoices = await readOpenInvoices(context, [['dueDate', '<=', endDate]]);
+  return invoices.filter(({ date }) => date <= today).map((invoice) => toBalanceRecord(invoice, baseCurrency));
+}
+
 /** The model learns from payment history alone, so that a credit note or a write-off is not taken for cash. */
 async function readForecast(context: ReportContext): Promise<CashFlowForecast<Invoice> & { openInvoices: Invoice[] }> {
   const { today } = context;
-  const { openInvoices, history } = await readHistoryAfter(context, addDays(today, -FORECAST_HISTORY_DAY_COUNT));
+  const [invoices, history] = await Promise.all([
+    readOpenInvoices(context),
+    readPaymentHistory(context, addDays(today, 1 - FORECAST_HISTORY_DAY_COUNT)),
+  ]);
+  // An invoice that is paid between the two queries is in both results.
+  const openInvoices = differenceBy(invoices, history, ({ id }) => id);
   return { ...forecastCashFlow([...openInvoices, ...history], today), openInvoices };
 }
 

@@ -17,7 +17,8 @@ export {
   listGradeTotals,
   type CustomerHealth,
 } from './health-report';
-export { createLedgerReportQuery, type LedgerExport, type LedgerFilter, type LedgerTotals } from './ledger-report';
+export { createLedgerReportQuery, type LedgerFilter } from './ledger-filter';
+export type { LedgerExport, LedgerTotals } from './ledger-report';
 export {
   getMonthPeriod,
   getPresetPeriod,
@@ -28,6 +29,8 @@ export {
   type ReportPeriod,
   type YearType,
 } from './periods';
+export { getProjectedWeekPeriod } from './projection-report';
+export { readCustomer } from './read-records';
 export {
   PAID_AFTER_REMINDER_DAY_COUNT,
   reminderTallySchema,
@@ -36,7 +39,6 @@ export {
 } from './reminders-report';
 export type { ReportCache } from './report-context';
 export type { ReportRecord } from './report-record';
-export { getProjectedWeekPeriod } from './projection-report';
 export {
   getSalesChangePercent,
   getTurnover,

@@ -3,10 +3,13 @@ import { expect, it } from 'vitest';
 import { buildAccount, buildCustomer, buildInvoice, buildPayment } from '@/test/support/builders';
 import { createReportCompany } from '@/test/support/report-company';
 
-import type { LedgerFilter } from './ledger-report';
+import type { LedgerEntry } from '../entities/ledger-entry';
+import type { ExchangeRate } from '../entities/rates';
+import type { LedgerFilter } from './ledger-filter';
 
 const DECEMBER = { startDate: '2026-12-01', endDate: '2026-12-31' };
 const CUSTOMER_FILTER = { customerId: 'customer', period: DECEMBER, voucherType: null };
+const WHOLE_LEDGER = { customerId: null, period: null, voucherType: null };
 
 const syncedAccount = buildAccount({ customer: buildCustomer({ source: 'Sync', closingBalance: 1000_00 }) });
 const company = createReportCompany([syncedAccount], {
@@ -21,6 +24,10 @@ const company = createReportCompany([syncedAccount], {
 
 function getTotals(fields: Partial<LedgerFilter> = {}) {
   return company.getReport('getLedgerTotals', { filter: { ...CUSTOMER_FILTER, ...fields } });
+}
+
+function getCompanyTotals(ledgerEntries: Partial<LedgerEntry>[], rates: ExchangeRate[] = []) {
+  return createReportCompany([], { ledgerEntries, rates }).getReport('getLedgerTotals', { filter: WHOLE_LEDGER });
 }
 
 it("gives a customer's balance at both ends of the period", async () => {
@@ -61,6 +68,39 @@ it('includes cash sales when no customer is chosen', async () => {
   });
 });
 
+it('totals only the days of a month that the period holds', async () => {
+  const period = { startDate: '2026-12-02', endDate: '2026-12-30' };
+
+  expect((await getTotals({ customerId: null, period })).months).toEqual([
+    { month: '2026-12', debit: 70_00, credit: 70_00 },
+  ]);
+});
+
+it("totals one voucher type over the company's whole ledger", async () => {
+  expect((await getTotals({ ...WHOLE_LEDGER, voucherType: 'Receipt' })).months).toEqual([
+    { month: '2026-12', debit: 0, credit: 300_00 },
+    { month: '2027-01', debit: 0, credit: 200_00 },
+  ]);
+});
+
+it('leaves out a month without entries', async () => {
+  const { months } = await getCompanyTotals([{ date: '2026-01-31' }, { date: '2026-03-01' }]);
+
+  expect(months.map(({ month }) => month)).toEqual(['2026-01', '2026-03']);
+});
+
+it("adds converted entries to the company's total, and lists unconverted ones apart", async () => {
+  const entries = ['INR', 'USD', 'EUR'].map((currency) => ({ date: '2026-12-01', debit: 10_00, currency }));
+
+  const totals = await getCompanyTotals(entries, [{ currency: 'USD', date: '2026-12-01', rate: 83 }]);
+
+  expect([totals.entryCount, totals.debitByCurrency]).toEqual([3, { INR: 840_00, EUR: 10_00 }]);
+});
+
+it('totals an empty ledger', async () => {
+  expect(await getCompanyTotals([])).toMatchObject({ entryCount: 0, months: [], voucherTypes: [] });
+});
+
 it("exports the entries oldest first, with the customer's name", async () => {
   const { rows } = await company.getReport('exportLedger', { filter: CUSTOMER_FILTER });
 
@@ -97,4 +137,10 @@ it('converts a foreign payment at the rate of the invoice that it settles', asyn
   const { balances } = await getReport('getLedgerTotals', { filter: CUSTOMER_FILTER });
 
   expect(balances?.closing).toEqual({ INR: 4980_00 });
+});
+
+it('refuses a period that ends before it starts', async () => {
+  const period = { startDate: '2026-12-31', endDate: '2026-12-01' };
+
+  await expect(getTotals({ period })).rejects.toMatchObject({ reason: 'invalid-request' });
 });

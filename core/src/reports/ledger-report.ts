@@ -2,25 +2,16 @@ import { groupBy, sortBy, sumBy, uniq } from 'es-toolkit';
 import { z } from 'zod';
 
 import { getMonth } from '../dates/calendar-date';
-import { idSchema } from '../entities/fields';
+import type { Customer } from '../entities/customer';
 import { ledgerEntrySchema, type LedgerEntry } from '../entities/ledger-entry';
 import { sumsSchema } from '../entities/summary';
 import { getCollectionPath } from '../storage/paths';
-import type { Filter, Query } from '../storage/query';
+import { readVoucherTypes, sumCompanyLedger, type LedgerAmounts } from './company-ledger';
 import { sumAmountsByCurrency } from './currency-sums';
-import { convertEntries, getPeriodBalances } from './ledger-balances';
-import { isInPeriod, reportPeriodSchema } from './periods';
-import { readCustomer } from './read-records';
+import { readCustomerLedger } from './customer-ledger';
+import { createLedgerReportQuery, type LedgerFilter } from './ledger-filter';
 import type { ReportContext } from './report-context';
 import { assertExportable, MAX_EXPORT_ROW_COUNT } from './row-limit';
-
-/** A null field lets every entry through. */
-export const ledgerFilterSchema = z.object({
-  customerId: idSchema.nullable(),
-  period: reportPeriodSchema.nullable(),
-  voucherType: z.string().max(1000).nullable(),
-});
-export type LedgerFilter = z.infer<typeof ledgerFilterSchema>;
 
 export const ledgerTotalsSchema = z.object({
   entryCount: z.int(),
@@ -47,64 +38,68 @@ export const ledgerExportSchema = z.object({
 });
 export type LedgerExport = z.infer<typeof ledgerExportSchema>;
 
-/** Lists ledger entries, newest first. */
-export function createLedgerReportQuery(companyId: string, filter: LedgerFilter): Query<LedgerEntry> {
-  const { customerId, period, voucherType } = filter;
-  const filters: Filter<LedgerEntry>[] = [];
-  if (customerId !== null) filters.push(['customerId', '==', customerId]);
-  if (voucherType !== null) filters.push(['voucherType', '==', voucherType]);
-  if (period) filters.push(['date', '>=', period.startDate], ['date', '<=', period.endDate]);
-  return { path: getCollectionPath(companyId, 'ledgerEntries'), filters, orderBy: [['date', 'desc']] };
-}
-
 export async function readLedgerTotals(context: ReportContext, filter: LedgerFilter): Promise<LedgerTotals> {
   const { customerId, period, voucherType } = filter;
-  const { reader, companyId, baseCurrency } = context;
-  const customer = customerId === null ? null : await readCustomer(context, customerId);
+  if (customerId) {
+    const { entries, convertedEntries, balances } = await readCustomerLedger(context, customerId, period);
+    return {
+      ...sumAmounts(filterByVoucherType(convertedEntries, voucherType), context.baseCurrency),
+      entryCount: filterByVoucherType(entries, voucherType).length,
+      voucherTypes: uniq(entries.map((entry) => entry.voucherType)).sort(),
+      balances,
+    };
+  }
 
-  // A customer's balances need the entries after the period too.
-  const queryFilter = { customerId, period: customer ? null : period, voucherType: null };
-  const entries = await reader.listDocuments(createLedgerReportQuery(companyId, queryFilter));
-  const convertedEntries = await convertEntries(context, entries);
-  const matchesPeriod = ({ date }: LedgerEntry): boolean => !period || isInPeriod(date, period);
-  const matchesFilter = (entry: LedgerEntry): boolean =>
-    matchesPeriod(entry) && (voucherType === null || entry.voucherType === voucherType);
-  const totalledEntries = convertedEntries.filter(matchesFilter);
-
-  return {
-    entryCount: entries.filter(matchesFilter).length,
-    debitByCurrency: sumAmountsByCurrency(totalledEntries, ({ debit }) => debit),
-    creditByCurrency: sumAmountsByCurrency(totalledEntries, ({ credit }) => credit),
-    months: sumByMonth(totalledEntries.filter(({ currency }) => currency === baseCurrency)),
-    voucherTypes: uniq(entries.filter(matchesPeriod).map((entry) => entry.voucherType)).sort(),
-    balances: customer && getPeriodBalances({ customer, convertedEntries }, period, baseCurrency),
-  };
+  const [{ entryCount, amounts }, voucherTypes] = await Promise.all([
+    sumCompanyLedger(context, filter),
+    readVoucherTypes(context, period),
+  ]);
+  return { ...sumAmounts(amounts, context.baseCurrency), entryCount, voucherTypes, balances: null };
 }
 
 export async function readLedgerExport(context: ReportContext, filter: LedgerFilter): Promise<LedgerExport> {
   const { reader, companyId } = context;
-  const customers =
-    filter.customerId === null
-      ? await reader.listDocuments({ path: getCollectionPath(companyId, 'customers') })
-      : [await readCustomer(context, filter.customerId)];
-  const query = { ...createLedgerReportQuery(companyId, filter), limit: MAX_EXPORT_ROW_COUNT + 1 };
-  const entries = await reader.listDocuments(query);
-  assertExportable(entries.length);
+  const { customerId, period, voucherType } = filter;
+  if (customerId) {
+    const { customer, entries, balances } = await readCustomerLedger(context, customerId, period);
+    const rows = toExportRows(filterByVoucherType(entries, voucherType), [customer]);
+    return { rows, balances: voucherType ? null : balances };
+  }
 
+  const [entries, customers] = await Promise.all([
+    reader.listDocuments({ ...createLedgerReportQuery(companyId, filter), limit: MAX_EXPORT_ROW_COUNT + 1 }),
+    reader.listDocuments({ path: getCollectionPath(companyId, 'customers') }),
+  ]);
+  return { rows: toExportRows(entries, customers), balances: null };
+}
+
+function filterByVoucherType(entries: LedgerEntry[], voucherType: string | null): LedgerEntry[] {
+  return entries.filter((entry) => !voucherType || entry.voucherType === voucherType);
+}
+
+function toExportRows(newestEntries: LedgerEntry[], customers: Customer[]): LedgerExport['rows'] {
+  assertExportable(newestEntries.length);
   const namesById = new Map<string | null, string>(customers.map(({ id, name }) => [id, name]));
-  const rows = entries.reverse().map(({ customerId, date, voucherType, narration, debit, credit, currency }) => {
+  const rows = newestEntries.map(({ customerId, date, voucherType, narration, debit, credit, currency }) => {
     const customerName = namesById.get(customerId) ?? null;
     return { date, customerName, voucherType, narration, debit, credit, currency };
   });
-  const hasBalances = filter.customerId !== null && filter.voucherType === null;
-  return { rows, balances: hasBalances ? (await readLedgerTotals(context, filter)).balances : null };
+  return rows.reverse();
 }
 
-function sumByMonth(entries: LedgerEntry[]): LedgerTotals['months'] {
-  const months = Object.entries(groupBy(entries, ({ date }) => getMonth(date))).map(([month, monthEntries]) => ({
+function sumAmounts(
+  amounts: LedgerAmounts[],
+  baseCurrency: string,
+): Pick<LedgerTotals, 'debitByCurrency' | 'creditByCurrency' | 'months'> {
+  const baseAmounts = amounts.filter(({ currency }) => currency === baseCurrency);
+  const months = Object.entries(groupBy(baseAmounts, ({ date }) => getMonth(date))).map(([month, monthAmounts]) => ({
     month,
-    debit: sumBy(monthEntries, ({ debit }) => debit),
-    credit: sumBy(monthEntries, ({ credit }) => credit),
+    debit: sumBy(monthAmounts, ({ debit }) => debit),
+    credit: sumBy(monthAmounts, ({ credit }) => credit),
   }));
-  return sortBy(months, ['month']);
+  return {
+    debitByCurrency: sumAmountsByCurrency(amounts, ({ debit }) => debit),
+    creditByCurrency: sumAmountsByCurrency(amounts, ({ credit }) => credit),
+    months: sortBy(months, ['month']),
+  };
 }

@@ -47,6 +47,13 @@ export function getPresetPeriod(preset: PeriodPreset, today: CalendarDate): Repo
   }[preset];
 }
 
+/** Returns the part of the period in each of its months, oldest first. */
+export function splitByMonth({ startDate, endDate }: ReportPeriod): ReportPeriod[] {
+  const monthEndDate = getMonthPeriod(getMonth(startDate)).endDate;
+  if (endDate <= monthEndDate) return [{ startDate, endDate }];
+  return [{ startDate, endDate: monthEndDate }, ...splitByMonth({ startDate: addDays(monthEndDate, 1), endDate })];
+}
+
 export function getTrailingPeriod(endDate: CalendarDate, dayCount: number): ReportPeriod {
   return { startDate: addDays(endDate, 1 - dayCount), endDate };
 }

@@ -6,11 +6,10 @@ import { getDateInTimeZone } from '../dates/time-zone';
 import { CHANNELS, channelSchema, type Channel, type Reminder } from '../entities/reminder';
 import { sumsSchema } from '../entities/summary';
 import { getCollectionPath } from '../storage/paths';
-import { sumAmountsByCurrency } from './currency-sums';
-import { getTrailingPeriod, isInPeriod } from './periods';
-import { createPeriodQuery } from './read-records';
+import { getTrailingPeriod, isInPeriod, type ReportPeriod } from './periods';
+import { readRecordsOfKind } from './read-records';
 import type { ReportContext } from './report-context';
-import { toReportRecord, type ReportRecord } from './report-record';
+import { sumRecords, toReportRecord, type ReportRecord } from './report-record';
 
 export const PAID_AFTER_REMINDER_DAY_COUNT = 7;
 
@@ -51,7 +50,7 @@ export async function readRemindersReport(context: ReportContext, dayCount: numb
   const activity = await readActivity(context, dayCount);
   return {
     total: getFigures(activity),
-    channels: CHANNELS.map((channel) => ({ channel, ...getFigures(filterByChannel(activity, channel)) })),
+    channels: CHANNELS.map((channel) => ({ channel, ...getFigures(activity, channel) })),
   };
 }
 
@@ -59,7 +58,7 @@ export async function readReminderRecords(
   context: ReportContext,
   { dayCount, channel, tally }: { dayCount: number; channel?: Channel | null; tally: ReminderTally },
 ): Promise<ReportRecord[]> {
-  const { reminders } = filterByChannel(await readActivity(context, dayCount), channel);
+  const reminders = filterByChannel(await readReminders(context, getTrailingPeriod(context.today, dayCount)), channel);
   return filterByTally(reminders, tally).map((reminder) => ({
     id: `reminder/${reminder.id}`,
     entity: 'reminder',
@@ -79,43 +78,50 @@ export async function readPaidAfterReminderRecords(
   context: ReportContext,
   { dayCount, channel }: { dayCount: number; channel?: Channel | null },
 ): Promise<ReportRecord[]> {
-  return filterByChannel(await readActivity(context, dayCount), channel).receipts.map(({ record }) => record);
+  const { receipts } = await readActivity(context, dayCount);
+  return filterByChannel(receipts, channel).map(({ record }) => record);
+}
+
+/** Reads the reminders of `period`, newest first. */
+async function readReminders(
+  { reader, companyId, timezone }: ReportContext,
+  period: ReportPeriod,
+): Promise<DatedReminder[]> {
+  const reminders = await reader.listDocuments({
+    path: getCollectionPath(companyId, 'reminders'),
+    // East of Greenwich, the period starts on the previous UTC date.
+    filters: [['createdAt', '>=', addDays(period.startDate, -1)]],
+    orderBy: [['createdAt', 'desc']],
+  });
+  return reminders
+    .map((reminder) => ({ ...reminder, date: getDateInTimeZone(reminder.createdAt, timezone) }))
+    .filter(({ date }) => isInPeriod(date, period));
 }
 
 async function readActivity(context: ReportContext, dayCount: number): Promise<ReminderActivity> {
-  const { reader, companyId, baseCurrency, timezone, today } = context;
-  const period = getTrailingPeriod(today, dayCount);
-  const [recentReminders, payments] = await Promise.all([
-    reader.listDocuments({
-      path: getCollectionPath(companyId, 'reminders'),
-      // East of Greenwich, the period starts on the previous UTC date.
-      filters: [['createdAt', '>=', addDays(period.startDate, -1)]],
-      orderBy: [['createdAt', 'desc']],
-    }),
-    reader.listDocuments(createPeriodQuery(getCollectionPath(companyId, 'payments'), period)),
+  const period = getTrailingPeriod(context.today, dayCount);
+  const [reminders, periodReceipts] = await Promise.all([
+    readReminders(context, period),
+    readRecordsOfKind(context, 'payments', 'Receipt', period),
   ]);
 
-  const reminders = recentReminders
-    .map((reminder) => ({ ...reminder, date: getDateInTimeZone(reminder.createdAt, timezone) }))
-    .filter(({ date }) => isInPeriod(date, period));
   const sentByCustomerId = groupBy(filterByTally(reminders, 'sent'), ({ customerId }) => customerId);
-  const receipts = payments
-    .filter(({ kind }) => kind === 'Receipt')
-    .flatMap((receipt) => {
-      const reminder = sentByCustomerId[receipt.customerId]?.find(({ date }) => date <= receipt.date);
-      if (!reminder || countDaysBetween(reminder.date, receipt.date) > PAID_AFTER_REMINDER_DAY_COUNT) return [];
-      return [{ channel: reminder.channel, record: toReportRecord(receipt, baseCurrency) }];
-    });
+  const receipts = periodReceipts.flatMap((receipt) => {
+    const reminder = sentByCustomerId[receipt.customerId]?.find(({ date }) => date <= receipt.date);
+    if (!reminder || countDaysBetween(reminder.date, receipt.date) > PAID_AFTER_REMINDER_DAY_COUNT) return [];
+    return [{ channel: reminder.channel, record: toReportRecord(receipt, context.baseCurrency) }];
+  });
   return { reminders, receipts };
 }
 
-function getFigures({ reminders, receipts }: ReminderActivity): ReminderFigures {
-  const records = receipts.map(({ record }) => record);
+function getFigures(activity: ReminderActivity, channel?: Channel): ReminderFigures {
+  const reminders = filterByChannel(activity.reminders, channel);
+  const receipts = filterByChannel(activity.receipts, channel);
   return {
     sent: filterByTally(reminders, 'sent').length,
     delivered: filterByTally(reminders, 'delivered').length,
     failed: filterByTally(reminders, 'failed').length,
-    paidByCurrency: sumAmountsByCurrency(records, ({ amount }) => amount ?? 0),
+    paidByCurrency: sumRecords(receipts.map(({ record }) => record)),
   };
 }
 
@@ -123,10 +129,6 @@ function filterByTally(reminders: DatedReminder[], tally: ReminderTally): DatedR
   return reminders.filter(({ status }) => STATUSES_BY_TALLY[tally].includes(status));
 }
 
-function filterByChannel(activity: ReminderActivity, channel?: Channel | null): ReminderActivity {
-  if (!channel) return activity;
-  return {
-    reminders: activity.reminders.filter((reminder) => reminder.channel === channel),
-    receipts: activity.receipts.filter((receipt) => receipt.channel === channel),
-  };
+function filterByChannel<T extends { channel: Channel }>(items: T[], channel?: Channel | null): T[] {
+  return items.filter((item) => !channel || item.channel === channel);
 }

@@ -4,6 +4,8 @@ import { calendarDateSchema } from '../dates/calendar-date';
 import { invoiceKindSchema, type Invoice } from '../entities/invoice';
 import { paymentKindSchema, type Payment } from '../entities/payment';
 import { channelSchema } from '../entities/reminder';
+import type { Sums } from '../entities/summary';
+import { sumAmountsByCurrency } from './currency-sums';
 
 /** One of the records behind a report's figure. */
 export const reportRecordSchema = z.object({
@@ -48,4 +50,9 @@ export function toReportRecord(source: Invoice | Payment, baseCurrency: string, 
 export function toBalanceRecord(invoice: Invoice, baseCurrency: string): ReportRecord {
   const amount = invoice.balanceBase ?? invoice.balance;
   return { ...toReportRecord(invoice, baseCurrency), date: invoice.dueDate, amount };
+}
+
+/** Returns the sum of `records` in each currency. */
+export function sumRecords(records: ReportRecord[]): Sums {
+  return sumAmountsByCurrency(records, ({ amount }) => amount ?? 0);
 }

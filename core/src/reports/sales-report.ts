@@ -2,18 +2,17 @@ import { mapValues, pickBy, sumBy, uniq } from 'es-toolkit';
 
 import { getMonth, type CalendarDate, type CalendarMonth } from '../dates/calendar-date';
 import type { Sums, Totals } from '../entities/summary';
-import { getCollectionPath } from '../storage/paths';
 import type { BaseTotal } from './currency-sums';
 import { getYearStartMonth, listMonthsUpTo, shiftMonth, type ReportPeriod, type YearType } from './periods';
-import { createPeriodQuery } from './read-records';
+import { readRecordsOfKind } from './read-records';
 import type { ReportContext } from './report-context';
 import { toReportRecord, type ReportRecord } from './report-record';
 
 /** Sales are Sale invoices less credit notes; collections are receipts less reversals. */
-const SIGNS_BY_KIND: Record<keyof Turnover, Partial<Record<ReportRecord['kind'], 1 | -1>>> = {
-  sales: { Sale: 1, CreditNote: -1 },
-  collected: { Receipt: 1, Reversal: -1 },
-};
+const TURNOVER_TERMS = {
+  sales: { invoiceKind: 'Sale', invoiceSign: 1, paymentKind: 'CreditNote', paymentSign: -1 },
+  collected: { invoiceKind: 'Reversal', invoiceSign: -1, paymentKind: 'Receipt', paymentSign: 1 },
+} as const;
 
 export interface Turnover {
   sales: BaseTotal;
@@ -61,18 +60,20 @@ export function getSalesChangePercent({ salesByMonth }: Totals, month: CalendarM
 }
 
 export async function readTurnoverRecords(
-  { reader, companyId, baseCurrency }: ReportContext,
+  context: ReportContext,
   type: keyof Turnover,
   period: ReportPeriod,
 ): Promise<ReportRecord[]> {
+  const { baseCurrency } = context;
+  const { invoiceKind, invoiceSign, paymentKind, paymentSign } = TURNOVER_TERMS[type];
   const [invoices, payments] = await Promise.all([
-    reader.listDocuments(createPeriodQuery(getCollectionPath(companyId, 'invoices'), period)),
-    reader.listDocuments(createPeriodQuery(getCollectionPath(companyId, 'payments'), period)),
+    readRecordsOfKind(context, 'invoices', invoiceKind, period),
+    readRecordsOfKind(context, 'payments', paymentKind, period),
   ]);
-  return [...invoices.filter(({ isVoid }) => !isVoid), ...payments].flatMap((source) => {
-    const sign = SIGNS_BY_KIND[type][source.kind];
-    return sign ? [toReportRecord(source, baseCurrency, sign)] : [];
-  });
+  return [
+    ...invoices.filter(({ isVoid }) => !isVoid).map((invoice) => toReportRecord(invoice, baseCurrency, invoiceSign)),
+    ...payments.map((payment) => toReportRecord(payment, baseCurrency, paymentSign)),
+  ];
 }
 
 function listTurnoverMonths(totals: Totals): CalendarMonth[] {

@@ -8,7 +8,7 @@ import { getExpiry, type Expiring } from '../runtime/expiry';
 import { createHashedId } from '../runtime/hashing';
 
 /** Raise it when the shape or the meaning of a cached result changes. */
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 /** Firestore's limit on a document is 1 MiB. A larger result is computed on each request. */
 const MAX_RESULT_BYTE_COUNT = 1_000_000;
 /** A key holds the date, so no entry is read after its day. */

@@ -1,17 +1,9 @@
-import {
-  DomainError,
-  getDocumentPath,
-  getSingletonPath,
-  readStatement,
-  readStatementLedger,
-  type Customer,
-} from '@chukta/core';
+import { getSingletonPath, readCustomer, readStatement, readStatementLedger } from '@chukta/core';
 
 import { runAccountTransaction } from '../accounts/write-log';
 import { readCompanyState } from '../companies/company-state';
 import { defineCompanyCallable } from '../runtime/callable';
 import { runCommand } from '../runtime/command';
-import type { Reader } from '../runtime/database';
 import { deleteCustomerLinks } from './statement-links';
 import { renderStatementPdf } from './statement-pdf';
 
@@ -21,7 +13,7 @@ export const getStatementPdf = defineCompanyCallable('getStatementPdf', 'read', 
   const { companyId, customerId, startDate } = request;
   const content = await runAccountTransaction(context.database, companyId, async (transaction) => {
     const { company, settings, today } = await readCompanyState(transaction, companyId, context.getNow());
-    const customer = await requireCustomer(transaction, companyId, customerId);
+    const customer = await readCustomer({ reader: transaction, companyId }, customerId);
 
     const [statement, ledger, bank] = await Promise.all([
       readStatement(transaction, { company, customer, today }, settings.messageLanguage),
@@ -35,14 +27,8 @@ export const getStatementPdf = defineCompanyCallable('getStatementPdf', 'read', 
 
 export const revokeStatementLinks = defineCompanyCallable('revokeStatementLinks', 'collect', (request, context) =>
   runCommand(context, request, async (transaction) => {
-    await requireCustomer(transaction, request.companyId, request.customerId);
+    await readCustomer({ reader: transaction, companyId: request.companyId }, request.customerId);
     await deleteCustomerLinks(transaction, request);
     return {};
   }),
 );
-
-async function requireCustomer(reader: Reader, companyId: string, customerId: string): Promise<Customer> {
-  const customer = await reader.getDocument(getDocumentPath(companyId, 'customers', customerId));
-  if (!customer) throw new DomainError('customer-not-found', `customer ${customerId} does not exist`);
-  return customer;
-}
