@@ -8,6 +8,7 @@ import type { CalendarDate } from '../dates/calendar-date';
 import type { Customer } from '../entities/customer';
 import type { Invoice } from '../entities/invoice';
 import type { Sums } from '../entities/summary';
+import { prorateAmount } from '../money/amounts';
 
 /** Each figure is by currency, since a customer is asked in the currency of the invoice. */
 export interface Dues {
@@ -15,7 +16,7 @@ export interface Dues {
   invoiced: Sums;
   /** Money received that settles no invoice, as negative amounts. */
   credit: Sums;
-  /** How far the books' closing balance exceeds `invoiced` plus `credit`. */
+  /** How far the books' closing balance exceeds `invoiced` plus `credit`. Empty when they cannot be compared. */
   booksDifference: Sums;
   /** The sum of the three figures above, which is what the books show. */
   balance: Sums;
@@ -33,22 +34,44 @@ export function getDues(
   const invoiced = sumBalances(openInvoices);
   const credit = getCredit(customer, baseCurrency);
   const difference = customer.closingBalance === null ? 0 : customer.closingBalance - getNetBalance(customer);
-  const booksDifference = combineSums([{ [baseCurrency]: difference }]);
+  const booksDifference = combineSums([{ [baseCurrency]: isClosingBalanceComparable(customer) ? difference : 0 }]);
 
+  const overdueInvoices = undisputedInvoices.filter((invoice) => isOverdue(invoice, today));
   // A difference counts only in the customer's favor: a debit that no invoice explains has no due date.
-  const netOverdue = combineSums([
-    sumBalances(undisputedInvoices.filter((invoice) => isOverdue(invoice, today))),
-    credit,
-    difference < 0 ? booksDifference : {},
-  ]);
+  const deductions = combineSums([credit, { [baseCurrency]: Math.min(difference, 0) }]);
   return {
     invoiced,
     credit,
     booksDifference,
     balance: combineSums([invoiced, credit, booksDifference]),
     disputed: sumBalances(disputedInvoices),
-    overdue: Object.fromEntries(Object.entries(netOverdue).filter(([, amount]) => amount > 0)),
+    overdue: getPayableAmounts(overdueInvoices, deductions, baseCurrency),
   };
+}
+
+/**
+ * An imported closing balance lacks the records entered since its file. A synced one includes the unconverted records,
+ * which a difference would count a second time.
+ */
+function isClosingBalanceComparable({ source, totals }: Customer): boolean {
+  const unconvertedCurrencies = Object.keys({ ...totals.unconvertedBalances, ...totals.unconvertedCreditByCurrency });
+  return source === 'Sync' && unconvertedCurrencies.length === 0;
+}
+
+/**
+ * Returns the positive amounts that remain of `invoices` after the negative `deductions`. A surplus in the base
+ * currency also lowers converted invoices, in their order and each at its own rate, as a payment would.
+ */
+function getPayableAmounts(invoices: Invoice[], deductions: Sums, baseCurrency: string): Sums {
+  const amounts = combineSums([sumBalances(invoices), deductions]);
+  let surplus = Math.max(-(amounts[baseCurrency] ?? 0), 0);
+  for (const { currency, balance, balanceBase } of invoices) {
+    if (currency === baseCurrency || !balanceBase) continue;
+    const deductedBase = Math.min(surplus, balanceBase);
+    addToSums(amounts, currency, -prorateAmount(balance, deductedBase, balanceBase));
+    surplus -= deductedBase;
+  }
+  return Object.fromEntries(Object.entries(amounts).filter(([, amount]) => amount > 0));
 }
 
 function getCredit({ totals }: Customer, baseCurrency: string): Sums {

@@ -11,6 +11,7 @@ import { getPromiseOffer } from './promise-offer';
 import { readStatementLedger } from './statement-ledger';
 
 const dispute = { reason: 'Short delivery', date: '2027-01-02' };
+const exportInvoice = buildInvoice({ id: 'EXP-1', currency: 'USD', amount: 10_00, bookedAmountBase: 850_00 });
 
 describe('getDues', () => {
   it('counts an invoice due today in the balance only', () => {
@@ -55,11 +56,52 @@ describe('getDues', () => {
   });
 
   it('states a converted invoice in its own currency', () => {
-    const exportInvoice = buildInvoice({ id: 'EXP-1', currency: 'USD', amount: 10_00, bookedAmountBase: 850_00 });
-
     const { dues } = buildStatement({ invoices: [buildInvoice(), exportInvoice] });
 
     expect(dues.balance).toEqual({ INR: 1000_00, USD: 10_00 });
+  });
+
+  it.each([
+    ['in its own currency', { currency: 'USD', amount: 10_00, bookedAmountBase: 850_00 }, {}],
+    ['in the base currency', { amount: 340_00 }, { USD: 6_00 }],
+  ])('deducts from a converted invoice an unallocated payment %s', (_description, fields, expected) => {
+    const payments = [buildPayment({ ...fields, matchMode: 'Manual' })];
+
+    expect(buildStatement({ invoices: [exportInvoice], payments }).dues.overdue).toEqual(expected);
+  });
+
+  it('deducts unallocated money once over several currencies', () => {
+    const invoices = [buildInvoice(), exportInvoice, { ...exportInvoice, id: 'EXP-2', currency: 'EUR' }];
+    const payments = [buildPayment({ amount: 1340_00, matchMode: 'Manual' })];
+
+    expect(buildStatement({ invoices, payments }).dues.overdue).toEqual({ USD: 6_00, EUR: 10_00 });
+  });
+
+  it('asks nothing for a converted invoice when the books show no balance', () => {
+    const customer = buildCustomer({ source: 'Sync', closingBalance: 0 });
+
+    expect(buildStatement({ customer, invoices: [exportInvoice] }).dues.overdue).toEqual({});
+  });
+
+  it('does not count an unconverted invoice again as a difference from the books', () => {
+    const customer = buildCustomer({ source: 'Sync', closingBalance: 850_00 });
+    const invoices = [{ ...exportInvoice, bookedAmountBase: null }];
+
+    expect(buildStatement({ customer, invoices }).dues.balance).toEqual({ USD: 10_00 });
+  });
+
+  it('shows no balance once an imported closing balance has been paid', () => {
+    const customer = buildCustomer({ origin: 'Import', closingBalance: 1000_00 });
+
+    const { dues } = buildStatement({ customer, invoices: [buildInvoice()], payments: [buildPayment()] });
+
+    expect(dues.balance).toEqual({});
+  });
+
+  it('asks for no more than an imported closing balance', () => {
+    const customer = buildCustomer({ origin: 'Import', closingBalance: 700_00 });
+
+    expect(buildStatement({ customer, invoices: [buildInvoice()] }).dues.overdue).toEqual({ INR: 700_00 });
   });
 });
 
