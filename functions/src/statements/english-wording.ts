@@ -22,6 +22,7 @@ export const ENGLISH_WORDING = {
   invoices: {
     heading: 'Open invoices',
     none: 'No invoice is open.',
+    more: (invoiceCount: number) => (invoiceCount === 1 ? '1 more invoice' : `${invoiceCount} more invoices`),
     partial: (listedCount: number, openCount: number) =>
       `These are the oldest ${listedCount} of ${openCount}. The balance covers all of them.`,
     disputed: 'Under review',
@@ -56,6 +57,7 @@ export const ENGLISH_WORDING = {
     addressee: 'For',
     taxId: (taxId: string) => `Tax ID ${taxId}`,
     ledger: 'Ledger',
+    noEntries: 'No entries in this period.',
     openingBalance: 'Balance brought forward',
     closingBalance: 'Closing balance',
     asOf: (date: string) => `As of ${date}.`,

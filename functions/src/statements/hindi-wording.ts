@@ -23,6 +23,7 @@ export const HINDI_WORDING: Wording = {
   invoices: {
     heading: 'बकाया इनवॉइस',
     none: 'कोई इनवॉइस बकाया नहीं है।',
+    more: (invoiceCount) => `${invoiceCount} और इनवॉइस`,
     partial: (listedCount, openCount) => `ये ${openCount} में से सबसे पुराने ${listedCount} हैं। बकाया में सभी शामिल हैं।`,
     disputed: 'जाँच में',
     late: (dayCount) => `${dayCount} दिन की देरी`,
@@ -56,6 +57,7 @@ export const HINDI_WORDING: Wording = {
     addressee: 'ग्राहक',
     taxId: (taxId) => `टैक्स ID ${taxId}`,
     ledger: 'लेजर',
+    noEntries: 'इस अवधि में कोई एंट्री नहीं है।',
     openingBalance: 'ओपनिंग बैलेंस',
     closingBalance: 'क्लोज़िंग बैलेंस',
     asOf: (date) => `${date} तक।`,

@@ -23,6 +23,8 @@ import {
 import { WORDINGS, type Wording } from './wording';
 
 const MAX_LISTED_INVOICE_COUNT = 200;
+/** The others are collapsed, so that the bank details and the forms stay within reach. */
+const VISIBLE_INVOICE_COUNT = 10;
 
 interface PageContent {
   statement: Statement;
@@ -68,16 +70,30 @@ function renderOpenPromise({ customer, today }: Statement, wording: Wording): Ma
 function renderInvoices(statement: Statement): Markup {
   const wording = WORDINGS[statement.language];
   const { invoices, note } = listOldestInvoices(statement, MAX_LISTED_INVOICE_COUNT);
+  const items = invoices.map((invoice) => renderInvoice(invoice, statement.today, wording));
+  const collapsedItems = items.slice(VISIBLE_INVOICE_COUNT);
 
   return html`<section class="amounts">
     <h2>${wording.invoices.heading}</h2>
     <ul class="card rows">
-      ${invoices.map((invoice) => renderInvoice(invoice, statement.today, wording))}
+      ${items.slice(0, VISIBLE_INVOICE_COUNT)}
+      ${collapsedItems.length > 0 && renderCollapsedItems(collapsedItems, wording)}
       ${note && html`<li class="textSecondary">${note}</li>`}
     </ul>
     <dl class="card rows">${listTotalLines(statement).map(renderPair)}</dl>
     <small>${wording.recentPayments}</small>
   </section>`;
+}
+
+function renderCollapsedItems(items: Markup[], wording: Wording): Markup {
+  return html`<li class="collapsed">
+    <details>
+      <summary>${wording.invoices.more(items.length)}</summary>
+      <ul class="rows">
+        ${items}
+      </ul>
+    </details>
+  </li>`;
 }
 
 function renderInvoice(invoice: Invoice, today: CalendarDate, wording: Wording): Markup {

@@ -51,7 +51,12 @@ footer { text-align: center; }
 .pair > :last-child { margin-left: auto; text-align: right; }
 dd { font-weight: 600; }
 .amounts dd, .amounts strong:last-child { font-variant-numeric: tabular-nums; }
+.hero strong, .amounts dd { white-space: pre-line; }
 .copyable dd { -webkit-user-select: all; user-select: all; }
+
+.rows > .collapsed { padding: 0; }
+.collapsed li { border-top: 1px solid var(--border); }
+summary { padding: ${SPACING.lg}px; color: var(--primary); font-weight: 600; cursor: pointer; }
 
 input, textarea, button {
   width: 100%; min-height: 50px; padding: ${SPACING.md}px; border-radius: ${RADIUS.card}px;
@@ -64,11 +69,12 @@ button {
   font-weight: 600; cursor: pointer;
 }
 button.soft { background: var(--primarySoft); color: var(--primary); }
-button:active { opacity: 0.7; }
+button:active, summary:active { opacity: 0.7; }
 :focus-visible { outline: 2px solid var(--primary); outline-offset: 2px; }
 
 @media print {
   .reply { display: none; }
+  ::details-content { content-visibility: visible; }
   .hero { padding: 0; background: none; color: inherit; }
 }
 `;

@@ -1,12 +1,18 @@
 // Lengths are in points. Each function draws at `pdf.y` and moves it below what it drew.
+import { sumBy } from 'es-toolkit';
+
 import { LIGHT_COLORS, type Colors } from '@/constants/colors';
 
-import { drawLine, wrapText, type TextStyle } from './pdf-text';
+import { drawLine, getFittingSize, wrapText, type TextStyle } from './pdf-text';
 
 export const PAGE_MARGIN = 40;
 /** A4, less the margins. */
 export const CONTENT_WIDTH = 515;
+const PANEL_PADDING = 12;
+const PANEL_RADIUS = 8;
+export const PANEL_CONTENT_WIDTH = CONTENT_WIDTH - 2 * PANEL_PADDING;
 
+const HEADER_BASELINE = 30;
 const FOOTER_HEIGHT = 16;
 const CELL_PADDING = 5;
 const LINE_HEIGHT_RATIO = 1.45;
@@ -15,12 +21,19 @@ const SECTION_GAP = 20;
 /** Enough for a heading, a table's header and its first rows. */
 const MIN_SECTION_HEIGHT = 120;
 
-interface Cell extends TextStyle {
+export interface Cell extends TextStyle {
   text: string;
   width: number;
+  /** `text` has one amount on each line. An amount that is too wide shrinks, since a wrapped one reads as two. */
+  isAmount?: boolean;
 }
 
-export interface Column extends Pick<Cell, 'width' | 'isRightAligned'> {
+interface RowLayout {
+  cells: (Cell & { lines: string[] })[];
+  height: number;
+}
+
+export interface Column extends Pick<Cell, 'width' | 'isRightAligned' | 'isAmount'> {
   title: string;
 }
 
@@ -35,37 +48,36 @@ interface RowOptions {
 /** Draws `cells` side by side, on a new page if they do not fit on this one. */
 export function drawRow(pdf: PDFKit.PDFDocument, cells: Cell[], options: RowOptions = {}): void {
   const { verticalPadding = 0, background, onPageBreak } = options;
-  const wrappedCells = cells.map((cell) => ({ ...cell, lines: wrapText(pdf, cell.text, getTextWidth(cell), cell) }));
-  const textHeight = Math.max(...wrappedCells.map(({ lines, size }) => lines.length * size * LINE_HEIGHT_RATIO));
-  const height = textHeight + 2 * verticalPadding;
+  const layout = layOutRow(pdf, cells);
+  const height = layout.height + 2 * verticalPadding;
   if (height > getRemainingHeight(pdf)) {
     pdf.addPage();
     onPageBreak?.();
   }
 
-  const top = pdf.y;
-  if (background) pdf.rect(PAGE_MARGIN, top, CONTENT_WIDTH, height).fill(LIGHT_COLORS[background]);
-  let left = PAGE_MARGIN + CELL_PADDING;
-  for (const cell of wrappedCells) {
-    for (const [index, line] of cell.lines.entries()) {
-      const baseline = top + verticalPadding + cell.size * (index * LINE_HEIGHT_RATIO + BASELINE_RATIO);
-      drawLine(pdf, line, { left, width: getTextWidth(cell), baseline }, cell);
-    }
-    left += cell.width;
-  }
-  pdf.y = top + height;
+  if (background) pdf.rect(PAGE_MARGIN, pdf.y, CONTENT_WIDTH, height).fill(LIGHT_COLORS[background]);
+  pdf.y += verticalPadding;
+  drawCells(pdf, layout, PAGE_MARGIN);
+  pdf.y += verticalPadding;
 }
 
-export function drawParagraph(pdf: PDFKit.PDFDocument, text: string, style: TextStyle): void {
-  drawRow(pdf, [{ ...style, text, width: CONTENT_WIDTH }]);
+/** Draws `rows`, each `PANEL_CONTENT_WIDTH` wide, on a rounded background. It never breaks the page. */
+export function drawPanel(pdf: PDFKit.PDFDocument, rows: Cell[][], background: keyof Colors): void {
+  const layouts = rows.map((cells) => layOutRow(pdf, cells));
+  const height = sumBy(layouts, (layout) => layout.height) + 2 * PANEL_PADDING;
+
+  pdf.roundedRect(PAGE_MARGIN, pdf.y, CONTENT_WIDTH, height, PANEL_RADIUS).fill(LIGHT_COLORS[background]);
+  pdf.y += PANEL_PADDING;
+  for (const layout of layouts) drawCells(pdf, layout, PAGE_MARGIN + PANEL_PADDING);
+  pdf.y += PANEL_PADDING;
 }
 
-export function drawRule(pdf: PDFKit.PDFDocument, color: keyof Colors, thickness: number): void {
+function drawRule(pdf: PDFKit.PDFDocument): void {
   pdf
     .moveTo(PAGE_MARGIN, pdf.y)
     .lineTo(PAGE_MARGIN + CONTENT_WIDTH, pdf.y)
-    .lineWidth(thickness)
-    .stroke(LIGHT_COLORS[color]);
+    .lineWidth(0.5)
+    .stroke(LIGHT_COLORS.border);
 }
 
 export function drawHeading(pdf: PDFKit.PDFDocument, text: string): void {
@@ -84,28 +96,49 @@ export function drawTable(pdf: PDFKit.PDFDocument, columns: Column[], rows: Tabl
   drawHeader();
   for (const row of rows) {
     drawRow(pdf, toCells(row), { verticalPadding: CELL_PADDING, onPageBreak: drawHeader });
-    drawRule(pdf, 'border', 0.5);
+    drawRule(pdf);
   }
 }
 
-/** Call it last, on a document created with `bufferPages`. */
-export function drawFooters(
+/** Draws `header` from the second page on, and the footer on each. Call it last, on a document with `bufferPages`. */
+export function drawMarginTexts(
   pdf: PDFKit.PDFDocument,
-  text: string,
+  { header, footer }: { header: string; footer: string },
   formatPageNumber: (pageNumber: number, pageCount: number) => string,
 ): void {
   const { count: pageCount } = pdf.bufferedPageRange();
   const style: TextStyle = { size: 8, color: 'textSecondary' };
-  const position = {
-    left: PAGE_MARGIN + CELL_PADDING,
-    width: getTextWidth({ width: CONTENT_WIDTH }),
-    baseline: pdf.page.height - PAGE_MARGIN,
-  };
+  const width = getTextWidth({ width: CONTENT_WIDTH });
+  const footerPosition = { left: PAGE_MARGIN + CELL_PADDING, width, baseline: pdf.page.height - PAGE_MARGIN };
+  const [headerLine = ''] = wrapText(pdf, header, width, style);
   for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
     pdf.switchToPage(pageIndex);
-    drawLine(pdf, text, position, style);
-    drawLine(pdf, formatPageNumber(pageIndex + 1, pageCount), position, { ...style, isRightAligned: true });
+    if (pageIndex > 0) drawLine(pdf, headerLine, { ...footerPosition, baseline: HEADER_BASELINE }, style);
+    drawLine(pdf, footer, footerPosition, style);
+    drawLine(pdf, formatPageNumber(pageIndex + 1, pageCount), footerPosition, { ...style, isRightAligned: true });
   }
+}
+
+function layOutRow(pdf: PDFKit.PDFDocument, row: Cell[]): RowLayout {
+  const cells = row.map((cell) => {
+    if (!cell.isAmount) return { ...cell, lines: wrapText(pdf, cell.text, getTextWidth(cell), cell) };
+    const lines = cell.text.split('\n');
+    return { ...cell, lines, size: getFittingSize(pdf, lines, getTextWidth(cell), cell) };
+  });
+  return { cells, height: Math.max(...cells.map(({ lines, size }) => lines.length * size * LINE_HEIGHT_RATIO)) };
+}
+
+function drawCells(pdf: PDFKit.PDFDocument, { cells, height }: RowLayout, rowLeft: number): void {
+  const top = pdf.y;
+  let left = rowLeft + CELL_PADDING;
+  for (const cell of cells) {
+    for (const [index, line] of cell.lines.entries()) {
+      const baseline = top + cell.size * (index * LINE_HEIGHT_RATIO + BASELINE_RATIO);
+      drawLine(pdf, line, { left, width: getTextWidth(cell), baseline }, cell);
+    }
+    left += cell.width;
+  }
+  pdf.y = top + height;
 }
 
 function getTextWidth({ width }: Pick<Cell, 'width'>): number {

@@ -1,10 +1,9 @@
-// PDFKit has no font fallback, so a line is measured and drawn in runs of one script each.
 import { collapseWhitespace } from '@chukta/core';
 import { sumBy } from 'es-toolkit';
 
 import { LIGHT_COLORS, type Colors } from '@/constants/colors';
 
-const DEVANAGARI_RUN_PATTERN = /((?:[\u0900-\u097F]\p{Join_Control}? ?)+)/u;
+import { getFontName, listRuns, type TextRun } from './pdf-fonts';
 
 export interface TextStyle {
   size: number;
@@ -12,23 +11,6 @@ export interface TextStyle {
   isBold?: boolean;
   /** Right-aligned text has tabular figures. */
   isRightAligned?: boolean;
-}
-
-interface TextRun {
-  text: string;
-  script: 'latin' | 'devanagari';
-}
-
-export function registerFonts(pdf: PDFKit.PDFDocument): void {
-  const pathsByFontName = {
-    'latin-regular': require.resolve('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf'),
-    'latin-bold': require.resolve('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf'),
-    'devanagari-regular':
-      require.resolve('@expo-google-fonts/noto-sans-devanagari/400Regular/NotoSansDevanagari_400Regular.ttf'),
-    'devanagari-bold':
-      require.resolve('@expo-google-fonts/noto-sans-devanagari/600SemiBold/NotoSansDevanagari_600SemiBold.ttf'),
-  };
-  for (const [fontName, path] of Object.entries(pathsByFontName)) pdf.registerFont(fontName, path);
 }
 
 /** Breaks `text` into lines of at most `width` points: between words, and inside a word that is wider than a line. */
@@ -49,6 +31,12 @@ export function wrapText(pdf: PDFKit.PDFDocument, text: string, width: number, s
   return [...lines, line];
 }
 
+/** Returns the largest font size, up to `style.size`, at which each of `lines` fits in `width` points. */
+export function getFittingSize(pdf: PDFKit.PDFDocument, lines: string[], width: number, style: TextStyle): number {
+  const maxLineWidth = Math.max(...lines.map((line) => measureLine(pdf, line, style)));
+  return maxLineWidth > width ? (style.size * width) / maxLineWidth : style.size;
+}
+
 export function drawLine(
   pdf: PDFKit.PDFDocument,
   line: string,
@@ -59,10 +47,10 @@ export function drawLine(
   // Without a line break, each call of `text` moves `pdf.x` to the end of its run.
   pdf.x = style.isRightAligned ? left + width - measureLine(pdf, line, style) : left;
   for (const run of listRuns(line)) {
-    // Shaping reorders and joins Devanagari glyphs, so a viewer needs the actual text to search or copy it.
-    if (run.script === 'devanagari') pdf.markContent('Span', { actual: run.text });
+    // Shaping reorders and joins an Indian script's glyphs, so a viewer needs the actual text to search or copy it.
+    if (run.script !== 'Latin') pdf.markContent('Span', { actual: run.text });
     selectFont(pdf, run, style).text(run.text, pdf.x, baseline, getTextOptions(style));
-    if (run.script === 'devanagari') pdf.endMarkedContent();
+    if (run.script !== 'Latin') pdf.endMarkedContent();
   }
 }
 
@@ -71,18 +59,11 @@ function measureLine(pdf: PDFKit.PDFDocument, line: string, style: TextStyle): n
 }
 
 function selectFont(pdf: PDFKit.PDFDocument, { script }: TextRun, { isBold, size }: TextStyle): PDFKit.PDFDocument {
-  return pdf.font(`${script}-${isBold ? 'bold' : 'regular'}`, size);
+  return pdf.font(getFontName(script, isBold), size);
 }
 
 function getTextOptions({ isRightAligned }: TextStyle): PDFKit.Mixins.TextOptions {
   return { lineBreak: false, baseline: 'alphabetic', features: isRightAligned ? ['tnum'] : undefined };
-}
-
-function listRuns(line: string): TextRun[] {
-  return line
-    .split(DEVANAGARI_RUN_PATTERN)
-    .map((text, index): TextRun => ({ text, script: index % 2 === 0 ? 'latin' : 'devanagari' }))
-    .filter(({ text }) => text !== '');
 }
 
 function listGraphemes(word: string): string[] {

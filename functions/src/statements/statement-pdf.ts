@@ -3,19 +3,21 @@ import { buffer } from 'node:stream/consumers';
 import { formatExactMoney, type BankDetail, type Statement, type StatementLedger } from '@chukta/core';
 import { compact } from 'es-toolkit';
 
+import { registerFonts } from './pdf-fonts';
 import {
   CONTENT_WIDTH,
-  drawFooters,
   drawHeading,
-  drawParagraph,
+  drawMarginTexts,
+  drawPanel,
   drawRow,
-  drawRule,
   drawTable,
   PAGE_MARGIN,
+  PANEL_CONTENT_WIDTH,
+  type Cell,
   type Column,
   type TableRow,
 } from './pdf-layout';
-import { registerFonts, type TextStyle } from './pdf-text';
+import type { TextStyle } from './pdf-text';
 import {
   describeDues,
   describeInvoiceStatus,
@@ -29,8 +31,8 @@ import { WORDINGS, type Wording } from './wording';
 
 const MAX_LISTED_INVOICE_COUNT = 1000;
 
-/** Holds ₹99,99,99,999.99 on one line. */
-const AMOUNT_COLUMN = { width: 88, isRightAligned: true };
+/** Holds ₹99,99,99,999.99 at full size. */
+const AMOUNT_COLUMN = { width: 88, isRightAligned: true, isAmount: true };
 const DATE_WIDTH = 64;
 const NAME_WIDTH = 305;
 const BANK_LABEL_WIDTH = 100;
@@ -67,13 +69,14 @@ interface PdfContent {
 
 export async function renderStatementPdf({ statement, ledger, bank }: PdfContent): Promise<Buffer> {
   const wording = WORDINGS[statement.language];
+  const title = wording.statementFor(statement.customer.name);
   // Imported on first use, so that no other function pays for it at its cold start.
   const { default: PDFDocument } = await import('pdfkit');
   const pdf = new PDFDocument({
     size: 'A4',
     margin: PAGE_MARGIN,
     bufferPages: true,
-    info: { Title: wording.statementFor(statement.customer.name), Author: statement.company.name, Creator: 'Chukta' },
+    info: { Title: title, Author: statement.company.name, Creator: 'Chukta' },
   });
   registerFonts(pdf);
 
@@ -82,45 +85,40 @@ export async function renderStatementPdf({ statement, ledger, bank }: PdfContent
   drawOpenInvoices(pdf, statement);
   if (bank) drawBankDetails(pdf, bank, wording);
   drawLedger(pdf, statement, ledger);
-  drawFooters(
-    pdf,
-    `${wording.pdf.asOf(wording.formatDate(statement.today))} ${wording.recentPayments}`,
-    wording.pdf.pageNumber,
-  );
+  const footer = `${wording.pdf.asOf(wording.formatDate(statement.today))} ${wording.recentPayments}`;
+  drawMarginTexts(pdf, { header: title, footer }, wording.pdf.pageNumber);
   pdf.end();
   return buffer(pdf);
 }
 
-function drawTextPair(
-  pdf: PDFKit.PDFDocument,
-  left: TextStyle & { text: string },
-  right: TextStyle & { text: string },
-): void {
-  drawRow(pdf, [
+function createCellPair(left: Omit<Cell, 'width'>, right: Omit<Cell, 'width'>, rowWidth: number): Cell[] {
+  return [
     { ...left, width: NAME_WIDTH },
-    { ...right, width: CONTENT_WIDTH - NAME_WIDTH, isRightAligned: true },
-  ]);
+    { ...right, width: rowWidth - NAME_WIDTH, isRightAligned: true },
+  ];
 }
 
 function drawLetterhead(pdf: PDFKit.PDFDocument, { company, today }: Statement, wording: Wording): void {
-  const title: TextStyle = { size: 16, isBold: true };
-  drawTextPair(pdf, { ...title, text: company.name, color: 'primary' }, { ...title, text: wording.title });
-  drawTextPair(
-    pdf,
-    { ...CAPTION, text: company.taxId ? wording.pdf.taxId(company.taxId) : '' },
-    { ...CAPTION, text: wording.formatDate(today, 'd MMMM yyyy') },
-  );
-  pdf.y += 12;
-  drawRule(pdf, 'primary', 1.5);
+  const title = { size: 16, isBold: true, text: wording.title };
+  const taxId = { ...CAPTION, text: company.taxId ? wording.pdf.taxId(company.taxId) : '' };
+  const date = { ...CAPTION, text: wording.formatDate(today, 'd MMMM yyyy') };
+  drawRow(pdf, createCellPair({ ...title, text: company.name, color: 'primary' }, title, CONTENT_WIDTH));
+  drawRow(pdf, createCellPair(taxId, date, CONTENT_WIDTH));
   pdf.y += 16;
 }
 
 function drawSummary(pdf: PDFKit.PDFDocument, statement: Statement): void {
   const wording = WORDINGS[statement.language];
   const { label, text } = getHeadline(statement);
-  drawTextPair(pdf, { ...CAPTION, text: wording.pdf.addressee }, { ...CAPTION, text: label });
-  drawTextPair(pdf, { size: 13, isBold: true, text: statement.customer.name }, { size: 20, isBold: true, text });
-  for (const sentence of describeDues(statement)) drawParagraph(pdf, sentence, { size: 9, isRightAligned: true });
+  const width = PANEL_CONTENT_WIDTH;
+  const caption: TextStyle = { size: 9, color: 'onHero' };
+  const name = { ...caption, size: 13, isBold: true, text: statement.customer.name };
+  const rows = [
+    createCellPair({ ...caption, text: wording.pdf.addressee }, { ...caption, text: label }, width),
+    createCellPair(name, { ...caption, size: 20, isBold: true, isAmount: true, text }, width),
+    ...describeDues(statement).map((sentence) => [{ ...caption, text: sentence, width, isRightAligned: true }]),
+  ];
+  drawPanel(pdf, rows, 'primary');
 }
 
 function drawOpenInvoices(pdf: PDFKit.PDFDocument, statement: Statement): void {
@@ -137,7 +135,7 @@ function drawOpenInvoices(pdf: PDFKit.PDFDocument, statement: Statement): void {
   const totalRows = listTotalLines(statement).map(({ label, text }, index, lines) =>
     createTotalRow(label, text, index === lines.length - 1),
   );
-  const noteRows: TableRow[] = note ? [[{ text: note, color: 'textSecondary', width: CONTENT_WIDTH }]] : [];
+  const noteRows = note ? [createNoteRow(note)] : [];
 
   drawHeading(pdf, wording.invoices.heading);
   drawTable(pdf, listInvoiceColumns(wording), [...invoiceRows, ...noteRows, ...totalRows]);
@@ -169,14 +167,18 @@ function drawLedger(pdf: PDFKit.PDFDocument, statement: Statement, { openingBala
   drawHeading(pdf, wording.pdf.ledger);
   drawTable(pdf, listLedgerColumns(wording), [
     createTotalRow(wording.pdf.openingBalance, formatSums(openingBalances, statement), false),
-    ...entryRows,
+    ...(entryRows.length > 0 ? entryRows : [createNoteRow(wording.pdf.noEntries)]),
     createTotalRow(wording.pdf.closingBalance, formatSums(lines.at(-1)?.balances ?? openingBalances, statement), true),
   ]);
+}
+
+function createNoteRow(text: string): TableRow {
+  return [{ text, color: 'textSecondary', width: CONTENT_WIDTH }];
 }
 
 function createTotalRow(label: string, amountText: string, isBold: boolean): TableRow {
   return [
     { text: label, isBold, width: CONTENT_WIDTH / 2 },
-    { text: amountText, isBold, width: CONTENT_WIDTH / 2, isRightAligned: true },
+    { ...AMOUNT_COLUMN, text: amountText, isBold, width: CONTENT_WIDTH / 2 },
   ];
 }

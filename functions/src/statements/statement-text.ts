@@ -1,5 +1,6 @@
 // The figures and lines that the PDF and the page share.
 import {
+  formatExactMoney,
   formatExactMoneyList,
   formatMaskedNumber,
   getDaysLate,
@@ -10,7 +11,7 @@ import {
   type Statement,
   type Sums,
 } from '@chukta/core';
-import { compact, mapValues } from 'es-toolkit';
+import { compact, mapValues, sortBy } from 'es-toolkit';
 
 import { WORDINGS, type Wording } from './wording';
 
@@ -23,8 +24,13 @@ function hasAmount(sums: Sums): boolean {
   return Object.values(sums).some((amount) => amount !== 0);
 }
 
-export function formatSums(sums: Sums, { company }: Statement): string {
-  return formatExactMoneyList(sums, company.baseCurrency);
+/** Returns one line for each currency, the base currency first. Without any amount it gives zero. */
+export function formatSums(sums: Sums, { company: { baseCurrency } }: Statement): string {
+  const entries = Object.entries(sums).filter(([, amount]) => amount !== 0);
+  const lines = sortBy(entries, [([currency]) => (currency === baseCurrency ? '' : currency)]).map(
+    ([currency, amount]) => formatExactMoney(amount, currency),
+  );
+  return lines.join('\n') || formatExactMoney(0, baseCurrency);
 }
 
 /** Returns the figure that leads the statement. A negative balance is named as credit, without its sign. */
@@ -41,9 +47,12 @@ export function getHeadline(statement: Statement): LabeledText {
 export function describeDues(statement: Statement): string[] {
   const wording = WORDINGS[statement.language];
   const { overdue, disputed } = statement.dues;
+  const { baseCurrency } = statement.company;
   return compact([
-    hasAmount(overdue) ? wording.dues.overdue(formatSums(overdue, statement)) : wording.dues.nothingOverdue,
-    hasAmount(disputed) && wording.dues.disputed(formatSums(disputed, statement)),
+    hasAmount(overdue)
+      ? wording.dues.overdue(formatExactMoneyList(overdue, baseCurrency))
+      : wording.dues.nothingOverdue,
+    hasAmount(disputed) && wording.dues.disputed(formatExactMoneyList(disputed, baseCurrency)),
   ]);
 }
 
