@@ -78,6 +78,21 @@ describe('after a file', () => {
       expect(await listDisputedNumbers()).toEqual(['NEWER']);
     });
 
+    it('keeps a promise open although nothing is owed after the first batch', async () => {
+      const promise = { date: '2027-01-20', amount: 1000_00, currency: 'INR' };
+      await company.callFunction('addNote', {
+        customerId: CUSTOMER_ID,
+        noteId: 'note',
+        kind: 'Promise',
+        text: '',
+        promise,
+      });
+
+      await syncInThreeBatches(books);
+
+      expect(await company.listDocuments('customers')).toMatchObject([{ promiseStatus: 'Open' }]);
+    });
+
     it('fires no step again', async () => {
       await enableEmailStep(company);
       await runJobsAt(company, '2027-01-09T09:00+05:30');

@@ -20,7 +20,7 @@ import {
 import { compact, remove, union, uniq } from 'es-toolkit';
 
 import { readCompanyState } from '../companies/company-state';
-import { restoreManualMatches, saveCarryovers, type BatchTarget } from '../connector/carryovers';
+import { restoreCarryovers, saveCarryovers, type BatchTarget } from '../connector/carryovers';
 import { retainCustomers } from '../connector/retain-customers';
 import { findSuccessions, moveHistory } from '../connector/successions';
 import type { Reader } from '../runtime/database';
@@ -64,7 +64,7 @@ export async function applySyncRecords(
     };
     rejected.push(...(await applyAccountChanges(dependencies, target, update)));
   }
-  await restoreManualMatches(dependencies, target, carryovers, plan.changes);
+  await restoreCarryovers(dependencies, target, carryovers, plan.changes);
   return rejected.flatMap(toRejectedRecord);
 }
 

@@ -1,10 +1,10 @@
 import {
   createCarryover,
-  findRestatedMatches,
+  findRestoration,
   getCompanyPath,
   getSingletonPath,
   MAX_IN_VALUE_COUNT,
-  planMatchRestoration,
+  planRestoration,
   type AccountChange,
   type Carryover,
   type Connector,
@@ -53,18 +53,18 @@ export async function saveCarryovers(database: Database, target: BatchTarget, pl
 }
 
 /** Call it after `batchChanges` are applied, and before the batch's receipt is written, so that a retry repeats it. */
-export async function restoreManualMatches(
+export async function restoreCarryovers(
   dependencies: Dependencies,
   target: BatchTarget,
   carryovers: Carryover[],
   batchChanges: AccountChange[],
 ): Promise<void> {
   for (const carryover of carryovers) {
-    const matches = findRestatedMatches(carryover, batchChanges);
-    if (!matches) continue;
+    const restoration = findRestoration(carryover, batchChanges);
+    if (!restoration) continue;
     await applyAccountChanges(dependencies, target, {
       customerIds: [carryover.customerId],
-      planEdit: ([account]) => (account ? planMatchRestoration(account, matches) : { shouldMatch: false }),
+      planEdit: ([account]) => (account ? planRestoration(account, restoration) : { shouldMatch: false }),
     });
   }
 }
