@@ -63,6 +63,25 @@ describe('a temporary refusal', () => {
     expect(await listReminders()).toMatchObject([{ checkAt: null }]);
   });
 
+  it('is not retried after the user has sent the reminder again', async () => {
+    await sendSms(TEST_NUMBERS.throttled);
+    company.server.advanceClock(60);
+
+    const { reminderId } = await company.callFunction('sendReminder', { customerId: CUSTOMER_ID });
+
+    expect(await listReminders()).toMatchObject([{ retryId: reminderId, checkAt: null }, { status: 'Queued' }]);
+  });
+
+  it('is not retried after the user has sent the reminder from their phone', async () => {
+    await sendSms(TEST_NUMBERS.throttled);
+    company.server.advanceClock(60);
+    const invoiceIds = (await company.listDocuments('invoices')).map(({ id }) => id);
+
+    await company.callFunction('recordPhoneReminder', { customerId: CUSTOMER_ID, channel: 'SMS', invoiceIds });
+
+    expect(await listReminders()).toMatchObject([{ checkAt: null }, { status: 'Sent' }]);
+  });
+
   it('is recognized in WhatsApp’s throttling code', async () => {
     await startCompany(TEST_NUMBERS.throttled);
     await allowWhatsapp(company, TEST_NUMBERS.throttled);

@@ -1,5 +1,13 @@
-import { canRetryReminder, createReminder, DomainError, getDocumentPath, type Reminder } from '@chukta/core';
-import { pick } from 'es-toolkit';
+import {
+  canRetryReminder,
+  createReminder,
+  DomainError,
+  getDocumentPath,
+  listCoveredInvoiceIds,
+  type Invoice,
+  type Reminder,
+} from '@chukta/core';
+import { isSubset, pick, uniq } from 'es-toolkit';
 
 import { raiseRevision } from '../chasing/raise-revision';
 import { loadAuthor } from '../chasing/record-note';
@@ -39,10 +47,31 @@ export async function queueRetry(
 
   const reminder = { ...retry, ...pick(failed, ['sentByName']), retryOfId: failed.id };
   queueReminder(transaction, state, { reminder, invoices, overrideCap });
+  markRetried(transaction, failed, retry);
+  return retry.id;
+}
+
+/**
+ * Makes a user's new `reminder` the retry of each failed one whose invoices it covers, so that no automatic retry
+ * repeats it. It reads and then writes, so it lies between the reads and the writes of `transaction`.
+ */
+export async function supersedeFailures(
+  transaction: Transaction,
+  reminder: Reminder,
+  invoices: Invoice[],
+): Promise<void> {
+  const failedIds = invoices.flatMap(({ lastReminder }) => (lastReminder?.status === 'Failed' ? lastReminder.id : []));
+  const paths = uniq(failedIds).map((id) => getDocumentPath(reminder.companyId, 'reminders', id));
+  for (const failed of await transaction.getDocuments(paths)) {
+    const isCovered = isSubset(listCoveredInvoiceIds(reminder), listCoveredInvoiceIds(failed));
+    if (isCovered && canRetryReminder(failed)) markRetried(transaction, failed, reminder);
+  }
+}
+
+function markRetried(transaction: Transaction, failed: Reminder, retry: Reminder): void {
   transaction.updateDocument(getDocumentPath(failed.companyId, 'reminders', failed.id), {
     retryId: retry.id,
     checkAt: null,
     updatedAt: retry.createdAt,
   });
-  return retry.id;
 }

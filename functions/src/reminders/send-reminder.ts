@@ -19,6 +19,7 @@ import { runCommand } from '../runtime/command';
 import type { Reader } from '../runtime/database';
 import { createRandomId } from '../runtime/hashing';
 import { queueReminder, readSendState } from './queue-reminder';
+import { supersedeFailures } from './retry-reminder';
 
 /** Queues a Manual reminder. The trigger on its document delivers it. */
 export const sendReminder = defineCompanyCallable('sendReminder', 'collect', (request, context) =>
@@ -40,6 +41,7 @@ export const sendReminder = defineCompanyCallable('sendReminder', 'collect', (re
       sentBy: context.userId,
       now,
     });
+    await supersedeFailures(transaction, reminder, invoices);
     queueReminder(transaction, state, {
       reminder: { ...reminder, sentByName },
       invoices,

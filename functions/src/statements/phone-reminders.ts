@@ -16,6 +16,7 @@ import { runAccountTransaction } from '../accounts/write-log';
 import { raiseRevision } from '../chasing/raise-revision';
 import { loadAuthor } from '../chasing/record-note';
 import { readSendState, requireRecipient } from '../reminders/queue-reminder';
+import { supersedeFailures } from '../reminders/retry-reminder';
 import { loadOwedInvoices } from '../reminders/send-reminder';
 import { addReminder } from '../reminders/write-reminder';
 import { defineCompanyCallable } from '../runtime/callable';
@@ -86,6 +87,7 @@ export const recordPhoneReminder = defineCompanyCallable('recordPhoneReminder', 
       contactId: findRecipient(contacts, channel)?.id ?? null,
       checkAt: null,
     };
+    await supersedeFailures(transaction, reminder, invoices);
     addReminder(transaction, reminder, invoices);
     raiseRevision(transaction, companyId, summary);
     return { reminderId: reminder.id };
