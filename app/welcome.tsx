@@ -11,13 +11,13 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
+import { useIsWideLayout } from '@/hooks/use-layout';
 import { createStyles } from '@/hooks/use-theme';
-
-const COLUMN_WIDTH = 420;
 
 export default function WelcomeRoute(): ReactNode {
   const { t } = useTranslation();
   const openDemo = useOpenDemo();
+  const isWide = useIsWideLayout();
   const styles = useStyles();
   return (
     <SafeAreaView style={styles.screen}>
@@ -27,7 +27,7 @@ export default function WelcomeRoute(): ReactNode {
             <Logo />
             <Text variant="title">{t('common.appName')}</Text>
           </Row>
-          <WelcomeHero />
+          {!isWide && <WelcomeHero />}
           <Column gap="sm" style={styles.pitch}>
             <Text variant="display" role="heading">
               {t('welcome.headline')}
@@ -47,13 +47,7 @@ export default function WelcomeRoute(): ReactNode {
 
 const useStyles = createStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.surface },
-  content: { flexGrow: 1, alignSelf: 'center', width: '100%', maxWidth: COLUMN_WIDTH },
+  content: { flexGrow: 1, justifyContent: 'center' },
   pitch: { marginTop: SPACING.sm },
-  actions: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: COLUMN_WIDTH + 2 * SPACING.lg,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
-  },
+  actions: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
 }));

@@ -10,6 +10,9 @@ export const MIN_TOUCH_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 720;
 export const MAX_TABLE_WIDTH = 1200;
 export const WIDE_LAYOUT_WIDTH = 900;
+export const SHORT_SCREEN_HEIGHT = 740;
+/** Fits ₹99,99,99,999.99, so that no amount shifts a table's other columns. */
+export const AMOUNT_COLUMN_WIDTH = 144;
 
 export const FONTS = {
   regular: 'Inter_400Regular',

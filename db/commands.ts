@@ -75,9 +75,12 @@ export function useOutboxItems(): OutboxItem[] {
   return useStore(useUserScope().outbox.state, ({ items }) => items);
 }
 
-/** Returns the active company's waiting and failed commands of one name, oldest first. */
-export function useOutboxCommands<Name extends OutboxCommandName>(name: Name): OutboxItem<Name>[] {
-  return useCompanyCommands((item) => item.name === name) as OutboxItem<Name>[];
+/** Returns the active company's waiting and failed commands of one name that pass `isIncluded`, oldest first. */
+export function useOutboxCommands<Name extends OutboxCommandName>(
+  name: Name,
+  isIncluded: (item: OutboxItem<Name>) => boolean = () => true,
+): OutboxItem<Name>[] {
+  return useCompanyCommands((item) => item.name === name && isIncluded(item as OutboxItem<Name>)) as OutboxItem<Name>[];
 }
 
 /** Returns the active company's items that pass `isIncluded`. A change of any other item causes no render. */

@@ -14,10 +14,12 @@ import { useState } from 'react';
 
 import { useClock } from '@/hooks/use-clock';
 
-import { useOutboxCommands } from './commands';
+import { useCompanyCommands } from './commands';
 import { useCompany } from './company-scope';
+import { useInvoiceEdits } from './invoice';
 import { useLiveDocuments } from './live-reads';
 import { mapLoadable, type Loadable, type PagedLoadable } from './loadable';
+import { overlayList, type WaitingCommand } from './pending';
 import { useDocuments, usePagedDocuments } from './reads';
 
 const WATCHED_REMINDER_COUNT = 5;
@@ -54,23 +56,11 @@ function useChangedReminders(): Reminder[] {
   return seen.reminders;
 }
 
-/** Returns a function that gives an invoice's latest reminder, from the outbox or else from the server. */
-export function useReminderStateLookup(): (invoice: Invoice) => ReminderState | undefined {
-  const commands = useOutboxCommands('sendReminder');
-  const phoneCommands = useOutboxCommands('recordPhoneReminder');
+/** Returns a function that gives the latest reminder that the server has for an invoice. */
+export function useStoredStateLookup(): (invoice: Invoice) => ReminderState | undefined {
   const changedReminders = useChangedReminders();
 
   return (invoice) => {
-    const command = commands.findLast(
-      ({ request }) =>
-        request.customerId === invoice.customerId &&
-        (request.invoiceId ?? invoice.id) === invoice.id &&
-        (request.invoiceIds?.includes(invoice.id) ?? true),
-    );
-    if (command) return { status: command.failure ? 'Failed' : 'Queued', createdAt: command.createdAt };
-    const phoneCommand = phoneCommands.findLast(({ request }) => request.invoiceIds.includes(invoice.id));
-    if (phoneCommand) return { status: 'Sent', createdAt: phoneCommand.createdAt };
-
     const states: ReminderState[] = changedReminders.filter(({ invoiceIds }) => invoiceIds.includes(invoice.id));
     if (invoice.lastReminder) states.push(invoice.lastReminder);
     // Either copy of one reminder can be the older; a status never moves back.
@@ -78,12 +68,38 @@ export function useReminderStateLookup(): (invoice: Invoice) => ReminderState | 
   };
 }
 
-/** Returns the customer's open invoices that fell due first. */
+function isReminderCommand({ name, request }: WaitingCommand, invoice: Invoice): boolean {
+  if (name === 'recordPhoneReminder') return request.invoiceIds.includes(invoice.id);
+  return (
+    name === 'sendReminder' &&
+    request.customerId === invoice.customerId &&
+    (request.invoiceId ?? invoice.id) === invoice.id &&
+    (request.invoiceIds?.includes(invoice.id) ?? true)
+  );
+}
+
+/** Returns the state of the invoice's latest reminder in the outbox. Another invoice's reminder causes no render. */
+export function useOutboxReminderState(invoice: Invoice): ReminderState | undefined {
+  const command = useCompanyCommands((item) => isReminderCommand(item as WaitingCommand, invoice)).at(-1);
+  if (!command) return undefined;
+  const { name, failure, createdAt } = command;
+  if (name === 'recordPhoneReminder') return { status: 'Sent', createdAt };
+  return { status: failure ? 'Failed' : 'Queued', createdAt };
+}
+
+/** Returns the invoice's latest reminder, from the outbox or else from the server. */
+export function useReminderState(invoice: Invoice): ReminderState | undefined {
+  const getStoredState = useStoredStateLookup();
+  return useOutboxReminderState(invoice) ?? getStoredState(invoice);
+}
+
+/** Returns the customer's open invoices that fell due first, with the edits that still wait in the outbox. */
 export function useRemindableInvoices(customerId: string): Loadable<Invoice[]> {
-  return useDocuments({
-    ...createOpenInvoicesQuery(useCompany().companyId, customerId),
-    limit: MAX_REMINDABLE_INVOICE_COUNT,
-  });
+  const query = { ...createOpenInvoicesQuery(useCompany().companyId, customerId), limit: MAX_REMINDABLE_INVOICE_COUNT };
+  const applyEdits = useInvoiceEdits();
+  return overlayList(useDocuments(query), query, (invoices) =>
+    applyEdits(invoices).filter((invoice) => invoice.customerId === customerId && invoice.isOpen),
+  );
 }
 
 /** Returns the company's reminders, newest first. Loaded pages follow changes of status. */

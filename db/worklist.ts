@@ -10,6 +10,7 @@ import {
   type WorklistCandidates,
 } from '@chukta/core';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 
 import { useCompanyCommands } from './commands';
@@ -56,7 +57,9 @@ function applyWaitingReminder(customer: Customer, { id, name, request, createdAt
 export function useWorklist({ isEnabled = true } = {}): LoadableWorklist {
   const { dataSource, queryClient } = useUserScope();
   const { companyId, settings, today } = useCompany();
-  const commands = useCompanyCommands(({ failure }) => !failure) as WaitingCommand[];
+  const isFocused = useIsFocused();
+  // Home stays mounted behind other screens, and must not rebuild the list during each of their taps.
+  const commands = useCompanyCommands(({ failure }) => isFocused && !failure) as WaitingCommand[];
   const applyNotes = useNoteEdits();
   const [limit, setLimit] = useState(CANDIDATE_PAGE_SIZE);
   const result = useQuery(

@@ -3,15 +3,17 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CustomerList } from '@/components/customers/CustomerList';
+import { CustomerList, openCustomerForm } from '@/components/customers/CustomerList';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { ChoiceSheet } from '@/components/ui/ChoiceSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { useSingleton } from '@/db/company';
+import { useCompany } from '@/db/company-scope';
 import { useCustomerList } from '@/db/customer';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { useIsWideLayout } from '@/hooks/use-layout';
 
 const FILTERS = [null, 'overdue', 'noContact', 'paused'] as const;
 const SORTS = ['balance', 'name'] as const;
@@ -22,6 +24,8 @@ function selectFilter(filter: (typeof FILTERS)[number]): void {
 
 export default function CustomersRoute(): ReactNode {
   const { t } = useTranslation();
+  const { canCollect } = useCompany();
+  const isWide = useIsWideLayout();
   const params = useLocalSearchParams<{ filter?: string }>();
   const filter = FILTERS.find((name) => name === params.filter) ?? null;
   const [searchText, setSearchText] = useState('');
@@ -47,7 +51,14 @@ export default function CustomersRoute(): ReactNode {
           : undefined
       }
       source={customers}
-      actions={<IconButton icon="sliders" label={t('customers.sortLabel')} onPress={() => setIsChoosingSort(true)} />}
+      actions={
+        <>
+          {canCollect && isWide && (
+            <IconButton icon="plus" label={t('customers.newTitle')} onPress={openCustomerForm} />
+          )}
+          <IconButton icon="sliders" label={t('customers.sortLabel')} onPress={() => setIsChoosingSort(true)} />
+        </>
+      }
       toolbar={
         <>
           <SearchField label={t('customers.search')} value={searchText} onChangeText={setSearchText} />

@@ -1,4 +1,4 @@
-import { formatMoney, OVERDUE_BUCKETS, type Invoice, type OverdueBucket } from '@chukta/core';
+import { formatMoney, OVERDUE_BUCKETS, type OverdueBucket } from '@chukta/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,14 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { OverdueList } from '@/components/overdue/OverdueList';
 import { SelectionFooter } from '@/components/overdue/SelectionFooter';
 import { useInvoiceSelection } from '@/components/overdue/use-invoice-selection';
-import { useOverdueList } from '@/components/overdue/use-overdue-list';
-import { ReminderSheet } from '@/components/reminders/ReminderSheet';
+import { ReminderSheetProvider } from '@/components/reminders/ReminderSheetProvider';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { UnconvertedNote } from '@/components/ui/UnconvertedNote';
 import { useCompany } from '@/db/company-scope';
+import { useOverdueInvoices } from '@/db/overdue';
 import { useOverview } from '@/db/summary';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 
@@ -27,11 +27,10 @@ export default function OverdueRoute(): ReactNode {
   const params = useLocalSearchParams<{ bucket?: string }>();
   const bucket = OVERDUE_BUCKETS.find((name) => name === params.bucket) ?? null;
   const [searchText, setSearchText] = useState('');
-  const [remindedInvoice, setRemindedInvoice] = useState<Invoice | null>(null);
   const { selection, startSelection } = useInvoiceSelection();
 
   const overdue = useOverview().data?.overdue;
-  const invoices = useOverdueList(bucket, useDebouncedValue(searchText));
+  const invoices = useOverdueInvoices(bucket, useDebouncedValue(searchText));
   const bucketOptions = [
     { value: null, label: t('overdue.allBuckets') },
     ...OVERDUE_BUCKETS.map((value) => ({ value, label: t(`common.buckets.${value}`) })),
@@ -74,13 +73,13 @@ export default function OverdueRoute(): ReactNode {
         </>
       }
     >
-      <OverdueList
-        invoices={invoices}
-        selection={selection}
-        onRemind={setRemindedInvoice}
-        onClearFilters={bucket || searchText ? clearFilters : undefined}
-      />
-      {remindedInvoice && <ReminderSheet invoice={remindedInvoice} onClose={() => setRemindedInvoice(null)} />}
+      <ReminderSheetProvider>
+        <OverdueList
+          invoices={invoices}
+          selection={selection}
+          onClearFilters={bucket || searchText ? clearFilters : undefined}
+        />
+      </ReminderSheetProvider>
     </Screen>
   );
 }

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { HeroCard } from '@/components/ui/HeroCard';
 import { ListRow } from '@/components/ui/ListRow';
+import { Column } from '@/components/ui/Stack';
 import { RAISED_SHADOW } from '@/constants/colors';
-import { RADIUS, SPACING } from '@/constants/theme';
+import { RADIUS } from '@/constants/theme';
+import { useIsShortScreen, useIsWideLayout } from '@/hooks/use-layout';
 import { createStyles } from '@/hooks/use-theme';
 
 const STEPS = [
@@ -19,25 +20,29 @@ const STEPS = [
 export function WelcomeHero(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  // On a short screen the headline needs the room.
-  const steps = useWindowDimensions().height < 740 ? STEPS.slice(-1) : STEPS;
+  const isWide = useIsWideLayout();
+  // On a short phone the headline needs the room.
+  const steps = useIsShortScreen() && !isWide ? STEPS.slice(-1) : STEPS;
 
   return (
     <HeroCard aria-hidden style={styles.hero}>
-      {steps.map(({ name, icon, tone, alignSelf }, index) => (
-        <Animated.View
-          key={name}
-          entering={FadeInDown.delay(index * 150)}
-          style={[styles.step, steps.length > 1 && { alignSelf, width: '88%' }]}
-        >
-          <ListRow icon={icon} tone={tone} title={t(`welcome.${name}Title`)} subtitle={t(`welcome.${name}Detail`)} />
-        </Animated.View>
-      ))}
+      <Column gap="lg" style={styles.steps}>
+        {steps.map(({ name, icon, tone, alignSelf }, index) => (
+          <Animated.View
+            key={name}
+            entering={FadeInDown.delay(index * 150)}
+            style={[styles.step, steps.length > 1 && { alignSelf, width: '88%' }]}
+          >
+            <ListRow icon={icon} tone={tone} title={t(`welcome.${name}Title`)} subtitle={t(`welcome.${name}Detail`)} />
+          </Animated.View>
+        ))}
+      </Column>
     </HeroCard>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  hero: { flexGrow: 1, justifyContent: 'center', gap: SPACING.lg, padding: 20, borderRadius: RADIUS.sheet },
+  hero: { flexGrow: 1, justifyContent: 'center', padding: 20, borderRadius: RADIUS.sheet },
+  steps: { alignSelf: 'center', width: '100%', maxWidth: 400 },
   step: { borderRadius: RADIUS.card, backgroundColor: colors.surface, boxShadow: RAISED_SHADOW },
 }));

@@ -8,6 +8,7 @@ import { useColors } from '@/hooks/use-theme';
 import { useLanguage } from '@/store/language';
 
 import { listAxisTicks } from './axis';
+import { MarkLayer } from './MarkLayer';
 
 const LABEL_FONT_SIZE = 11;
 const LABEL_CHARACTER_WIDTH = 7;
@@ -90,7 +91,6 @@ export function ChartFrame({
               </SvgText>
             </G>
           ))}
-          {children({ slotWidth, getX, getY })}
           {labels.map(
             (label, index) =>
               index % labelInterval === 0 && (
@@ -106,6 +106,11 @@ export function ChartFrame({
               ),
           )}
         </Svg>
+      )}
+      {width > 0 && (
+        <MarkLayer width={width} height={height} baselineY={getY(0)}>
+          {children({ slotWidth, getX, getY })}
+        </MarkLayer>
       )}
     </View>
   );

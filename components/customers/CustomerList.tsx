@@ -9,6 +9,7 @@ import { PagedList } from '@/components/ui/PagedList';
 import { StatusView } from '@/components/ui/StatusView';
 import { useCompany } from '@/db/company-scope';
 import type { PagedLoadable } from '@/db/loadable';
+import { useIsWideLayout } from '@/hooks/use-layout';
 
 import { CustomerRow } from './CustomerRow';
 
@@ -18,13 +19,14 @@ interface CustomerListProps {
   onClearFilters?: () => void;
 }
 
-function openCustomerForm(): void {
+export function openCustomerForm(): void {
   router.push('/customers/new');
 }
 
 export function CustomerList({ customers, onClearFilters }: CustomerListProps): ReactNode {
   const { t } = useTranslation();
   const { canCollect } = useCompany();
+  const isWide = useIsWideLayout();
   const hasNoCustomer = customers.data?.length === 0 && !onClearFilters;
 
   const emptyView = onClearFilters ? (
@@ -53,9 +55,9 @@ export function CustomerList({ customers, onClearFilters }: CustomerListProps): 
         errorTitle={t('customers.listFailed')}
         renderRow={(customer) => <CustomerRow customer={customer} />}
         emptyView={emptyView}
-        bottomSpace={FAB_CLEARANCE}
+        bottomSpace={isWide ? 0 : FAB_CLEARANCE}
       />
-      {canCollect && !hasNoCustomer && <Fab label={t('customers.newTitle')} onPress={openCustomerForm} />}
+      {canCollect && !hasNoCustomer && !isWide && <Fab label={t('customers.newTitle')} onPress={openCustomerForm} />}
     </>
   );
 }

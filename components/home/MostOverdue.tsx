@@ -1,12 +1,12 @@
-import { createOverdueQuery, type Invoice } from '@chukta/core';
-import { useState, type ReactNode } from 'react';
+import { createOverdueQuery } from '@chukta/core';
+import type { ReactNode } from 'react';
 
 import { OverdueRow } from '@/components/overdue/OverdueRow';
-import { ReminderSheet } from '@/components/reminders/ReminderSheet';
+import { ReminderSheetProvider } from '@/components/reminders/ReminderSheetProvider';
 import { RowCard } from '@/components/ui/Card';
 import { useCompany } from '@/db/company-scope';
 import { useDocuments } from '@/db/reads';
-import { useReminderStateLookup } from '@/db/reminder';
+import { useStoredStateLookup } from '@/db/reminder';
 
 const ROW_COUNT = 3;
 
@@ -14,23 +14,16 @@ const ROW_COUNT = 3;
 export function MostOverdue(): ReactNode {
   const { companyId, today } = useCompany();
   const invoices = useDocuments({ ...createOverdueQuery(companyId, { today }), limit: ROW_COUNT }).data ?? [];
-  const getReminderState = useReminderStateLookup();
-  const [remindedInvoice, setRemindedInvoice] = useState<Invoice | null>(null);
+  const getStoredState = useStoredStateLookup();
   if (invoices.length === 0) return null;
 
   return (
-    <>
+    <ReminderSheetProvider>
       <RowCard>
         {invoices.map((invoice) => (
-          <OverdueRow
-            key={invoice.id}
-            invoice={invoice}
-            reminderState={getReminderState(invoice)}
-            onRemind={setRemindedInvoice}
-          />
+          <OverdueRow key={invoice.id} invoice={invoice} storedState={getStoredState(invoice)} />
         ))}
       </RowCard>
-      {remindedInvoice && <ReminderSheet invoice={remindedInvoice} onClose={() => setRemindedInvoice(null)} />}
-    </>
+    </ReminderSheetProvider>
   );
 }

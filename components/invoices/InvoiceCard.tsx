@@ -7,14 +7,14 @@ import { DetailLine, HeadlineAmount } from '@/components/records/DetailParts';
 import { ReminderBadge } from '@/components/reminders/ReminderBadge';
 import { Card, Divider } from '@/components/ui/Card';
 import { useCompany } from '@/db/company-scope';
-import { useReminderStateLookup } from '@/db/reminder';
+import { useReminderState } from '@/db/reminder';
 
 import { getInvoiceBadge } from './invoice-badge';
 
 export function InvoiceCard({ invoice }: { invoice: Invoice }): ReactNode {
   const { t } = useTranslation();
   const { today } = useCompany();
-  const reminderState = useReminderStateLookup()(invoice);
+  const reminderState = useReminderState(invoice);
   const { isOpen, currency, paidDate } = invoice;
   const dueDateText = formatCalendarDate(invoice.dueDate);
 

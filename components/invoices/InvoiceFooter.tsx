@@ -8,11 +8,11 @@ import { FooterButtons, type FooterButton } from '@/components/records/FooterBut
 import { ReminderSheet } from '@/components/reminders/ReminderSheet';
 import { useHasGatewayChannel, useSendReminder } from '@/components/reminders/use-send-reminder';
 import { useCompany } from '@/db/company-scope';
-import { useReminderStateLookup } from '@/db/reminder';
+import { useReminderState } from '@/db/reminder';
 
 function useIsRemindedToday(invoice: Invoice): boolean {
   const { settings, today } = useCompany();
-  const state = useReminderStateLookup()(invoice);
+  const state = useReminderState(invoice);
   if (!state || state.status === 'Failed' || state.status === 'Skipped') return false;
   return state.status === 'Queued' || getDateInTimeZone(state.createdAt, settings.timezone) === today;
 }
@@ -38,7 +38,6 @@ export function InvoiceFooter({ invoice, customer }: { invoice: Invoice; custome
   const reminderButton: FooterButton = {
     icon: 'send',
     label: t('invoices.sendReminder'),
-    isLoading: send.isRunning,
     onPress: canSend && !isRemindedToday ? send.start : () => setIsSheetOpen(true),
   };
 

@@ -12,7 +12,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
+import { AMOUNT_COLUMN_WIDTH, MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { useCompany } from '@/db/company-scope';
 import type { WithPending } from '@/db/pending';
 import { useIsTableLayout } from '@/hooks/use-layout';
@@ -123,7 +123,7 @@ const styles = StyleSheet.create({
   tableRow: { paddingTop: SPACING.md, paddingBottom: SPACING.md },
   textColumn: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
   lateColumn: { minWidth: 104 },
-  balanceColumn: { minWidth: 96 },
+  balanceColumn: { minWidth: AMOUNT_COLUMN_WIDTH },
   facts: {
     alignContent: 'center',
     minHeight: MIN_TOUCH_SIZE,

@@ -1,4 +1,3 @@
-import type { Invoice } from '@chukta/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,7 +6,7 @@ import { Notice } from '@/components/ui/Notice';
 import { PagedList } from '@/components/ui/PagedList';
 import { StatusView } from '@/components/ui/StatusView';
 import type { OverdueInvoices } from '@/db/overdue';
-import { useReminderStateLookup } from '@/db/reminder';
+import { useStoredStateLookup } from '@/db/reminder';
 
 import { InvoiceButton } from './InvoiceButton';
 import { OverdueRow } from './OverdueRow';
@@ -16,14 +15,13 @@ import type { InvoiceSelection } from './use-invoice-selection';
 interface OverdueListProps {
   invoices: OverdueInvoices;
   selection: InvoiceSelection | null;
-  onRemind: (invoice: Invoice) => void;
   /** Absent while no filter is set. */
   onClearFilters?: () => void;
 }
 
-export function OverdueList({ invoices, selection, onRemind, onClearFilters }: OverdueListProps): ReactNode {
+export function OverdueList({ invoices, selection, onClearFilters }: OverdueListProps): ReactNode {
   const { t } = useTranslation();
-  const getReminderState = useReminderStateLookup();
+  const getStoredState = useStoredStateLookup();
 
   return (
     <PagedList
@@ -38,7 +36,7 @@ export function OverdueList({ invoices, selection, onRemind, onClearFilters }: O
             onPress={() => selection.toggleInvoice(invoice)}
           />
         ) : (
-          <OverdueRow invoice={invoice} reminderState={getReminderState(invoice)} onRemind={onRemind} />
+          <OverdueRow invoice={invoice} storedState={getStoredState(invoice)} />
         )
       }
       emptyView={

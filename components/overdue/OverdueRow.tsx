@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RemindControl } from '@/components/reminders/RemindControl';
+import { useOpenReminderSheet } from '@/components/reminders/ReminderSheetProvider';
 import { SwipeRow } from '@/components/ui/SwipeRow';
 import { SPACING } from '@/constants/theme';
 import { useCompany } from '@/db/company-scope';
@@ -17,18 +18,17 @@ import { InvoiceButton, ROW_BOTTOM_PADDING } from './InvoiceButton';
 
 interface OverdueRowProps {
   invoice: WithPending<Invoice>;
-  reminderState: ReminderState | undefined;
-  /** Must keep its identity between renders. */
-  onRemind: (invoice: Invoice) => void;
+  storedState: ReminderState | undefined;
 }
 
-/** Memoized, because each change of the outbox or of the sheet renders the list, and swipeable rows are slow. */
+/** Memoized, because each change of a reminder's status renders the list, and swipeable rows are slow. */
 export const OverdueRow = memo(SwipeableInvoice, isEqual);
 
 /** The Remind control lies over the row's own button, not inside it, so that a screen reader reaches both. */
-function SwipeableInvoice({ invoice, reminderState, onRemind }: OverdueRowProps): ReactNode {
+function SwipeableInvoice({ invoice, storedState }: OverdueRowProps): ReactNode {
   const { t } = useTranslation();
   const canRemind = useCompany().canRemind && !invoice.dispute;
+  const openReminderSheet = useOpenReminderSheet();
   const isTable = useIsTableLayout();
   const [controlWidth, setControlWidth] = useState(0);
 
@@ -44,7 +44,7 @@ function SwipeableInvoice({ invoice, reminderState, onRemind }: OverdueRowProps)
           style={[styles.control, isTable && styles.tableControl]}
           onLayout={({ nativeEvent }) => setControlWidth(nativeEvent.layout.width)}
         >
-          <RemindControl invoice={invoice} state={reminderState} onPress={() => onRemind(invoice)} />
+          <RemindControl invoice={invoice} storedState={storedState} onPress={() => openReminderSheet(invoice)} />
         </View>
       )}
     </View>
@@ -52,7 +52,7 @@ function SwipeableInvoice({ invoice, reminderState, onRemind }: OverdueRowProps)
 
   if (!canRemind) return content;
   return (
-    <SwipeRow itemId={invoice.id} icon="send" label={t('reminders.remind')} onSwipe={() => onRemind(invoice)}>
+    <SwipeRow itemId={invoice.id} icon="send" label={t('reminders.remind')} onSwipe={() => openReminderSheet(invoice)}>
       {content}
     </SwipeRow>
   );

@@ -1,9 +1,11 @@
 import type { Invoice } from '@chukta/core';
+import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RemindManySheet } from '@/components/chasing/RemindManySheet';
 import { FooterButtons } from '@/components/records/FooterButtons';
+import { useDismissKey } from '@/components/ui/use-dismiss-key';
 import type { PagedLoadable } from '@/db/loadable';
 
 import type { InvoiceSelection } from './use-invoice-selection';
@@ -17,6 +19,8 @@ export function SelectionFooter({
 }): ReactNode {
   const { t } = useTranslation();
   const [isReviewing, setIsReviewing] = useState(false);
+  const isFocused = useIsFocused();
+  useDismissKey(selection.endSelection, isFocused && !isReviewing);
   const listedInvoices = list.data ?? [];
   const selectLabel = list.hasNextPage
     ? t('chasing.selectFirst', { count: listedInvoices.length })

@@ -8,7 +8,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { ColorName } from '@/components/ui/tone';
 import { Touchable } from '@/components/ui/Touchable';
-import { SPACING } from '@/constants/theme';
+import { AMOUNT_COLUMN_WIDTH, SPACING } from '@/constants/theme';
 import { useIsTableLayout } from '@/hooks/use-layout';
 
 import { getPendingBadge } from './pending-badge';
@@ -82,8 +82,8 @@ export function AmountRow({
             <Row style={styles.textColumn}>{titleCell}</Row>
             <Row style={styles.textColumn}>{subtitleCell}</Row>
           </Row>
-          <Row style={styles.fixedColumn}>{noteCell}</Row>
-          <Column align="flex-end" style={styles.fixedColumn}>
+          <Row style={styles.noteColumn}>{noteCell}</Row>
+          <Column align="flex-end" style={styles.amountColumn}>
             {amountCell}
             {unconvertedCell}
           </Column>
@@ -121,5 +121,6 @@ const styles = StyleSheet.create({
   start: { flexGrow: 1, flexBasis: 92 },
   subtitle: { flexGrow: 1 },
   textColumn: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
-  fixedColumn: { minWidth: 120 },
+  noteColumn: { minWidth: 96 },
+  amountColumn: { minWidth: AMOUNT_COLUMN_WIDTH },
 });

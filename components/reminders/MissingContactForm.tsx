@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { AddressField, typedAddressSchema } from '@/components/auth/AddressField';
 import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/ErrorText';
-import { Notice } from '@/components/ui/Notice';
 import { useCommands } from '@/db/commands';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 
@@ -26,7 +25,6 @@ export function MissingContactForm({ customerId, customerName }: RemindedCustome
 
   return (
     <>
-      <Notice icon="user-x" message={t('reminders.noContact')} />
       <AddressField form={form} />
       <ErrorText message={form.submit.errorMessage} />
       <Button label={t('reminders.saveContact')} onPress={form.submit.start} isLoading={form.submit.isRunning} />

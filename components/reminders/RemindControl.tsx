@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Touchable } from '@/components/ui/Touchable';
 import { useCompany } from '@/db/company-scope';
-import type { ReminderState } from '@/db/reminder';
+import { useOutboxReminderState, type ReminderState } from '@/db/reminder';
 
 import { ReminderBadge } from './ReminderBadge';
 
@@ -18,14 +18,16 @@ const STATUS_TEXT_KEYS = {
 
 interface RemindControlProps {
   invoice: Invoice;
-  state: ReminderState | undefined;
+  /** From `useStoredStateLookup`. A reminder in the outbox takes precedence. */
+  storedState: ReminderState | undefined;
   onPress: () => void;
 }
 
 /** The Remind button of a row. It shows the latest reminder's status while that is open, failed or from today. */
-export function RemindControl({ invoice, state, onPress }: RemindControlProps): ReactNode {
+export function RemindControl({ invoice, storedState, onPress }: RemindControlProps): ReactNode {
   const { t } = useTranslation();
   const { settings, today } = useCompany();
+  const state = useOutboxReminderState(invoice) ?? storedState;
   const actionLabel = t('reminders.remindLabel', { customer: invoice.customerName, number: invoice.number });
 
   const isSent = state?.status === 'Sent' || state?.status === 'Delivered';
@@ -49,7 +51,7 @@ export function RemindControl({ invoice, state, onPress }: RemindControlProps): 
   const statusText = t(STATUS_TEXT_KEYS[state.status]);
   return (
     <Touchable label={`${statusText}. ${actionLabel}`} onPress={onPress}>
-      <ReminderBadge status={state.status} label={statusText} />
+      <ReminderBadge key={invoice.id} status={state.status} label={statusText} />
     </Touchable>
   );
 }

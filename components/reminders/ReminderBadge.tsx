@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/Badge';
+import { ChangeTransition } from '@/components/ui/ChangeTransition';
 import type { IconName } from '@/components/ui/Icon';
 import type { Tone } from '@/components/ui/tone';
 
@@ -16,5 +17,9 @@ const STATUS_STYLES: Record<Reminder['status'], { tone: Tone; icon: IconName }> 
 
 export function ReminderBadge({ status, label }: { status: Reminder['status']; label?: string }): ReactNode {
   const { t } = useTranslation();
-  return <Badge {...STATUS_STYLES[status]} label={label ?? t(`reminders.status.${status}`)} />;
+  return (
+    <ChangeTransition value={status}>
+      <Badge {...STATUS_STYLES[status]} label={label ?? t(`reminders.status.${status}`)} />
+    </ChangeTransition>
+  );
 }

@@ -15,5 +15,5 @@ interface SendButtonProps {
 export function SendButton({ target, channel, onClose }: SendButtonProps): ReactNode {
   const { t } = useTranslation();
   const send = useQueueReminder(target, channel, onClose);
-  return <Button icon="send" label={t(`reminders.send.${channel}`)} onPress={send.start} isLoading={send.isRunning} />;
+  return <Button icon="send" label={t(`reminders.send.${channel}`)} onPress={send.start} />;
 }

@@ -18,6 +18,7 @@ import { Text } from '@/components/ui/Text';
 import { useCompany } from '@/db/company-scope';
 import type { MessageSetup } from '@/db/message-setup';
 import { useUserScope } from '@/db/user-scope';
+import { useIsShortScreen } from '@/hooks/use-layout';
 
 import { BankNote } from './BankNote';
 import { ChannelPicker } from './ChannelPicker';
@@ -42,9 +43,17 @@ export function SendForm({ target, invoices, contacts, setup, phone, onClose }: 
   const { t } = useTranslation();
   const { company, settings, today } = useCompany();
   const { isDemo } = useUserScope();
+  const isShortScreen = useIsShortScreen();
   const method = useSendMethod(target.customerId, contacts, setup.channels);
   if (invoices.length === 0) return <Notice tone="primary" icon="check" message={t('reminders.nothingOverdue')} />;
-  if (!method) return <MissingContactForm {...target} />;
+  if (!method) {
+    return (
+      <>
+        <Notice icon="user-x" message={t('reminders.noContact')} />
+        {isDemo ? <DemoExitButton onExit={onClose} /> : <MissingContactForm {...target} />}
+      </>
+    );
+  }
 
   const { channel, recipient, phoneChannel } = method;
   const templateId = getManualTemplateId(channel, invoices, today);
@@ -88,7 +97,7 @@ export function SendForm({ target, invoices, contacts, setup, phone, onClose }: 
         <Text variant="secondary" color="textSecondary">
           {t('reminders.recipient', { address })}
         </Text>
-        <MessagePreview parts={parts} />
+        <MessagePreview parts={parts} isCollapsible={isShortScreen} />
         <BankNote parts={parts} hasBankDetail={setup.bank !== null} onLeave={onClose} />
       </Column>
       {isDemo ? <DemoExitButton onExit={onClose} /> : sendButton}

@@ -17,6 +17,7 @@ import { MAX_REMINDABLE_INVOICE_COUNT, useRemindableInvoices, useWeekReminderCou
 import { BalanceWarning } from './BalanceWarning';
 import { PhoneConfirmation } from './PhoneConfirmation';
 import { SendForm } from './SendForm';
+import { UnknownOutcomeWarning } from './UnknownOutcomeWarning';
 import { usePhoneReminder } from './use-phone-reminder';
 import type { ReminderTarget } from './use-send-reminder';
 
@@ -27,12 +28,14 @@ interface SendSheetProps extends PropsWithChildren<ReminderTarget> {
 export function SendSheet(props: SendSheetProps): ReactNode {
   const { t } = useTranslation();
   const limit = useCompany().settings.maxRemindersPerWeek;
-  const used = useWeekReminderCount(props.customerId).data;
+  const weekReminderCount = useWeekReminderCount(props.customerId).data;
 
   return (
     <Sheet
       title={t('reminders.sheetTitle', { customer: props.customerName })}
-      subtitle={used === undefined ? undefined : t('reminders.weekUsage', { used, limit })}
+      subtitle={
+        weekReminderCount === undefined ? undefined : t('reminders.weekUsage', { used: weekReminderCount, limit })
+      }
       onClose={props.onClose}
     >
       <SheetContent {...props} />
@@ -48,7 +51,7 @@ function SheetContent({ customerId, customerName, invoice, onClose, children }: 
   const openInvoices = useRemindableInvoices(customerId);
   const overdue = (openInvoices.data ?? []).filter((open) => isOverdue(open, today));
   const [undisputed, disputed] = partition(overdue, isRemindable);
-  const isPartial = overdue.length === MAX_REMINDABLE_INVOICE_COUNT;
+  const isPartial = overdue.length >= MAX_REMINDABLE_INVOICE_COUNT;
   const hasChoice = invoice !== undefined && undisputed.some(({ id }) => id !== invoice.id);
   const target = { customerId, customerName, invoice: hasChoice && coversAll ? undefined : invoice };
   const isAllDisputed = target.invoice
@@ -72,6 +75,7 @@ function SheetContent({ customerId, customerName, invoice, onClose, children }: 
   return (
     <>
       <BalanceWarning customerId={customerId} />
+      {invoice && <UnknownOutcomeWarning invoiceId={invoice.id} />}
       {hasChoice && (
         <SegmentedControl
           label={t('reminders.coverage')}

@@ -36,8 +36,10 @@ export function useQueueReminder(target: ReminderTarget, channel: Channel | unde
   const isOnline = useIsOnline();
   const { overrideCap, confirmSend } = useCapConfirmation(target);
   const { customerId, customerName, invoice } = target;
-  const failedItems = useOutboxCommands('sendReminder').filter(
-    ({ request, failure }) => failure && request.customerId === customerId && request.invoiceId === invoice?.id,
+  const failedItems = useOutboxCommands(
+    'sendReminder',
+    ({ request, failure }) =>
+      failure !== null && request.customerId === customerId && request.invoiceId === invoice?.id,
   );
 
   return useAction(async () => {

@@ -33,11 +33,13 @@ export function CollectionMetrics({ report: { current, previous } }: { report: C
         <Figure
           label={t('reports.ageing.owedToday')}
           value={formatAmount(current.receivable)}
+          unconverted={current.unconvertedReceivable}
           onPress={() => openFigureRecords({ type: 'open', asOfDate: current.period.endDate })}
         />
         <Figure
           label={t('reports.collections.sales', periodLength)}
           value={formatAmount(current.sales)}
+          unconverted={current.unconvertedSales}
           onPress={() => openFigureRecords({ type: 'sales', ...current.period })}
         />
       </MetricCard>

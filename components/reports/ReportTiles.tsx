@@ -8,6 +8,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsWideLayout } from '@/hooks/use-layout';
 
 const TILES = [
   { name: 'forecast', icon: 'trending-up' },
@@ -21,6 +22,7 @@ const TILES = [
 
 export function ReportTiles(): ReactNode {
   const { t } = useTranslation();
+  const isWide = useIsWideLayout();
   return (
     <Row gap="md" align="stretch" canWrap>
       {TILES.map(({ name, icon }) => (
@@ -28,7 +30,7 @@ export function ReportTiles(): ReactNode {
           key={name}
           label={`${t(`reports.${name}.title`)}, ${t(`reports.${name}.hint`)}`}
           onPress={() => router.push(`/reports/${name}`)}
-          style={styles.tile}
+          style={[styles.tile, isWide && styles.wideTile]}
         >
           <Card gap="sm" style={styles.card}>
             <IconTile icon={icon} />
@@ -47,5 +49,6 @@ export function ReportTiles(): ReactNode {
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, flexBasis: '40%' },
+  wideTile: { flexBasis: '22%' },
   card: { flexGrow: 1, padding: 14 },
 });

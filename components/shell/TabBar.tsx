@@ -1,5 +1,5 @@
-import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from 'expo-router/js-tabs';
+import { useContext, useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -17,6 +17,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const { t } = useTranslation();
   const styles = useStyles();
   const isWide = useIsWideLayout();
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
 
   // The tabs mount after their route's guards, by when the router has dropped the tab from the browser's address.
   // Any change of the navigation state makes it write the address again.
@@ -25,7 +26,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 
   if (isWide) return null;
   return (
-    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
       <Row role="tablist">
         {TABS.map(({ name, icon }) => {
           const isSelected = state.routes[state.index]?.name === name;

@@ -4,7 +4,7 @@ import { RAISED_SHADOW } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { createStyles } from '@/hooks/use-theme';
 
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 const FAB_SIZE = 56;
@@ -14,15 +14,14 @@ export const FAB_CLEARANCE = FAB_SIZE + SPACING.lg;
 
 interface FabProps {
   label: string;
-  icon?: IconName;
   onPress: () => void;
 }
 
 /** The round button that floats over the list of a tab. */
-export function Fab({ label, icon = 'plus', onPress }: FabProps): ReactNode {
+export function Fab({ label, onPress }: FabProps): ReactNode {
   return (
     <Touchable label={label} onPress={onPress} style={useStyles().button}>
-      <Icon name={icon} size={24} color="onPrimary" />
+      <Icon name="plus" size={24} color="onPrimary" />
     </Touchable>
   );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import type { Action } from '@/hooks/use-action';
+import { useIsWideLayout } from '@/hooks/use-layout';
 import { requestConfirmation } from '@/store/confirmation';
 
 import { Button } from './Button';
@@ -24,6 +25,7 @@ interface FormScreenProps extends Omit<ScreenProps, 'footer'> {
 
 export function FormScreen({ submitLabel, isDestructive, form, children, ...screenProps }: FormScreenProps): ReactNode {
   const { t } = useTranslation();
+  const isWide = useIsWideLayout();
   const navigation = useNavigation();
   const { submit, hasUnsavedChanges = false } = form;
 
@@ -37,27 +39,28 @@ export function FormScreen({ submitLabel, isDestructive, form, children, ...scre
     }).then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
   });
 
+  const footer = (
+    <>
+      <ErrorText message={submit.errorMessage} />
+      <Button
+        variant={isDestructive ? 'danger' : 'solid'}
+        label={submitLabel}
+        onPress={submit.start}
+        isLoading={submit.isRunning}
+      />
+    </>
+  );
+
+  // In a wide window the button follows the fields, since the window's bottom edge is far from them.
   return (
-    <Screen
-      {...screenProps}
-      footer={
-        <>
-          <ErrorText message={submit.errorMessage} />
-          <Button
-            variant={isDestructive ? 'danger' : 'solid'}
-            label={submitLabel}
-            onPress={submit.start}
-            isLoading={submit.isRunning}
-          />
-        </>
-      }
-    >
+    <Screen {...screenProps} footer={!isWide && footer}>
       <KeyboardAwareScrollView
         bottomOffset={FOCUSED_FIELD_OFFSET}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={useScrollContentStyle()}
       >
         {children}
+        {isWide && footer}
       </KeyboardAwareScrollView>
     </Screen>
   );

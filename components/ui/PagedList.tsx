@@ -15,7 +15,7 @@ import { useRefreshControl } from './use-refresh-control';
 
 interface PagedListProps<T> {
   source: PagedLoadable<T>;
-  renderRow: (item: T, index: number) => ReactNode;
+  renderRow: (item: T) => ReactNode;
   errorTitle: string;
   /** A `StatusView` for a list without rows. */
   emptyView: ReactNode;
@@ -57,7 +57,7 @@ export function PagedList<T extends { id: string }>({
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (
           <View style={[styles.row, index === 0 && styles.firstRow, index === items.length - 1 && styles.lastRow]}>
-            {renderRow(item, index)}
+            {renderRow(item)}
           </View>
         )}
         ListHeaderComponent={

@@ -7,8 +7,9 @@ import { ScreenBanners } from '@/components/shell/ScreenBanners';
 import { Sidebar } from '@/components/shell/Sidebar';
 import { SPACING } from '@/constants/theme';
 import type { Loadable } from '@/db/loadable';
-import { useContentColumn, useIsTabScreen } from '@/hooks/use-layout';
+import { useContentColumn, useIsTabScreen, useTabBarHeight } from '@/hooks/use-layout';
 import { usePageTitle } from '@/hooks/use-page-title';
+import { useScreenFocus } from '@/hooks/use-screen-focus';
 import { createStyles } from '@/hooks/use-theme';
 
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -30,21 +31,29 @@ export function Screen({ source, footer, isPlain, pageTitle, children, ...header
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const contentColumn = useContentColumn();
+  const tabBarHeight = useTabBarHeight();
   const isTab = useIsTabScreen();
   const bottomInset = isTab ? 0 : insets.bottom;
+  const screenRef = useScreenFocus();
   usePageTitle(pageTitle ?? headerProps.title);
 
   return (
-    <View style={[styles.screen, isPlain && styles.plain, { paddingLeft: insets.left, paddingRight: insets.right }]}>
+    <View
+      ref={screenRef}
+      style={[styles.screen, isPlain && styles.plain, { paddingLeft: insets.left, paddingRight: insets.right }]}
+    >
       <Sidebar />
-      <Column role="main" isFlexible>
+      <Column role="main" tabIndex={-1} isFlexible style={styles.main}>
         <ScreenHeader hasBackButton={!isTab} {...headerProps} />
         <ScreenBanners source={source} />
         <Column isFlexible style={!footer && { paddingBottom: bottomInset }}>
           {children}
         </Column>
         {Boolean(footer) && (
-          <KeyboardStickyView offset={{ opened: bottomInset }} style={[styles.footer, { paddingBottom: bottomInset }]}>
+          <KeyboardStickyView
+            offset={{ opened: tabBarHeight ?? bottomInset }}
+            style={[styles.footer, { paddingBottom: bottomInset }]}
+          >
             <Column gap="sm" style={[contentColumn, styles.footerContent]}>
               {footer}
             </Column>
@@ -57,6 +66,7 @@ export function Screen({ source, footer, isPlain, pageTitle, children, ...header
 
 const useStyles = createStyles((colors) => ({
   screen: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
+  main: { outlineStyle: 'solid', outlineWidth: 0 },
   plain: { backgroundColor: colors.surface },
   footer: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
   footerContent: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },

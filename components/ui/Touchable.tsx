@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import type { KeyboardEvent, ReactNode } from 'react';
+import { Platform, Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '@/constants/theme';
 
@@ -12,12 +12,20 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
 
 /** The base of every control: it has a role, a label, a thumb-sized target and pressed feedback. */
 export function Touchable({ label, onPress, role = 'button', style, ...props }: TouchableProps): ReactNode {
+  // In a browser, `Pressable` answers the space bar only in the role of a button.
+  function handleKeyDown(event: KeyboardEvent): void {
+    if (event.key !== ' ' || role === 'button' || props.disabled) return;
+    event.preventDefault();
+    if (!event.repeat) onPress();
+  }
+
   return (
     <Pressable
       role={role}
       aria-label={label}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      {...Platform.select({ web: { onKeyDown: handleKeyDown } })}
       {...props}
     />
   );

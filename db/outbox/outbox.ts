@@ -1,4 +1,4 @@
-import { isEqual, Mutex, omit, sortBy } from 'es-toolkit';
+import { isEqual, limitAsync, omit, sortBy } from 'es-toolkit';
 import { createStore } from 'zustand';
 
 import type { EncryptedStore } from '../encrypted-store';
@@ -9,7 +9,7 @@ type NewItem = Pick<OutboxItem, 'name' | 'request' | 'label'>;
 /** The stored queue of sends and edits. Storage is the source of truth, because browser tabs share it. */
 export class Outbox {
   readonly state = createStore<{ items: OutboxItem[] }>(() => ({ items: [] }));
-  private readonly mutex = new Mutex();
+  private readonly runInOrder = limitAsync(<T>(task: () => Promise<T>) => task(), 1);
 
   constructor(private readonly store: Pick<EncryptedStore, 'listIds' | 'readEntry' | 'writeEntry' | 'deleteEntries'>) {}
 
@@ -56,11 +56,6 @@ export class Outbox {
       await this.refreshState(id);
       return result;
     });
-  }
-
-  private async runInOrder<T>(task: () => Promise<T>): Promise<T> {
-    await this.mutex.acquire();
-    return task().finally(() => this.mutex.release());
   }
 
   /** An entry that cannot be read stays in storage: it may be from a later release. */

@@ -35,6 +35,7 @@ export const reminders = {
   unallocatedWarning: '{{amount}} from this customer isn’t assigned to an invoice. Check that they still owe this.',
   reconcilingWarning: 'We’re still matching this customer’s payments, so the amount may change.',
   undeliverableWarning: 'The last message to this contact didn’t arrive. Check that it is right.',
+  unknownOutcomeWarning: 'The last reminder may have arrived. If it did, they’ll get this one as well.',
   booksWarning: 'This customer’s balance differs from your books. Check it before you send.',
   send: { Email: 'Send e-mail', SMS: 'Send SMS', WhatsApp: 'Send on WhatsApp', Call: 'Place voice call' },
   outboxTitle: 'Reminder for {{number}}',

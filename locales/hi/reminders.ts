@@ -33,6 +33,7 @@ export const reminders = {
   unallocatedWarning: 'इस ग्राहक के {{amount}} किसी इनवॉइस पर नहीं लगे हैं। देख लें कि यह रकम अब भी बकाया है।',
   reconcilingWarning: 'हम अभी इस ग्राहक के भुगतानों का मिलान कर रहे हैं, इसलिए रकम बदल सकती है।',
   undeliverableWarning: 'इस संपर्क पर पिछला मैसेज नहीं पहुँचा। देख लें कि यह सही है।',
+  unknownOutcomeWarning: 'हो सकता है पिछला रिमाइंडर पहुँच गया हो। ऐसा हुआ, तो उन्हें यह भी मिलेगा।',
   booksWarning: 'इस ग्राहक का बैलेंस आपके बही-खाते से अलग है। भेजने से पहले जाँच लें।',
   send: { Email: 'ईमेल भेजें', SMS: 'SMS भेजें', WhatsApp: 'WhatsApp पर भेजें', Call: 'वॉइस कॉल करें' },
   outboxTitle: '{{number}} का रिमाइंडर',

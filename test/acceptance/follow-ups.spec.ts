@@ -1,8 +1,11 @@
+import '../support/emulator-environment';
+
 import { randomUUID } from 'node:crypto';
 
 import {
   addDays,
   DEFAULT_SETTINGS,
+  getCollectionPath,
   getDateInTimeZone,
   getDefaultTemplateId,
   getNextRunAt,
@@ -10,6 +13,10 @@ import {
 } from '@chukta/core';
 import { expect, type Page } from '@playwright/test';
 
+import { PROJECT_ID } from '@/dev/addresses';
+import { createEmulatorDependencies, DEV_CONFIG } from '@/dev/functions/dependencies';
+import { sendFollowups } from '@/functions/src/followups/send-followups';
+import { fixClock } from '@/functions/src/runtime/dependencies';
 import { createHashedId } from '@/functions/src/runtime/hashing';
 
 import { createEmail, getButton, getText, test, type Owner } from '../support/browser-fixtures';
@@ -49,7 +56,7 @@ async function prepareRun(owner: Owner) {
     expect(
       (await owner.client.postRequest('runScheduledJobs', { now: runAt, companyId: owner.companyId })).status,
     ).toBe(200);
-  return { address, runJobs };
+  return { address, runAt, runJobs };
 }
 
 function getAutomaticRows(page: Page) {
@@ -60,7 +67,7 @@ test('a step at +3 sends one reminder for an invoice 3 days late, and a second r
   page,
   owner,
 }) => {
-  const { address, runJobs } = await prepareRun(owner);
+  const { address, runAt, runJobs } = await prepareRun(owner);
   await page.goto('/follow-ups');
   await page.getByRole('switch', { name: '3 days late, E-mail' }).click();
   await expect(getText(page, '₹5,000.00 · INV-1')).toBeVisible();
@@ -69,9 +76,12 @@ test('a step at +3 sends one reminder for an invoice 3 days late, and a second r
 
   await runJobs();
   await expect(getAutomaticRows(page)).toContainText('Sent');
-  await runJobs();
+  // The scheduler would start no second run, since the first has moved `nextRunAt` on.
+  const dependencies = fixClock(createEmulatorDependencies(PROJECT_ID, DEV_CONFIG), new Date(runAt));
+  await sendFollowups(dependencies, owner.companyId);
 
-  await expect(getAutomaticRows(page)).toHaveCount(1);
+  const path = getCollectionPath(owner.companyId, 'reminders');
+  expect(await dependencies.database.listDocuments({ path })).toHaveLength(1);
   expect(await owner.client.listMessages(address)).toHaveLength(1);
 });
 

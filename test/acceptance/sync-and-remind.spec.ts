@@ -1,5 +1,7 @@
 import { expect } from '@playwright/test';
 
+import { createHashedId } from '@/functions/src/runtime/hashing';
+
 import {
   createOwner,
   getButton,
@@ -35,13 +37,14 @@ test('a batch of 3 invoices that is posted twice leaves 3 invoices', async ({ pa
   };
 
   await owner.client.postRequest('ingestBatch', batch, owner.pairing.deviceToken);
-  await owner.client.postRequest('ingestBatch', batch, owner.pairing.deviceToken);
+  const secondResponse = await owner.client.postRequest('ingestBatch', batch, owner.pairing.deviceToken);
 
+  expect(await secondResponse.json()).toMatchObject({ duplicate: true });
   await openTab(page, 'Overdue');
   await expect(page.getByTestId('overdue-row')).toHaveCount(3);
 });
 
-test('a synced payment of the full amount takes the invoice off Overdue', async ({ page, owner }) => {
+test('a synced payment of the full amount makes the invoice Paid and takes it off Overdue', async ({ page, owner }) => {
   await syncOverdueInvoice(owner);
   await openTab(page, 'Overdue');
   await expect(page.getByTestId('overdue-row')).toContainText('₹5,000');
@@ -49,6 +52,8 @@ test('a synced payment of the full amount takes the invoice off Overdue', async 
   await owner.sendRecords({ payments: [buildSyncPayment({ amount: 5000, date: getRelativeDate(0) })] });
 
   await expect(getText(page, 'Nothing is overdue')).toBeVisible();
+  await page.goto(`/invoices/${createHashedId('INV-1')}`);
+  await expect(page.getByRole('main')).toContainText('StatusPaid');
 });
 
 test('a reminder moves from Queued to Sent and appears in the history', async ({ page, owner }) => {

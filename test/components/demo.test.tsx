@@ -53,6 +53,17 @@ describe('from Welcome', () => {
     expect(await screen.findAllByText(expectedText)).not.toHaveLength(0);
   });
 
+  it('offers no contact form for a customer without a contact', async () => {
+    await openDemo();
+    act(() => router.navigate('/overdue'));
+    await enterText('Filter by customer', 'Sahyadri');
+
+    await pressControl(/^Remind Sahyadri/);
+
+    expect(await screen.findByText(/has no contact/)).toBeOnTheScreen();
+    expect(screen.queryByText('Save and continue')).not.toBeOnTheScreen();
+  });
+
   it('stores nothing', async () => {
     const expected = await readStorage();
 

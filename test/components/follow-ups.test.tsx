@@ -257,6 +257,14 @@ describe('the history', () => {
     expect(backend.listRequests('retryReminder')).toMatchObject([{ reminderId: 'failed' }]);
   });
 
+  it('warns in the reminder sheet that an unknown outcome may have arrived', async () => {
+    await openScreen('/overdue', { reminders: [buildFailure()] });
+
+    await pressControl(/about INV-1/);
+
+    expect(await screen.findByText(/^The last reminder may have arrived/)).toBeOnTheScreen();
+  });
+
   it('shows a Viewer the cause and no retry', async () => {
     await openScreen('/reminders', { role: 'Viewer', reminders: [buildFailure()] });
 

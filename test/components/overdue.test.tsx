@@ -3,7 +3,7 @@ import { BackHandler } from 'react-native';
 
 import { listAccountDocuments } from '@/demo/account-documents';
 
-import { buildAccount, buildCustomer, buildInvoice, buildPayment } from '../support/builders';
+import { buildAccount, buildContact, buildCustomer, buildInvoice, buildPayment } from '../support/builders';
 import {
   advanceTime,
   buildOverdueAccount,
@@ -78,4 +78,31 @@ it('closes the reminder sheet on the back button', async () => {
   await advanceTime(1000);
 
   expect(screen.queryByText('Remind Kaveri Hardware')).not.toBeOnTheScreen();
+});
+
+it('ends a selection on the back button', async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderApp(createBackend(), '/overdue');
+  await pressControl('Select invoices to remind');
+
+  act(() => void addListener.mock.lastCall?.[1]());
+
+  expect(screen.queryByRole('checkbox')).not.toBeOnTheScreen();
+});
+
+it('leaves an invoice that was disputed offline out of the reminder’s preview', async () => {
+  const invoices = ['INV-1', 'INV-2', 'INV-3'].map((id) => buildInvoice({ id }));
+  const backend = createBackend({ accounts: [buildAccount({ contacts: [buildContact()], invoices })] });
+  await renderApp(backend, '/overdue');
+  await advanceTime(5000);
+  await backend.setOnline(false);
+  await pressControl(/^Kaveri Hardware, INV-3/);
+  await pressControl('Mark as disputed');
+  await enterText('Reason', 'Short supply');
+  await pressControl('Save dispute');
+  await pressControl('Back');
+
+  await pressControl(/about INV-1/);
+
+  expect(await screen.findByText('All 2 overdue')).toBeOnTheScreen();
 });

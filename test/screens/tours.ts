@@ -1,43 +1,16 @@
-import { kebabCase } from 'es-toolkit';
-
 import { PORTS } from '@/dev/addresses';
 import { createHashedId } from '@/functions/src/runtime/hashing';
 
 import { createEmail, createOwner, signIn } from '../support/browser-fixtures';
 import { signInAsOwner, signInAsViewer } from './sample-company';
-import type { ScreenState, Step, Tour } from './tour';
+import { chooseOption, closeSheet, fillField, loadRoute, loadRoutes, pickFile, waitForText } from './steps';
+import type { Tour } from './tour';
 
 const SYNCED_CUSTOMER_URL = `/customers/${createHashedId('kaveri-hardware')}`;
 const REPORT_ROUTES = ['sales', 'ageing', 'ledger', 'projection', 'forecast', 'health', 'collections', 'reminders'].map(
   (name) => `reports/${name}`,
 );
 const TAB_ROUTES = ['index', 'overdue', 'customers', 'payments', 'reports'].map((name) => `(tabs)/${name}`);
-
-/** Loads `route` at its own address, with `manual` for an ID. */
-function loadRoute(route: string, fields: Partial<ScreenState> = {}): ScreenState {
-  const path = route
-    .replace('(tabs)/', '')
-    .replace(/\/?index$/, '')
-    .replace('[id]', 'manual');
-  return { route, name: kebabCase(path) || 'home', url: `/${path}`, ...fields };
-}
-
-function loadRoutes(routes: string[]): ScreenState[] {
-  return routes.map((route) => loadRoute(route));
-}
-
-function chooseOption(name: string): Step {
-  return (page) => page.getByRole('radio', { name, exact: true }).click();
-}
-
-function pickFile(text: string): Step {
-  return async (page) => {
-    const chooser = page.waitForEvent('filechooser');
-    await page.getByRole('button', { name: /^Choose a/ }).click();
-    await (await chooser).setFiles({ name: 'Invoices.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
-    await page.waitForResponse('**/previewImport');
-  };
-}
 
 export const TOURS: Tour[] = [
   {
@@ -82,6 +55,40 @@ export const TOURS: Tour[] = [
       },
       { route: 'pending-changes', name: 'pending-changes', steps: ['1 queued'] },
       { route: 'pending-changes', name: 'confirmation', steps: [/^Discard /] },
+    ],
+  },
+  {
+    name: 'sheets',
+    setUp: signInAsOwner,
+    states: [
+      loadRoute('customers/[id]', { name: 'statement', url: SYNCED_CUSTOMER_URL, steps: [/^(Share s|S)tatement/] }),
+      { route: 'customers/[id]', name: 'note', steps: [closeSheet, /note$/i] },
+      { route: 'customers/[id]', name: 'promise', steps: [/^Promised to pay/] },
+      loadRoute('invoices/[id]', { name: 'more-actions', steps: [/^More/] }),
+      { route: 'invoices/[id]', name: 'dispute', steps: [closeSheet, /^Mark as disputed/] },
+      loadRoute('invoices/new', { name: 'customer-picker', steps: [/^Customer\b(?!s)/] }),
+      loadRoute('customers/new', { name: 'duplicate-name', steps: [fillField('Customer name', 'Kaveri Hardware')] }),
+      loadRoute('(tabs)/overdue', { name: 'selection', steps: ['Select invoices to remind', /^Select (all|first)/] }),
+      { route: '(tabs)/overdue', name: 'remind-many', steps: ['Review'] },
+      { route: '(tabs)/overdue', name: 'reminded', steps: [/^Send \d+/, waitForText('Sent today')] },
+      { route: '(tabs)/overdue', name: 'no-search-result', steps: [fillField('Filter by customer', 'zzz')] },
+      loadRoute('(tabs)/payments', { name: 'matched-payments', steps: [chooseOption('Matched')] }),
+      ...loadRoutes(['reminders', 'reports/reminders']),
+      loadRoute('reports/ledger', { name: 'period-filter', steps: [/Last 3 months/] }),
+      loadRoute('follow-ups/index', { name: 'step', steps: ['Add step'] }),
+      loadRoute('settings/team/invite', {
+        name: 'invited',
+        steps: [
+          fillField('E-mail address', 'collector@meridian.example'),
+          'Send invitation',
+          waitForText(/^Invitation sent/),
+        ],
+      }),
+      loadRoute('settings/team/index', { name: 'member', steps: [/^collector@/] }),
+      loadRoute('settings/index', { name: 'language', steps: [/^Language/] }),
+      { route: 'settings/index', name: 'hindi-settings', steps: [chooseOption('हिन्दी'), waitForText('भाषा')] },
+      loadRoute('(tabs)/index', { name: 'hindi-home' }),
+      loadRoute('(tabs)/overdue', { name: 'hindi-overdue' }),
     ],
   },
   {
