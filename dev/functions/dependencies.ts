@@ -10,6 +10,7 @@ import { getWhatsappConfig } from '@/test/fakes/whatsapp';
 import { withIndexCheck } from '@/test/support/indexed-database';
 
 import { getFunctionsUrl, LOOPBACK_HOST, METADATA_ENVIRONMENT, PORTS } from '../addresses';
+import { withAbortedStatus } from './aborted-status';
 
 const host = process.env.DEV_HOST ?? LOOPBACK_HOST;
 
@@ -44,5 +45,5 @@ export function createEmulatorDependencies(
     projectId,
   );
   const dependencies = createDependencies(app, config, createPushFake(onPush));
-  return { ...dependencies, database: withIndexCheck(dependencies.database) };
+  return { ...dependencies, database: withIndexCheck(withAbortedStatus(dependencies.database)) };
 }

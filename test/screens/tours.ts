@@ -1,3 +1,5 @@
+import { kebabCase } from 'es-toolkit';
+
 import { PORTS } from '@/dev/addresses';
 import { createHashedId } from '@/functions/src/runtime/hashing';
 

@@ -65,8 +65,8 @@ export const COMPANY_CALLABLES: { [Name in CompanyCallableName]: Row<Name> } = {
   getStatementPdf: { roles: MEMBERS, buildFields: ({ customerId }) => ({ customerId }) },
   previewFollowups: { roles: MEMBERS, buildFields: () => ({}) },
 
-  sendReminder: { roles: COLLECTORS, buildFields: ({ customerId, invoiceId }) => ({ customerId, invoiceId }) },
   retryReminder: { roles: COLLECTORS, buildFields: ({ reminderId }) => ({ reminderId }) },
+  sendReminder: { roles: COLLECTORS, buildFields: ({ customerId, invoiceId }) => ({ customerId, invoiceId }) },
   draftPhoneReminder: {
     roles: COLLECTORS,
     buildFields: ({ customerId, invoiceId }) => ({ customerId, invoiceId, channel: 'SMS', overrideCap: true }),
