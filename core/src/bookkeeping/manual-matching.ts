@@ -69,7 +69,12 @@ export function planAssignPayment(
   const cause = { method: 'Manual', rule: 'Assigned', isLocked: false } as const;
   for (const { invoiceId, amount } of assignments) {
     const earlier = account.allocations.find(({ id }) => id === getAllocationId(paymentId, invoiceId));
-    tracker.allocate(payment, requireInvoice(account.invoices, invoiceId), cause, amount + (earlier?.amount ?? 0));
+    tracker.allocateAmount(
+      payment,
+      requireInvoice(account.invoices, invoiceId),
+      cause,
+      amount + (earlier?.amount ?? 0),
+    );
   }
   const allocations = unionBy(tracker.listAllocations(), account.allocations, ({ id }) => id);
   return planManualMatch(account, paymentId, allocations);

@@ -42,7 +42,7 @@ export function matchAccount(input: MatchingInput, baseCurrency: string): Pick<A
 
   const adjustments = paidParts.filter(hasRemainder).map(({ invoice, remainder }) => {
     const adjustment = createBalancingAdjustment(invoice, remainder);
-    tracker.allocate(adjustment, invoice, createAutoCause('Reference'));
+    tracker.allocateAmount(adjustment, invoice, createAutoCause('Reference'));
     return adjustment;
   });
   return { payments: [...payments, ...adjustments], allocations: tracker.listAllocations() };
@@ -90,7 +90,7 @@ function allocatePart(
   const paymentLimit = Math.max(0, tracker.getRemainder(payment) - (isPaid ? (payment.unusedAmount ?? 0) : 0));
 
   const earlierBalance = tracker.getPayableAmount(invoice, invoice.currency);
-  const amount = tracker.allocate(payment, invoice, cause, Math.min(limit, partLimit, paymentLimit));
+  const amount = tracker.allocateAmount(payment, invoice, cause, Math.min(limit, partLimit, paymentLimit));
   part.remainder = Math.max(0, remainder - earlierBalance + tracker.getPayableAmount(invoice, invoice.currency));
   return amount;
 }

@@ -78,14 +78,14 @@ function allocateByReference(payment: Payment, numberIndex: InvoiceNumberIndex, 
     while (limit > 0 && tracker.getRemainder(payment) > 0) {
       const invoice = numberIndex.findPayableInvoice(reference.number, payment, tracker);
       if (!invoice) break;
-      limit -= tracker.allocate(payment, invoice, createAutoCause('Reference'), limit);
+      limit -= tracker.allocateAmount(payment, invoice, createAutoCause('Reference'), limit);
     }
   }
 }
 
 function allocateByExactAmount(payment: Payment, openIndex: OpenInvoiceIndex, tracker: AllocationTracker): void {
   const invoice = openIndex.findOldestWithBalance(payment.currency, tracker.getRemainder(payment));
-  if (invoice && invoice.date <= payment.date) tracker.allocate(payment, invoice, createAutoCause('ExactAmount'));
+  if (invoice && invoice.date <= payment.date) tracker.allocateAmount(payment, invoice, createAutoCause('ExactAmount'));
 }
 
 /** The rule OldestFirst stops at invoices dated after the payment; Advance does not. */
@@ -98,7 +98,7 @@ function allocateOldestFirst(
   while (tracker.getRemainder(payment) > 0) {
     const invoice = openIndex.findOldest(payment.currency);
     if (!invoice || (rule === 'OldestFirst' && invoice.date > payment.date)) return;
-    tracker.allocate(payment, invoice, createAutoCause(rule));
+    tracker.allocateAmount(payment, invoice, createAutoCause(rule));
     openIndex.indexBalance(invoice);
   }
 }

@@ -46,7 +46,7 @@ export class AllocationTracker {
   }
 
   /** Allocates as much as fits, up to `limit`, and returns that amount in the payment's currency. */
-  allocate(payment: Payment, invoice: Invoice, cause: AllocationCause, limit: Amount = Infinity): Amount {
+  allocateAmount(payment: Payment, invoice: Invoice, cause: AllocationCause, limit: Amount = Infinity): Amount {
     const amount = Math.min(limit, this.getRemainder(payment), this.getPayableAmount(invoice, payment.currency));
     if (amount === 0) return 0;
 
@@ -75,7 +75,7 @@ export class AllocationTracker {
     if (isUnchanged && doesFit) {
       this.addAllocation(payment, invoice, allocation, { amount, invoiceAmount, invoiceAmountBase });
     } else {
-      this.allocate(payment, invoice, allocation, amount);
+      this.allocateAmount(payment, invoice, allocation, amount);
     }
   }
 

@@ -17,7 +17,7 @@ import {
   type SyncPlan,
   type SyncRecords,
 } from '@chukta/core';
-import { compact, remove, union, uniq } from 'es-toolkit';
+import { compact, memoize, remove, union, uniq } from 'es-toolkit';
 
 import { readCompanyState } from '../companies/company-state';
 import { restoreCarryovers, saveCarryovers, type BatchTarget } from '../connector/carryovers';
@@ -77,7 +77,7 @@ async function planBatch(
   const changes = toAccountChanges(records, {
     ...target,
     baseCurrency: company.baseCurrency,
-    createId: createHashedId,
+    createId: memoize(createHashedId),
   });
   const successions = await findSuccessions(database, target, changes);
   return retainCustomers(database, company.id, { changes, successions });

@@ -1,4 +1,4 @@
-import { createHash, createHmac, randomBytes } from 'node:crypto';
+import { createHmac, hash, randomBytes } from 'node:crypto';
 
 const ID_BYTE_COUNT = 12;
 
@@ -17,7 +17,7 @@ export function createToken(): string {
 
 /** For a random token, which is too long to guess. A short code needs `signText`. */
 export function hashToken(token: string): string {
-  return createHash('sha256').update(token).digest('hex');
+  return hash('sha256', token);
 }
 
 export function signText(text: string, signingKey: string): string {
