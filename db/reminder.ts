@@ -9,8 +9,9 @@ import {
   type Invoice,
   type Reminder,
 } from '@chukta/core';
+import { startOfMinute } from 'date-fns/startOfMinute';
 import { orderBy, unionBy, uniqBy } from 'es-toolkit';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { useClock } from '@/hooks/use-clock';
 
@@ -40,7 +41,11 @@ export function useInvoiceReminders(invoiceId: string): Loadable<Reminder[]> {
 
 export function useWeekReminderCount(customerId: string): Loadable<number> {
   const { companyId, settings } = useCompany();
-  const weekStart = useClock((now) => getWeekStart(now, settings.timezone), 60_000);
+  const minuteStart = useClock((now) => startOfMinute(now).getTime(), 60_000);
+  const weekStart = useMemo(
+    () => getWeekStart(new Date(minuteStart), settings.timezone),
+    [minuteStart, settings.timezone],
+  );
   return mapLoadable(useLiveDocuments(createWeekRemindersQuery(companyId, [customerId], weekStart)), countTowardCap);
 }
 

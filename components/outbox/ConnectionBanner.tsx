@@ -26,13 +26,14 @@ export function ConnectionBanner({ source }: { source?: Loadable<unknown> }): Re
   const failedCount = items.filter(({ failure }) => failure).length;
   const needsConfirmation = failedCount > 0 && items.filter(isAwaitingConfirmation).length === failedCount;
   const isSendSlow = useDebouncedValue(items.length > 0, SLOW_SEND_MS) && items.length > 0;
+  const hasOldData = source?.hasFailed && source.data !== undefined;
+  if (isOnline && !hasOldData && failedCount === 0 && !isSendSlow) return null;
 
   const label =
     failedCount > 0
       ? t(needsConfirmation ? 'outbox.confirmCount' : 'outbox.failedCount', { count: failedCount })
       : t('outbox.queuedCount', { count: items.length });
   const action = items.length > 0 ? { label, onPress: () => router.push('/pending-changes') } : undefined;
-  const hasOldData = source?.hasFailed && source.data !== undefined;
 
   if (hasOldData || !isOnline) {
     const message = hasOldData
@@ -48,7 +49,7 @@ export function ConnectionBanner({ source }: { source?: Loadable<unknown> }): Re
     return <Notice isBanner tone="warning" icon="pause" message={t('outbox.someAwaitConfirmation')} action={action} />;
   if (failedCount > 0)
     return <Notice isBanner tone="danger" icon="alert-circle" message={t('outbox.someFailed')} action={action} />;
-  return isSendSlow && <Notice isBanner icon="upload-cloud" message={t('outbox.sending')} action={action} />;
+  return <Notice isBanner icon="upload-cloud" message={t('outbox.sending')} action={action} />;
 }
 
 function formatUpdateTime(t: TFunction, updatedAt: number): string {

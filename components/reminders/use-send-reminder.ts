@@ -29,7 +29,11 @@ export function useSendReminder(invoice: Invoice): Action {
   return useQueueReminder({ customerId: invoice.customerId, customerName: invoice.customerName, invoice }, undefined);
 }
 
-export function useQueueReminder(target: ReminderTarget, channel: Channel | undefined, onQueued?: () => void): Action {
+export function useQueueReminder(
+  target: ReminderTarget,
+  channel: Channel | undefined,
+  onConfirmed?: () => void,
+): Action {
   const { t } = useTranslation();
   const { outbox } = useUserScope();
   const { enqueueCommand } = useCommands();
@@ -44,6 +48,7 @@ export function useQueueReminder(target: ReminderTarget, channel: Channel | unde
 
   return useAction(async () => {
     if (!(await confirmSend())) return;
+    onConfirmed?.();
 
     const title = invoice ? t('reminders.outboxTitle', { number: invoice.number }) : t('reminders.outboxTitleAll');
     const item = await enqueueCommand(
@@ -58,6 +63,5 @@ export function useQueueReminder(target: ReminderTarget, channel: Channel | unde
         label: t('common.undo'),
         onPress: () => void outbox.removeItem(item.id),
       });
-    onQueued?.();
   });
 }
