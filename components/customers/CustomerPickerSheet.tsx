@@ -55,6 +55,7 @@ export function CustomerPickerSheet({ onSelect, onClose, onAdd }: CustomerPicker
         onChangeText={setSearchText}
       />
       <Column gap="md" style={styles.results}>
+        {onAdd && typedName === '' && <Text color="textSecondary">{t('customers.pickerManualOnly')}</Text>}
         <LoadableView
           source={customers}
           errorTitle={t('customers.listFailed')}
@@ -62,7 +63,7 @@ export function CustomerPickerSheet({ onSelect, onClose, onAdd }: CustomerPicker
         >
           {(items) =>
             items.length === 0 ? (
-              <Text color="textSecondary">{t(onAdd ? 'customers.pickerManualOnly' : 'customers.pickerNoMatch')}</Text>
+              !onAdd && <Text color="textSecondary">{t('customers.pickerNoMatch')}</Text>
             ) : (
               <RowCard>
                 {items.map((customer) => (
