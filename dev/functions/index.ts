@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { createFunctions } from '@/functions/src/create-functions';
 import type { Database } from '@/functions/src/runtime/database';
-import { fixClock, type Dependencies } from '@/functions/src/runtime/dependencies';
+import { freezeClock, type Dependencies } from '@/functions/src/runtime/dependencies';
 import { serveJson, type JsonHandler } from '@/functions/src/runtime/transport';
 import { runScheduledJobs } from '@/functions/src/scheduler/run-scheduled-jobs';
 import type { ReceivedMessage } from '@/test/fakes/received-message';
@@ -44,7 +44,7 @@ function limitToCompany(database: Database, companyId: string): Database {
 const runJobsOnRequest: JsonHandler = async ({ body }) => {
   const { now, companyId } = parseRequest(jobRequestSchema, body);
   const database = companyId ? limitToCompany(dependencies.database, companyId) : dependencies.database;
-  await runScheduledJobs(fixClock({ ...dependencies, database }, now));
+  await runScheduledJobs(freezeClock({ ...dependencies, database }, now));
   return {};
 };
 

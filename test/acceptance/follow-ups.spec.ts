@@ -16,7 +16,7 @@ import { expect, type Page } from '@playwright/test';
 import { PROJECT_ID } from '@/dev/addresses';
 import { createEmulatorDependencies, DEV_CONFIG } from '@/dev/functions/dependencies';
 import { sendFollowups } from '@/functions/src/followups/send-followups';
-import { fixClock } from '@/functions/src/runtime/dependencies';
+import { freezeClock } from '@/functions/src/runtime/dependencies';
 import { createHashedId } from '@/functions/src/runtime/hashing';
 
 import { createEmail, getButton, getText, test, type Owner } from '../support/browser-fixtures';
@@ -77,7 +77,7 @@ test('a step at +3 sends one reminder for an invoice 3 days late, and a second r
   await runJobs();
   await expect(getAutomaticRows(page)).toContainText('Sent');
   // The scheduler would start no second run, since the first has moved `nextRunAt` on.
-  const dependencies = fixClock(createEmulatorDependencies(PROJECT_ID, DEV_CONFIG), new Date(runAt));
+  const dependencies = freezeClock(createEmulatorDependencies(PROJECT_ID, DEV_CONFIG), new Date(runAt));
   await sendFollowups(dependencies, owner.companyId);
 
   const path = getCollectionPath(owner.companyId, 'reminders');

@@ -8,7 +8,7 @@ import { expect } from '@playwright/test';
 import { PROJECT_ID } from '@/dev/addresses';
 import { createEmulatorDependencies, DEV_CONFIG } from '@/dev/functions/dependencies';
 import { startDailyRun } from '@/functions/src/followups/daily-run';
-import { fixClock } from '@/functions/src/runtime/dependencies';
+import { freezeClock } from '@/functions/src/runtime/dependencies';
 
 import { createEmail, getButton, getRelativeDate, getText, test, type Owner } from '../support/browser-fixtures';
 
@@ -69,7 +69,7 @@ test('a promise holds reminders, tops the worklist once missed, and a payment ta
 
   // It creates this company's run as the scheduler does, and the run's trigger executes it.
   async function runDay(day: number) {
-    await startDailyRun(fixClock(dependencies, new Date(`${addDays(firstDate, day)}T03:30:00Z`)), companyId);
+    await startDailyRun(freezeClock(dependencies, new Date(`${addDays(firstDate, day)}T03:30:00Z`)), companyId);
     await expect.poll(() => client.listMessages(lotusAddress)).toHaveLength(day);
   }
 

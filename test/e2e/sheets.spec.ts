@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { getButton, test } from '../support/browser-fixtures';
+import { createOwner, getButton, signIn, test } from '../support/browser-fixtures';
 
 /** Opens the Add sheet, and returns how many different positions it is drawn at while it is in view. */
 async function countSheetPositions(page: Page) {
@@ -17,15 +17,17 @@ async function countSheetPositions(page: Page) {
   return positions.evaluate(({ size }) => size);
 }
 
+test.beforeEach(async ({ page }) => signIn(page, (await createOwner()).email));
+
 test.describe('with reduced motion', () => {
   test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
-  test('a sheet appears without sliding', async ({ page, owner: _owner }) => {
+  test('a sheet appears without sliding', async ({ page }) => {
     expect(await countSheetPositions(page)).toBe(1);
   });
 });
 
-test('Escape closes only the upper of two sheets', async ({ page, owner: _owner }) => {
+test('Escape closes only the upper of two sheets', async ({ page }) => {
   await page.goto('/follow-ups');
   await getButton(page, 'Add step').click();
   await page

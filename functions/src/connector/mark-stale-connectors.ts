@@ -28,23 +28,20 @@ export function deleteDeadline(transaction: Transaction, companyId: string): voi
   transaction.deleteDocument(getDeadlinePath(companyId));
 }
 
-/** Sets each connector without a sync for 24 hours to Stale, and returns the IDs of their companies. */
-export async function markStaleConnectors({ database, getNow }: Dependencies): Promise<string[]> {
+/** Sets each connector without a sync for 24 hours to Stale. */
+export async function markStaleConnectors({ database, getNow }: Dependencies): Promise<void> {
   const now = getNow().toISOString();
   const deadlines = await database.listDocuments({ path: DEADLINES_PATH, filters: [['staleAt', '<=', now]] });
-  const markedIds: string[] = [];
   for (const { companyId } of deadlines) {
-    const isMarked = await database.runTransaction((transaction) => markStale(transaction, companyId, now));
-    if (isMarked) markedIds.push(companyId);
+    await database.runTransaction((transaction) => markStale(transaction, companyId, now));
   }
-  return markedIds;
 }
 
-async function markStale(transaction: Transaction, companyId: string, now: Instant): Promise<boolean> {
+async function markStale(transaction: Transaction, companyId: string, now: Instant): Promise<void> {
   // The summary is the company's lock. A company that is being deleted has none, and must not stop the others.
   const summary = await transaction.getDocument(getSingletonPath(companyId, 'summary'));
   const deadline = await transaction.getDocument(getDeadlinePath(companyId));
-  if (!summary || !deadline || deadline.staleAt > now) return false;
+  if (!summary || !deadline || deadline.staleAt > now) return;
   const connector = await transaction.getDocument(getSingletonPath(companyId, 'connector'));
 
   deleteDeadline(transaction, companyId);
@@ -54,5 +51,4 @@ async function markStale(transaction: Transaction, companyId: string, now: Insta
     const event = { kind: 'ConnectorStale', deviceName: connector.deviceName } as const;
     addNotification(transaction, { companyId, key: deadline.staleAt, event }, new Date(now));
   }
-  return true;
 }

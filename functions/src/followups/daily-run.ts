@@ -13,7 +13,7 @@ import { reconcileCustomers } from '../accounts/reconcile-customers';
 import { finishRedating } from '../accounts/redating';
 import { markMissedPromises } from '../chasing/mark-missed-promises';
 import { lockCompany, readCompanyState } from '../companies/company-state';
-import { fixClock, type Dependencies } from '../runtime/dependencies';
+import { freezeClock, type Dependencies } from '../runtime/dependencies';
 import { getExpiry, type Expiring } from '../runtime/expiry';
 import { sendFollowups } from './send-followups';
 
@@ -61,7 +61,7 @@ export async function executeDailyRun(
   date: CalendarDate,
 ): Promise<void> {
   const run = await dependencies.database.getDocument(getRunPath(companyId, date));
-  if (run?.resumeAt) await finishDailyRun(fixClock(dependencies, new Date(run.startedAt)), run);
+  if (run?.resumeAt) await finishDailyRun(freezeClock(dependencies, new Date(run.startedAt)), run);
 }
 
 /** A run that is resumed in quiet hours or on a later date sends nothing; the next run catches up. */

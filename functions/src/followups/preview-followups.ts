@@ -4,13 +4,13 @@ import { getChannelSetup } from '../channels/senders';
 import { readCompanyState } from '../companies/company-state';
 import { readMessageAllowance } from '../reminders/message-allowance';
 import { defineCompanyCallable } from '../runtime/callable';
-import { fixClock } from '../runtime/dependencies';
+import { freezeClock } from '../runtime/dependencies';
 
 export const previewFollowups = defineCompanyCallable('previewFollowups', 'read', async (request, context) => {
   const { database } = context;
   const now = context.getNow();
   const { company, settings } = await readCompanyState(database, request.companyId, now);
-  const runDependencies = fixClock(context, new Date(getNextRunAt(now, settings)));
+  const runDependencies = freezeClock(context, new Date(getNextRunAt(now, settings)));
   const { remainingMessageCount } = await database.runTransaction((transaction) =>
     readMessageAllowance(transaction, runDependencies, company.ownerId),
   );

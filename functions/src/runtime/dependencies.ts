@@ -50,6 +50,6 @@ export function createDependencies(app: App, config: Config, pushClients: PushCl
   };
 }
 
-export function fixClock(dependencies: Dependencies, now: Date): Dependencies {
+export function freezeClock(dependencies: Dependencies, now: Date): Dependencies {
   return { ...dependencies, getNow: () => now };
 }
