@@ -1,5 +1,6 @@
 import { canRetryReminder, formatInTimeZone, listCoveredInvoiceIds, type Reminder } from '@chukta/core';
 import { compact } from 'es-toolkit';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,6 +8,7 @@ import { StyleSheet } from 'react-native';
 import { IconTile } from '@/components/ui/IconTile';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/theme';
 import { useCompany } from '@/db/company-scope';
 
@@ -14,9 +16,11 @@ import { CHANNEL_ICONS } from './channel-icons';
 import { ReminderBadge } from './ReminderBadge';
 import { RetryButton } from './RetryButton';
 
+const ICON_SIZE = 40;
+
 interface ReminderRowProps {
   reminder: Reminder;
-  /** For a list of several customers' reminders. */
+  /** For a list of several customers' reminders. The row then opens its customer. */
   showsCustomer?: boolean;
 }
 
@@ -37,31 +41,52 @@ export function ReminderRow({ reminder, showsCustomer }: ReminderRowProps): Reac
     reminder.checkAt && t('reminders.willRetry'),
     reminder.retryId && t('reminders.wasRetried'),
   ];
+  const causeText = causeSentences && compact(causeSentences).join(' ');
+  const title = showsCustomer ? reminder.customerName : channelName;
+  const subtitle = `${details.join(' · ')}\n${formatInTimeZone(reminder.createdAt, settings.timezone, t('formats.dateTime'))}`;
 
-  return (
-    <Row gap="md" align="flex-start" style={styles.row} testID="reminder-row">
-      <IconTile icon={CHANNEL_ICONS[reminder.channel]} tone="neutral" />
+  const content = (
+    <Row gap="md" align="flex-start">
+      <IconTile icon={CHANNEL_ICONS[reminder.channel]} tone="neutral" size={ICON_SIZE} />
       <Column isFlexible gap="xs">
         <Row gap="xs" canWrap justify="space-between">
-          <Text weight="semibold">{showsCustomer ? reminder.customerName : channelName}</Text>
+          <Text weight="semibold">{title}</Text>
           <ReminderBadge status={reminder.status} />
         </Row>
         <Text variant="secondary" color="textSecondary">
-          {`${details.join(' · ')}\n${formatInTimeZone(reminder.createdAt, settings.timezone, t('formats.dateTime'))}`}
+          {subtitle}
         </Text>
-        {causeSentences && (
+        {causeText && (
           <Text variant="secondary" color={reminder.status === 'Failed' ? 'danger' : 'text'}>
-            {compact(causeSentences).join(' ')}
+            {causeText}
           </Text>
-        )}
-        {canCollect && canRetryReminder(reminder) && (
-          <Row>
-            <RetryButton reminder={reminder} />
-          </Row>
         )}
       </Column>
     </Row>
   );
+
+  return (
+    <Column gap="xs" style={styles.row} testID="reminder-row">
+      {showsCustomer ? (
+        <Touchable
+          label={compact([title, t(`reminders.status.${reminder.status}`), subtitle, causeText]).join(', ')}
+          onPress={() => router.push(`/customers/${reminder.customerId}`)}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        content
+      )}
+      {canCollect && canRetryReminder(reminder) && (
+        <Row style={styles.actions}>
+          <RetryButton reminder={reminder} />
+        </Row>
+      )}
+    </Column>
+  );
 }
 
-const styles = StyleSheet.create({ row: { paddingHorizontal: 14, paddingVertical: SPACING.md } });
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: 14, paddingVertical: SPACING.md },
+  actions: { paddingLeft: ICON_SIZE + SPACING.md },
+});

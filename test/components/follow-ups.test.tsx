@@ -257,6 +257,14 @@ describe('the history', () => {
     expect(backend.listRequests('retryReminder')).toMatchObject([{ reminderId: 'failed' }]);
   });
 
+  it('opens the customer of a reminder', async () => {
+    await openScreen('/reminders', { reminders: [buildFailure()] });
+
+    await pressControl(/, Failed, /);
+
+    expect(await screen.findByText('Owes you')).toBeOnTheScreen();
+  });
+
   it('warns in the reminder sheet that an unknown outcome may have arrived', async () => {
     await openScreen('/overdue', { reminders: [buildFailure()] });
 
